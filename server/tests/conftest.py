@@ -1,0 +1,97 @@
+import flask_migrate
+import pytest
+from sqlalchemy import text
+
+from tests.support.client import IsolatedClient
+from tests.support.factories import AssetFactory, DepartmentFactory, UserFactory
+from tests.support.services import REDIS_URL, create_temporary_database
+from wardfix import create_app
+from wardfix.accounts.models import Role
+from wardfix.common.database import Base, db
+from wardfix.settings.models import HospitalSettings
+
+
+@pytest.fixture(scope="session")
+def environment(tmp_path_factory):
+    with create_temporary_database() as database_url:
+        yield {
+            "DATABASE_URL": database_url,
+            "REDIS_URL": REDIS_URL,
+            "SECRET_KEY": "test-secret-key-of-at-least-32-characters",
+            "MEDIA_DIRECTORY": str(tmp_path_factory.mktemp("media")),
+            "MAIL_SERVER": "127.0.0.1",
+        }
+
+
+@pytest.fixture(scope="session")
+def app(environment):
+    app = create_app(environment)
+    app.testing = True
+    app.test_client_class = IsolatedClient
+    with app.app_context():
+        flask_migrate.upgrade()
+    return app
+
+
+@pytest.fixture(autouse=True)
+def settings(app):
+    """Run each test in an application context, on a database that holds only the settings."""
+    with app.app_context():
+        delete_all_rows()
+        settings = HospitalSettings(hospital_name="Test Hospital", currency="USD", time_zone="UTC")
+        db.session.add(settings)
+        db.session.commit()
+        yield settings
+
+
+def delete_all_rows():
+    # Foreign keys are checked at the end of a statement, so one statement needs no table order.
+    deletions = ", ".join(
+        f"deleted_{name} AS (DELETE FROM {name})" for name in Base.metadata.tables
+    )
+    db.session.execute(text(f"WITH {deletions} SELECT 1"))
+
+
+@pytest.fixture
+def equipment_department():
+    return DepartmentFactory(name="Equipment Department", is_equipment_dept=True)
+
+
+@pytest.fixture
+def ward():
+    return DepartmentFactory(name="Cardiology")
+
+
+@pytest.fixture
+def nurse(ward):
+    return UserFactory(department=ward)
+
+
+@pytest.fixture
+def ward_approver(ward):
+    return UserFactory(department=ward, roles=[Role.APPROVER])
+
+
+@pytest.fixture
+def other_ward_nurse():
+    return UserFactory()
+
+
+@pytest.fixture
+def admin(equipment_department):
+    return UserFactory(department=equipment_department, roles=[Role.ADMIN])
+
+
+@pytest.fixture
+def engineer(equipment_department):
+    return UserFactory(department=equipment_department, roles=[Role.ENGINEER])
+
+
+@pytest.fixture
+def equipment_approver(equipment_department):
+    return UserFactory(department=equipment_department, roles=[Role.APPROVER])
+
+
+@pytest.fixture
+def asset(ward):
+    return AssetFactory(department=ward)

@@ -1,0 +1,5 @@
+"""The Wardfix API server."""
+
+from wardfix.application import create_app
+
+__all__ = ["create_app"]

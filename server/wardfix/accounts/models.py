@@ -1,0 +1,67 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, text
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from wardfix.common.database import Base, UuidPrimaryKey
+
+
+class Role(StrEnum):
+    DEPT_USER = "dept_user"
+    ADMIN = "admin"
+    ENGINEER = "engineer"
+    APPROVER = "approver"
+
+
+class Department(Base):
+    __tablename__ = "departments"
+    __table_args__ = (Index("uq_departments_name", text("lower(name)"), unique=True),)
+
+    id: Mapped[UuidPrimaryKey]
+    name: Mapped[str]
+    is_equipment_dept: Mapped[bool] = mapped_column(default=False)
+
+
+class User(Base):
+    __tablename__ = "users"
+    __table_args__ = (
+        Index("uq_users_account_name", text("lower(account_name)"), unique=True),
+        CheckConstraint(
+            "roles <@ ARRAY['dept_user', 'admin', 'engineer', 'approver']", name="known_roles"
+        ),
+    )
+
+    id: Mapped[UuidPrimaryKey]
+    account_name: Mapped[str]
+    name: Mapped[str]
+    department_id: Mapped[UUID] = mapped_column(ForeignKey("departments.id"), index=True)
+    roles: Mapped[list[str]] = mapped_column(ARRAY(Text))
+    active: Mapped[bool] = mapped_column(default=True)
+    email: Mapped[str | None]
+    extension: Mapped[str | None]
+    password_hash: Mapped[str | None]
+
+    department: Mapped[Department] = relationship(
+        foreign_keys=[department_id], lazy="joined", innerjoin=True
+    )
+
+    @property
+    def is_equipment_staff(self) -> bool:
+        return self.department.is_equipment_dept
+
+    def has_role(self, *roles: Role) -> bool:
+        """Return whether the user holds at least one of `roles`."""
+        return any(role in self.roles for role in roles)
+
+
+class AccessToken(Base):
+    """An issued token, keyed by its `jti` claim. Deleting the row revokes the token."""
+
+    __tablename__ = "access_tokens"
+
+    id: Mapped[UuidPrimaryKey]
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    expires_at: Mapped[datetime]

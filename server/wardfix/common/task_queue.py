@@ -1,0 +1,63 @@
+"""The Celery application, and how a request hands work to it."""
+
+from typing import Any
+
+from celery import Celery, Task
+from flask import Flask
+from kombu import Producer
+
+from wardfix.common.database import run_after_commit
+
+# An unresponsive Redis must not hold up the request that publishes to it.
+REDIS_PUBLISH_TIMEOUT_SECONDS = 0.5
+REDIS_PUBLISH_OPTIONS = {
+    "socket_timeout": REDIS_PUBLISH_TIMEOUT_SECONDS,
+    "socket_connect_timeout": REDIS_PUBLISH_TIMEOUT_SECONDS,
+}
+
+
+class AppContextTask(Task):  # type: ignore[type-arg]
+    def __call__(self, *args: Any, **kwargs: Any) -> Any:
+        with self.app.conf["flask_app"].app_context():
+            return self.run(*args, **kwargs)
+
+
+celery = Celery("wardfix", task_cls=AppContextTask)
+
+
+def configure_task_queue(app: Flask) -> None:
+    celery.conf.update(
+        flask_app=app,
+        broker_url=app.config["REDIS_URL"],
+        broker_transport_options={"global_keyprefix": app.config["REDIS_KEY_PREFIX"]},
+        broker_connection_max_retries=None,
+        task_ignore_result=True,
+        task_acks_late=True,
+        task_reject_on_worker_lost=True,
+        worker_prefetch_multiplier=1,
+    )
+    celery.autodiscover_tasks(
+        [
+            "wardfix.accounts",
+            "wardfix.inventory",
+            "wardfix.maintenance",
+            "wardfix.media",
+            "wardfix.notifications",
+            "wardfix.tickets",
+        ]
+    )
+
+
+def enqueue_task(task: "Task[..., Any]", *args: str) -> None:
+    """Publish `task` once the current transaction commits.
+
+    The message is lost if Redis is unreachable, so every task also needs a periodic task that
+    finds its unfinished work in the database.
+    """
+
+    def publish_task() -> None:
+        transport_options = {**REDIS_PUBLISH_OPTIONS, "max_retries": 0}
+        with celery.connection_for_write(transport_options=transport_options) as connection:
+            task.apply_async(args, producer=Producer(connection), retry=False)
+
+    run_after_commit(publish_task)

@@ -1,0 +1,63 @@
+"""Flask configuration, read from environment variables."""
+
+from collections.abc import Mapping
+from datetime import timedelta
+from pathlib import Path
+from typing import Any
+
+from sqlalchemy import make_url
+
+REQUIRED_VARIABLES = ("DATABASE_URL", "REDIS_URL", "SECRET_KEY", "MEDIA_DIRECTORY")
+MAX_JSON_BODY_BYTES = 1024 * 1024
+ACCESS_TOKEN_LIFETIME = timedelta(days=7)
+
+
+class ConfigurationError(RuntimeError):
+    pass
+
+
+def load_config(environment: Mapping[str, str]) -> dict[str, Any]:
+    missing_variables = [name for name in REQUIRED_VARIABLES if not environment.get(name)]
+    if missing_variables:
+        raise ConfigurationError(f"Environment variable not set: {', '.join(missing_variables)}")
+
+    database_url = make_url(environment["DATABASE_URL"]).set(drivername="postgresql+psycopg")
+    return {
+        "SECRET_KEY": environment["SECRET_KEY"],
+        "SQLALCHEMY_DATABASE_URI": database_url,
+        "SQLALCHEMY_ENGINE_OPTIONS": {
+            "pool_pre_ping": True,
+            "pool_size": 10,
+            "connect_args": {"connect_timeout": 5, "options": "-c timezone=UTC"},
+        },
+        "REDIS_URL": environment["REDIS_URL"],
+        # Installations that share one Redis must not receive each other's tasks or events.
+        "REDIS_KEY_PREFIX": f"wardfix:{database_url.database}:",
+        "MEDIA_DIRECTORY": Path(environment["MEDIA_DIRECTORY"]).resolve(),
+        "MAX_CONTENT_LENGTH": MAX_JSON_BODY_BYTES,
+        "JWT_ACCESS_TOKEN_EXPIRES": ACCESS_TOKEN_LIFETIME,
+        **load_mail_config(environment),
+        "API_TITLE": "Wardfix API",
+        "API_VERSION": "1.0.0",
+        "OPENAPI_VERSION": "3.1.0",
+        "API_SPEC_OPTIONS": {
+            "security": [{"bearerAuth": []}],
+            "components": {"securitySchemes": {"bearerAuth": {"type": "http", "scheme": "bearer"}}},
+        },
+    }
+
+
+def load_mail_config(environment: Mapping[str, str]) -> dict[str, Any]:
+    return {
+        "MAIL_SERVER": environment.get("MAIL_SERVER"),
+        "MAIL_PORT": int(environment.get("MAIL_PORT", "25")),
+        "MAIL_USE_TLS": parse_flag(environment.get("MAIL_USE_TLS", "")),
+        "MAIL_USE_SSL": parse_flag(environment.get("MAIL_USE_SSL", "")),
+        "MAIL_USERNAME": environment.get("MAIL_USERNAME"),
+        "MAIL_PASSWORD": environment.get("MAIL_PASSWORD"),
+        "MAIL_DEFAULT_SENDER": environment.get("MAIL_DEFAULT_SENDER", "wardfix@localhost"),
+    }
+
+
+def parse_flag(value: str) -> bool:
+    return value.lower() in {"1", "true", "yes"}

@@ -1,0 +1,20 @@
+from datetime import datetime
+
+from sqlalchemy import Index, text
+from sqlalchemy.orm import Mapped, mapped_column
+
+from wardfix.common.database import Base, CreationTime, UuidPrimaryKey
+
+
+class OutboxMail(Base):
+    __tablename__ = "outbox_mails"
+    __table_args__ = (Index(None, "next_attempt_at", postgresql_where=text("sent_at IS NULL")),)
+
+    id: Mapped[UuidPrimaryKey]
+    recipient: Mapped[str]
+    subject: Mapped[str]
+    body: Mapped[str]
+    created_at: Mapped[CreationTime]
+    next_attempt_at: Mapped[CreationTime]
+    attempt_count: Mapped[int] = mapped_column(default=0)
+    sent_at: Mapped[datetime | None]

@@ -1,0 +1,163 @@
+from datetime import datetime
+from decimal import Decimal
+from enum import StrEnum
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import (
+    BigInteger,
+    CheckConstraint,
+    ForeignKey,
+    Identity,
+    Index,
+    literal_column,
+    text,
+)
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from wardfix.accounts.models import User
+from wardfix.assets.models import Asset, AssetStatus
+from wardfix.common.database import Base, CreationTime, UuidPrimaryKey
+
+
+class TicketStatus(StrEnum):
+    SUBMITTED = "submitted"
+    DISPATCHED = "dispatched"
+    ACCEPTED = "accepted"
+    IN_REPAIR = "in_repair"
+    AWAITING_APPROVAL = "awaiting_approval"
+    REPAIRED = "repaired"
+    CLOSED = "closed"
+    CANCELLED = "cancelled"
+
+
+class Urgency(StrEnum):
+    NORMAL = "normal"
+    URGENT = "urgent"
+
+
+class FaultCategory(StrEnum):
+    ELECTRICAL = "electrical"
+    MECHANICAL = "mechanical"
+    SOFTWARE = "software"
+    CONSUMABLE = "consumable"
+    USER_ERROR = "user_error"
+    OTHER = "other"
+
+
+class RepairOutcome(StrEnum):
+    FIXED = "fixed"
+    NO_FAULT_FOUND = "no_fault_found"
+    BEYOND_REPAIR = "beyond_repair"
+
+
+class TicketEventType(StrEnum):
+    CREATED = "created"
+    DISPATCHED = "dispatched"
+    ACCEPTED = "accepted"
+    STARTED = "started"
+    TRANSFERRED = "transferred"
+    DRAFT_SAVED = "draft_saved"
+    HELD = "held"
+    RESUMED = "resumed"
+    REPAIRED = "repaired"
+    APPROVED = "approved"
+    REJECTED = "rejected"
+    SIGNED_OFF = "signed_off"
+    SENT_BACK = "sent_back"
+    CANCELLED = "cancelled"
+    COMMENTED = "commented"
+    UNASSIGNED = "unassigned"
+
+
+OPEN_INDEX_PREDICATE = text("status NOT IN ('closed', 'cancelled')")
+
+
+class Ticket(Base):
+    __tablename__ = "tickets"
+    __table_args__ = (
+        CheckConstraint("(status = 'closed') = (closed_at IS NOT NULL)", name="closed_at"),
+        CheckConstraint(
+            "status IN ('submitted', 'cancelled') OR assignee_id IS NOT NULL", name="assignee"
+        ),
+        CheckConstraint(
+            "status NOT IN ('awaiting_approval', 'repaired', 'closed')"
+            " OR num_nulls(fault_category, work_done, labor_hours, repair_outcome) = 0",
+            name="complete_repair_record",
+        ),
+        CheckConstraint("total_cost >= 0 AND labor_hours >= 0", name="amounts"),
+        Index(
+            "uq_tickets_open_asset", "asset_id", unique=True, postgresql_where=OPEN_INDEX_PREDICATE
+        ),
+        Index(None, "asset_id", "created_at"),
+    )
+
+    id: Mapped[UuidPrimaryKey]
+    ticket_number: Mapped[int] = mapped_column(Identity(start=1001), unique=True)
+    asset_id: Mapped[UUID] = mapped_column(ForeignKey("assets.id"))
+    department_id: Mapped[UUID] = mapped_column(ForeignKey("departments.id"))
+    reporter_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    description: Mapped[str]
+    urgency: Mapped[Urgency]
+    contact_extension: Mapped[str | None]
+    status: Mapped[TicketStatus] = mapped_column(default=TicketStatus.SUBMITTED)
+    # Cancelling the ticket restores this status.
+    previous_asset_status: Mapped[AssetStatus]
+    assignee_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    hold_reason: Mapped[str | None]
+    fault_category: Mapped[FaultCategory | None]
+    work_done: Mapped[str | None]
+    labor_hours: Mapped[Decimal | None]
+    total_cost: Mapped[Decimal] = mapped_column(default=Decimal(0))
+    repair_outcome: Mapped[RepairOutcome | None]
+    created_at: Mapped[CreationTime]
+    status_changed_at: Mapped[CreationTime]
+    # The first acceptance, which a transfer between engineers does not reset.
+    accepted_at: Mapped[datetime | None]
+    # The latest complete repair record.
+    repaired_at: Mapped[datetime | None]
+    closed_at: Mapped[datetime | None]
+    version: Mapped[int] = mapped_column()
+
+    asset: Mapped[Asset] = relationship(lazy="raise")
+    reporter: Mapped[User] = relationship(foreign_keys=[reporter_id], lazy="raise")
+    assignee: Mapped[User | None] = relationship(foreign_keys=[assignee_id], lazy="raise")
+
+    __mapper_args__ = {"version_id_col": version}  # noqa: RUF012
+
+
+# The statuses are SQL literals: the planner ignores a partial index for a bound parameter.
+IS_TICKET_OPEN = Ticket.status.not_in([literal_column("'closed'"), literal_column("'cancelled'")])
+IS_TICKET_CLOSED = Ticket.status == literal_column("'closed'")
+
+
+class TicketEvent(Base):
+    """One row of a ticket's timeline. A trigger refuses updates."""
+
+    __tablename__ = "ticket_events"
+    __table_args__ = (Index(None, "ticket_id", "sequence_number"),)
+
+    id: Mapped[UuidPrimaryKey]
+    sequence_number: Mapped[int] = mapped_column(BigInteger, Identity())
+    ticket_id: Mapped[UUID] = mapped_column(ForeignKey("tickets.id"))
+    actor_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    type: Mapped[TicketEventType]
+    note: Mapped[str | None]
+    details: Mapped[dict[str, Any]] = mapped_column(JSONB, default=dict)
+    at: Mapped[CreationTime]
+
+
+class Part(Base):
+    __tablename__ = "parts"
+    __table_args__ = (
+        CheckConstraint("qty >= 1", name="qty"),
+        CheckConstraint("unit_cost >= 0", name="unit_cost"),
+    )
+
+    id: Mapped[UuidPrimaryKey]
+    ticket_id: Mapped[UUID] = mapped_column(ForeignKey("tickets.id"), index=True)
+    position: Mapped[int]
+    name: Mapped[str]
+    qty: Mapped[int]
+    unit_cost: Mapped[Decimal]
