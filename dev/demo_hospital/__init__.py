@@ -1,0 +1,1 @@
+"""A fictional hospital for development, end-to-end tests and screenshots."""
