@@ -39,6 +39,11 @@ def upgrade() -> None:
         postgresql_where=sa.text("sent_at IS NULL"),
     )
     op.create_table(
+        "pm_digests",
+        sa.Column("local_date", sa.Date(), nullable=False),
+        sa.PrimaryKeyConstraint("local_date", name=op.f("pk_pm_digests")),
+    )
+    op.create_table(
         "settings",
         sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
         sa.Column("hospital_name", sa.Text(), nullable=False),
@@ -164,6 +169,17 @@ def upgrade() -> None:
         op.f("ix_assets_status_name_id"), "assets", ["status", "name", "id"], unique=False
     )
     op.create_table(
+        "pm_plan_batches",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("created_count", sa.Integer(), nullable=False),
+        sa.Column("skipped_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["created_by"], ["users.id"], name=op.f("fk_pm_plan_batches_created_by")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pm_plan_batches")),
+    )
+    op.create_table(
         "asset_codes",
         sa.Column("code", sa.Text(), nullable=False),
         sa.Column("asset_id", sa.Uuid(), nullable=False),
@@ -257,6 +273,7 @@ def upgrade() -> None:
         sa.Column("assignee_id", sa.Uuid(), nullable=True),
         sa.Column("active", sa.Boolean(), nullable=False),
         sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
         sa.CheckConstraint("interval_days >= 1", name=op.f("ck_pm_plans_interval_days")),
         sa.ForeignKeyConstraint(["asset_id"], ["assets.id"], name=op.f("fk_pm_plans_asset_id")),
         sa.ForeignKeyConstraint(
@@ -266,6 +283,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_pm_plans")),
     )
     op.create_index(op.f("ix_pm_plans_asset_id"), "pm_plans", ["asset_id"], unique=False)
+    op.create_index(op.f("ix_pm_plans_assignee_id"), "pm_plans", ["assignee_id"], unique=False)
     op.create_table(
         "tickets",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -427,6 +445,7 @@ def upgrade() -> None:
         "pm_tasks",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("plan_id", sa.Uuid(), nullable=False),
+        sa.Column("asset_id", sa.Uuid(), nullable=False),
         sa.Column("due_date", sa.Date(), nullable=False),
         sa.Column("assignee_id", sa.Uuid(), nullable=True),
         sa.Column("checklist", postgresql.ARRAY(sa.Text()), nullable=False),
@@ -435,15 +454,38 @@ def upgrade() -> None:
         sa.Column("status", sa.Enum("due", "done", name="pmtaskstatus"), nullable=False),
         sa.Column("done_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("done_by", sa.Uuid(), nullable=True),
+        sa.Column("close_request_id", sa.Uuid(), nullable=True),
+        sa.Column("ticket_id", sa.Uuid(), nullable=True),
         sa.CheckConstraint(
             "(status = 'done') = (done_at IS NOT NULL)", name=op.f("ck_pm_tasks_done_at")
         ),
+        sa.CheckConstraint(
+            "cardinality(results) = cardinality(checklist)", name=op.f("ck_pm_tasks_result_count")
+        ),
+        sa.ForeignKeyConstraint(["asset_id"], ["assets.id"], name=op.f("fk_pm_tasks_asset_id")),
         sa.ForeignKeyConstraint(
             ["assignee_id"], ["users.id"], name=op.f("fk_pm_tasks_assignee_id")
         ),
         sa.ForeignKeyConstraint(["done_by"], ["users.id"], name=op.f("fk_pm_tasks_done_by")),
         sa.ForeignKeyConstraint(["plan_id"], ["pm_plans.id"], name=op.f("fk_pm_tasks_plan_id")),
+        sa.ForeignKeyConstraint(["ticket_id"], ["tickets.id"], name=op.f("fk_pm_tasks_ticket_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_pm_tasks")),
+    )
+    op.create_index(op.f("ix_pm_tasks_asset_id"), "pm_tasks", ["asset_id"], unique=False)
+    op.create_index(
+        "ix_pm_tasks_done",
+        "pm_tasks",
+        ["done_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'done'"),
+    )
+    op.create_index(
+        "ix_pm_tasks_open",
+        "pm_tasks",
+        ["due_date", "id"],
+        unique=False,
+        postgresql_include=["assignee_id"],
+        postgresql_where=sa.text("status = 'due'"),
     )
     op.create_index(op.f("ix_pm_tasks_plan_id"), "pm_tasks", ["plan_id"], unique=False)
     op.create_index(
