@@ -150,13 +150,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_assets")),
     )
     op.create_index(
-        op.f("ix_assets_department_id_name_id"),
+        op.f("ix_assets_department_id_name_asset_no"),
         "assets",
-        ["department_id", "name", "id"],
+        ["department_id", "name", "asset_no"],
         unique=False,
     )
     op.create_index(op.f("ix_assets_model"), "assets", ["model"], unique=False)
-    op.create_index(op.f("ix_assets_name_id"), "assets", ["name", "id"], unique=False)
+    op.create_index(op.f("ix_assets_name_asset_no"), "assets", ["name", "asset_no"], unique=False)
     op.create_index(
         op.f("ix_assets_search_text"),
         "assets",
@@ -166,7 +166,10 @@ def upgrade() -> None:
         postgresql_ops={"search_text": "gin_trgm_ops"},
     )
     op.create_index(
-        op.f("ix_assets_status_name_id"), "assets", ["status", "name", "id"], unique=False
+        op.f("ix_assets_status_name_asset_no"),
+        "assets",
+        ["status", "name", "asset_no"],
+        unique=False,
     )
     op.create_table(
         "pm_plan_batches",

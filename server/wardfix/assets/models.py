@@ -45,9 +45,9 @@ class Asset(Base):
     __tablename__ = "assets"
     __table_args__ = (
         CheckConstraint("price >= 0", name="price"),
-        Index(None, "name", "id"),
-        Index(None, "department_id", "name", "id"),
-        Index(None, "status", "name", "id"),
+        Index(None, "name", "asset_no"),
+        Index(None, "department_id", "name", "asset_no"),
+        Index(None, "status", "name", "asset_no"),
         Index(None, "model"),
         Index(
             None,

@@ -1,0 +1,97 @@
+"""The asset list, and the reads that Asset detail and a scan share."""
+
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import (
+    ColumnElement,
+    RowMapping,
+    ScalarSelect,
+    SQLColumnExpression,
+    and_,
+    select,
+)
+
+from wardfix.accounts.models import Department, User
+from wardfix.accounts.permissions import build_department_filter
+from wardfix.assets.models import Asset, AssetStatus
+from wardfix.common.database import db
+from wardfix.common.pagination import Page, fetch_page
+from wardfix.common.search import build_search_filter
+from wardfix.tickets.models import IS_TICKET_OPEN, Ticket
+
+
+def select_user_name(user_id: SQLColumnExpression[UUID | None]) -> ScalarSelect[str]:
+    return select(User.name).where(User.id == user_id).scalar_subquery()
+
+
+def select_department_name(department_id: SQLColumnExpression[UUID | None]) -> ScalarSelect[str]:
+    return select(Department.name).where(Department.id == department_id).scalar_subquery()
+
+
+# Unlike joins, the subqueries run only for the rows that remain after sorting and LIMIT.
+ASSET_SUMMARY_STATEMENT = select(
+    Asset.id,
+    Asset.asset_no,
+    Asset.barcode,
+    Asset.name,
+    Asset.model,
+    Asset.serial_no,
+    Asset.manufacturer,
+    Asset.asset_category,
+    Asset.department_id,
+    Asset.location,
+    Asset.status,
+    Asset.purchase_date,
+    Asset.price,
+    Asset.warranty_end,
+    Asset.is_high_risk,
+    Asset.version,
+    select_department_name(Asset.department_id).label("department_name"),
+    select(Ticket.id).where(Ticket.asset_id == Asset.id, IS_TICKET_OPEN).label("open_ticket_id"),
+)
+
+OPEN_TICKET_STATEMENT = select(
+    Ticket.id,
+    Ticket.ticket_number,
+    Ticket.status,
+    Ticket.urgency,
+    Ticket.description,
+    Ticket.hold_reason,
+    Ticket.repair_outcome,
+    Ticket.assignee_id,
+    Ticket.created_at,
+    select_user_name(Ticket.reporter_id).label("reporter_name"),
+    select_user_name(Ticket.assignee_id).label("assignee_name"),
+).where(IS_TICKET_OPEN)
+
+
+def build_asset_filter(
+    actor: User,
+    q: str | None = None,
+    status: AssetStatus | None = None,
+    department_id: UUID | None = None,
+) -> ColumnElement[bool]:
+    """Match the assets that `actor` can see, narrowed by the fields of `AssetFilterSchema`."""
+    conditions = [build_department_filter(actor, Asset.department_id)]
+    if q:
+        conditions.append(build_search_filter(Asset.search_text, q))
+    if status:
+        conditions.append(Asset.status == status)
+    if department_id:
+        conditions.append(Asset.department_id == department_id)
+    return and_(*conditions)
+
+
+def list_assets(actor: User, limit: int, cursor: str | None = None, **filters: Any) -> Page:
+    statement = ASSET_SUMMARY_STATEMENT.where(build_asset_filter(actor, **filters))
+    return fetch_page(statement, [Asset.name, Asset.asset_no], cursor=cursor, limit=limit)
+
+
+def get_asset_summary(asset_id: UUID) -> RowMapping:
+    return db.session.execute(ASSET_SUMMARY_STATEMENT.where(Asset.id == asset_id)).mappings().one()
+
+
+def find_open_ticket(asset_id: UUID) -> RowMapping | None:
+    statement = OPEN_TICKET_STATEMENT.where(Ticket.asset_id == asset_id)
+    return db.session.execute(statement).mappings().one_or_none()
