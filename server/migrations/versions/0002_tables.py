@@ -235,6 +235,7 @@ def upgrade() -> None:
         sa.Column("approver_id", sa.Uuid(), nullable=True),
         sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("decision_note", sa.Text(), nullable=True),
+        sa.Column("action_id", sa.Uuid(), nullable=True),
         sa.CheckConstraint(
             "(type = 'transfer') = (to_dept_id IS NOT NULL)",
             name=op.f("ck_asset_requests_transfer_target"),
@@ -258,6 +259,12 @@ def upgrade() -> None:
             ["to_dept_id"], ["departments.id"], name=op.f("fk_asset_requests_to_dept_id")
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_asset_requests")),
+    )
+    op.create_index(
+        op.f("ix_asset_requests_requester_id_at_id"),
+        "asset_requests",
+        ["requester_id", "at", "id"],
+        unique=False,
     )
     op.create_index(
         "uq_asset_requests_pending_asset",

@@ -20,6 +20,18 @@ class AssetRequestStatus(StrEnum):
     WITHDRAWN = "withdrawn"
 
 
+class AssetRequestAction(StrEnum):
+    APPROVE = "approve"
+    REJECT = "reject"
+    WITHDRAW = "withdraw"
+
+
+class ApprovalType(StrEnum):
+    REPAIR = "repair"
+    TRANSFER = "transfer"
+    SCRAP = "scrap"
+
+
 class AssetRequest(Base):
     """A transfer or scrap request. One table lets one index allow a single pending request."""
 
@@ -33,6 +45,7 @@ class AssetRequest(Base):
             unique=True,
             postgresql_where=text("status = 'pending'"),
         ),
+        Index(None, "requester_id", "at", "id"),
     )
 
     id: Mapped[UuidPrimaryKey]
@@ -44,9 +57,12 @@ class AssetRequest(Base):
     reason: Mapped[str]
     status: Mapped[AssetRequestStatus] = mapped_column(default=AssetRequestStatus.PENDING)
     at: Mapped[CreationTime]
+    # NULL for a pending or withdrawn request.
     approver_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     decided_at: Mapped[datetime | None]
     decision_note: Mapped[str | None]
+    # The client's `id` of the action that resolved the request, which identifies a retry.
+    action_id: Mapped[UUID | None]
 
 
 # The status is a SQL literal: the planner ignores a partial index for a bound parameter.
