@@ -5,6 +5,7 @@ from sqlalchemy import text
 from tests.support.client import IsolatedClient
 from tests.support.factories import AssetFactory, DepartmentFactory, UserFactory
 from tests.support.services import REDIS_URL, create_temporary_database
+from tests.support.tickets import TicketDriver
 from wardfix import create_app
 from wardfix.accounts.models import Role
 from wardfix.common.database import Base, db
@@ -85,6 +86,11 @@ def admin(equipment_department):
 @pytest.fixture
 def engineer(equipment_department):
     return UserFactory(department=equipment_department, roles=[Role.ENGINEER])
+
+
+@pytest.fixture
+def ticket_driver(nurse, admin, engineer):
+    return TicketDriver(nurse, admin, engineer)
 
 
 @pytest.fixture

@@ -331,6 +331,10 @@ def upgrade() -> None:
         sa.Column("assignee_id", sa.Uuid(), nullable=True),
         sa.Column("hold_reason", sa.Text(), nullable=True),
         sa.Column(
+            "return_type", sa.Enum("rejected", "sent_back", name="returntype"), nullable=True
+        ),
+        sa.Column("return_reason", sa.Text(), nullable=True),
+        sa.Column(
             "fault_category",
             sa.Enum(
                 "electrical",
@@ -353,12 +357,18 @@ def upgrade() -> None:
         ),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("status_changed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("status_changed_by", sa.Uuid(), nullable=True),
+        sa.Column("escalated_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("accepted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("work_started_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("repaired_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("version", sa.Integer(), nullable=False),
         sa.CheckConstraint(
             "(status = 'closed') = (closed_at IS NOT NULL)", name=op.f("ck_tickets_closed_at")
+        ),
+        sa.CheckConstraint(
+            "hold_reason IS NULL OR status = 'in_repair'", name=op.f("ck_tickets_hold_reason")
         ),
         sa.CheckConstraint(
             "status IN ('submitted', 'cancelled') OR assignee_id IS NOT NULL",
@@ -375,11 +385,52 @@ def upgrade() -> None:
             ["department_id"], ["departments.id"], name=op.f("fk_tickets_department_id")
         ),
         sa.ForeignKeyConstraint(["reporter_id"], ["users.id"], name=op.f("fk_tickets_reporter_id")),
+        sa.ForeignKeyConstraint(
+            ["status_changed_by"], ["users.id"], name=op.f("fk_tickets_status_changed_by")
+        ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_tickets")),
         sa.UniqueConstraint("ticket_number", name=op.f("uq_tickets_ticket_number")),
     )
     op.create_index(
         op.f("ix_tickets_asset_id_created_at"), "tickets", ["asset_id", "created_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_tickets_created_at_ticket_number"),
+        "tickets",
+        ["created_at", "ticket_number"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_tickets_department_id_created_at_ticket_number"),
+        "tickets",
+        ["department_id", "created_at", "ticket_number"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_tickets_department_id_status_created_at_ticket_number"),
+        "tickets",
+        ["department_id", "status", "created_at", "ticket_number"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_tickets_open_assignee",
+        "tickets",
+        ["assignee_id"],
+        unique=False,
+        postgresql_where=sa.text("status NOT IN ('closed', 'cancelled')"),
+    )
+    op.create_index(
+        "ix_tickets_open_created_at",
+        "tickets",
+        ["created_at", "ticket_number"],
+        unique=False,
+        postgresql_where=sa.text("status NOT IN ('closed', 'cancelled')"),
+    )
+    op.create_index(
+        op.f("ix_tickets_status_created_at_ticket_number"),
+        "tickets",
+        ["status", "created_at", "ticket_number"],
+        unique=False,
     )
     op.create_index(
         "uq_tickets_open_asset",
@@ -535,9 +586,13 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("assignee_id", sa.Uuid(), nullable=True),
         sa.Column("details", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["actor_id"], ["users.id"], name=op.f("fk_ticket_events_actor_id")),
+        sa.ForeignKeyConstraint(
+            ["assignee_id"], ["users.id"], name=op.f("fk_ticket_events_assignee_id")
+        ),
         sa.ForeignKeyConstraint(
             ["ticket_id"], ["tickets.id"], name=op.f("fk_ticket_events_ticket_id")
         ),
@@ -547,5 +602,24 @@ def upgrade() -> None:
         op.f("ix_ticket_events_ticket_id_sequence_number"),
         "ticket_events",
         ["ticket_id", "sequence_number"],
+        unique=False,
+    )
+    op.create_table(
+        "ticket_participants",
+        sa.Column("ticket_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["ticket_id"], ["tickets.id"], name=op.f("fk_ticket_participants_ticket_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_ticket_participants_user_id")
+        ),
+        sa.PrimaryKeyConstraint("ticket_id", "user_id", name=op.f("pk_ticket_participants")),
+    )
+    op.create_index(
+        op.f("ix_ticket_participants_user_id_closed_at_ticket_id"),
+        "ticket_participants",
+        ["user_id", "closed_at", "ticket_id"],
         unique=False,
     )

@@ -52,6 +52,13 @@ class RepairOutcome(StrEnum):
     BEYOND_REPAIR = "beyond_repair"
 
 
+class ReturnType(StrEnum):
+    """How a recorded repair came back for more work."""
+
+    REJECTED = "rejected"
+    SENT_BACK = "sent_back"
+
+
 class TicketEventType(StrEnum):
     CREATED = "created"
     DISPATCHED = "dispatched"
@@ -71,6 +78,10 @@ class TicketEventType(StrEnum):
     UNASSIGNED = "unassigned"
 
 
+PENDING_STATUSES = (TicketStatus.ACCEPTED, TicketStatus.IN_REPAIR)
+# In these statuses the next step is the assignee's.
+ASSIGNED_STATUSES = (TicketStatus.DISPATCHED, *PENDING_STATUSES)
+
 OPEN_INDEX_PREDICATE = text("status NOT IN ('closed', 'cancelled')")
 
 
@@ -87,10 +98,22 @@ class Ticket(Base):
             name="complete_repair_record",
         ),
         CheckConstraint("total_cost >= 0 AND labor_hours >= 0", name="amounts"),
+        CheckConstraint("hold_reason IS NULL OR status = 'in_repair'", name="hold_reason"),
         Index(
             "uq_tickets_open_asset", "asset_id", unique=True, postgresql_where=OPEN_INDEX_PREDICATE
         ),
+        Index("ix_tickets_open_assignee", "assignee_id", postgresql_where=OPEN_INDEX_PREDICATE),
+        Index(
+            "ix_tickets_open_created_at",
+            "created_at",
+            "ticket_number",
+            postgresql_where=OPEN_INDEX_PREDICATE,
+        ),
         Index(None, "asset_id", "created_at"),
+        Index(None, "created_at", "ticket_number"),
+        Index(None, "status", "created_at", "ticket_number"),
+        Index(None, "department_id", "created_at", "ticket_number"),
+        Index(None, "department_id", "status", "created_at", "ticket_number"),
     )
 
     id: Mapped[UuidPrimaryKey]
@@ -106,6 +129,9 @@ class Ticket(Base):
     previous_asset_status: Mapped[AssetStatus]
     assignee_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     hold_reason: Mapped[str | None]
+    # Both are cleared by the next complete repair record.
+    return_type: Mapped[ReturnType | None]
+    return_reason: Mapped[str | None]
     fault_category: Mapped[FaultCategory | None]
     work_done: Mapped[str | None]
     labor_hours: Mapped[Decimal | None]
@@ -113,18 +139,24 @@ class Ticket(Base):
     repair_outcome: Mapped[RepairOutcome | None]
     created_at: Mapped[CreationTime]
     status_changed_at: Mapped[CreationTime]
+    # NULL until the first status change after the report.
+    status_changed_by: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    escalated_at: Mapped[datetime | None]
     # The first acceptance, which a transfer between engineers does not reset.
     accepted_at: Mapped[datetime | None]
+    # The latest `start` action.
+    work_started_at: Mapped[datetime | None]
     # The latest complete repair record.
     repaired_at: Mapped[datetime | None]
     closed_at: Mapped[datetime | None]
-    version: Mapped[int] = mapped_column()
+    # Incremented explicitly, once per action: the automatic counter ignores a change to parts.
+    version: Mapped[int] = mapped_column(default=1)
 
     asset: Mapped[Asset] = relationship(lazy="raise")
     reporter: Mapped[User] = relationship(foreign_keys=[reporter_id], lazy="raise")
     assignee: Mapped[User | None] = relationship(foreign_keys=[assignee_id], lazy="raise")
 
-    __mapper_args__ = {"version_id_col": version}  # noqa: RUF012
+    __mapper_args__ = {"version_id_col": version, "version_id_generator": False}  # noqa: RUF012
 
 
 # The statuses are SQL literals: the planner ignores a partial index for a bound parameter.
@@ -144,8 +176,22 @@ class TicketEvent(Base):
     actor_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     type: Mapped[TicketEventType]
     note: Mapped[str | None]
+    # The engineer who was assigned or unassigned.
+    assignee_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    # Optional keys: "repair" (as `RecordedRepairSchema` dumps it) and "pm_task_id".
     details: Mapped[dict[str, Any]] = mapped_column(JSONB, default=dict)
     at: Mapped[CreationTime]
+
+
+class TicketParticipant(Base):
+    """A user who took part in a closed ticket. Written at sign-off, for the Completed list."""
+
+    __tablename__ = "ticket_participants"
+    __table_args__ = (Index(None, "user_id", "closed_at", "ticket_id"),)
+
+    ticket_id: Mapped[UUID] = mapped_column(ForeignKey("tickets.id"), primary_key=True)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
+    closed_at: Mapped[datetime]
 
 
 class Part(Base):

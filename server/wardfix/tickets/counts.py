@@ -1,0 +1,93 @@
+"""The ticket figures behind badges, group headings and local notifications."""
+
+from dataclasses import dataclass
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import func, select
+
+from wardfix.accounts.models import User
+from wardfix.assets.models import Asset
+from wardfix.common.database import db
+from wardfix.tickets.models import Ticket, Urgency
+from wardfix.tickets.transitions import AWAITED_TRANSITIONS, Action
+from wardfix.tickets.waiting import (
+    build_messages_filter,
+    build_pending_filter,
+    build_repair_approval_filter,
+)
+
+MAX_ACTION_ITEM_COUNT = 50
+
+
+@dataclass(frozen=True)
+class TicketViewCounts:
+    message_count: int
+    pending_count: int
+    repair_approval_count: int
+
+
+@dataclass(frozen=True)
+class ActionItem:
+    ticket_id: UUID
+    ticket_number: int
+    status_changed_at: datetime
+    asset_name: str
+    urgency: Urgency
+    # The user whose action put the ticket in Messages.
+    actor_id: UUID
+    required_action: Action
+
+
+def count_ticket_views(actor: User) -> TicketViewCounts:
+    view_filters = (
+        build_messages_filter(actor),
+        build_pending_filter(actor),
+        build_repair_approval_filter(actor),
+    )
+    counts = [
+        select(func.count()).select_from(Ticket).where(view_filter).scalar_subquery()
+        for view_filter in view_filters
+    ]
+    return TicketViewCounts(*db.session.execute(select(*counts)).one())
+
+
+def count_required_actions(actor: User) -> dict[Action, int]:
+    """Return the size of each group in the actor's Messages."""
+    counts = [
+        func.count().filter(Ticket.status == status).label(transition.action)
+        for status, transition in AWAITED_TRANSITIONS.items()
+    ]
+    row = db.session.execute(select(*counts).where(build_messages_filter(actor))).mappings().one()
+    return {Action(label): count for label, count in row.items()}
+
+
+def list_action_items(actor: User) -> list[ActionItem]:
+    """Return the newest items of the actor's Messages."""
+    rows = db.session.execute(
+        select(
+            Ticket.id,
+            Ticket.ticket_number,
+            Ticket.status,
+            Ticket.status_changed_at,
+            Ticket.urgency,
+            Asset.name.label("asset_name"),
+            func.coalesce(Ticket.status_changed_by, Ticket.reporter_id).label("actor_id"),
+        )
+        .join(Ticket.asset)
+        .where(build_messages_filter(actor))
+        .order_by(Ticket.status_changed_at.desc())
+        .limit(MAX_ACTION_ITEM_COUNT)
+    )
+    return [
+        ActionItem(
+            ticket_id=row.id,
+            ticket_number=row.ticket_number,
+            status_changed_at=row.status_changed_at,
+            asset_name=row.asset_name,
+            urgency=row.urgency,
+            actor_id=row.actor_id,
+            required_action=AWAITED_TRANSITIONS[row.status].action,
+        )
+        for row in rows
+    ]

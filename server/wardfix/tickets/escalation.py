@@ -1,0 +1,43 @@
+"""Urgent tickets that nobody has accepted in time."""
+
+from datetime import timedelta
+
+from sqlalchemy import ColumnElement, and_, case, select
+from sqlalchemy.orm import joinedload
+
+from wardfix.accounts.models import Role
+from wardfix.common.clock import get_current_time
+from wardfix.common.database import db
+from wardfix.settings.queries import get_settings
+from wardfix.tickets.mail import enqueue_ticket_mail, list_equipment_staff
+from wardfix.tickets.models import Ticket, TicketStatus, Urgency
+from wardfix.tickets.timeline import publish_ticket_change
+
+IS_URGENT_AND_UNACCEPTED = and_(
+    Ticket.urgency == Urgency.URGENT,
+    Ticket.status.in_([TicketStatus.SUBMITTED, TicketStatus.DISPATCHED]),
+)
+# The timeout starts again when an accepted ticket is transferred or unassigned.
+UNACCEPTED_SINCE = case(
+    (Ticket.accepted_at.is_(None), Ticket.created_at), else_=Ticket.status_changed_at
+)
+
+
+def build_overdue_filter() -> ColumnElement[bool]:
+    timeout = timedelta(minutes=get_settings().urgent_accept_timeout_minutes)
+    return and_(IS_URGENT_AND_UNACCEPTED, get_current_time() - timeout >= UNACCEPTED_SINCE)
+
+
+def escalate_overdue_tickets() -> None:
+    """Mail administrators and equipment approvers about each overdue ticket, once."""
+    tickets = db.session.scalars(
+        select(Ticket)
+        .options(joinedload(Ticket.asset))
+        .where(build_overdue_filter(), Ticket.escalated_at.is_(None))
+        .with_for_update(key_share=True, of=Ticket, skip_locked=True)
+    ).all()
+    recipients = list_equipment_staff(Role.ADMIN, Role.APPROVER)
+    for ticket in tickets:
+        ticket.escalated_at = get_current_time()
+        enqueue_ticket_mail(recipients, ticket, "is overdue: nobody has accepted it")
+        publish_ticket_change(ticket)

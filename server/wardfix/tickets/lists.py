@@ -1,0 +1,119 @@
+"""The four ticket lists."""
+
+import re
+from dataclasses import dataclass
+from datetime import date
+from enum import StrEnum
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, or_, select
+
+from wardfix.accounts.models import User
+from wardfix.assets.models import Asset
+from wardfix.common.pagination import Page, SortKey, fetch_page
+from wardfix.common.search import build_search_filter
+from wardfix.settings.queries import get_day_start, get_next_day_start
+from wardfix.tickets.counts import count_required_actions
+from wardfix.tickets.models import IS_TICKET_OPEN, Ticket, TicketParticipant, TicketStatus, Urgency
+from wardfix.tickets.summaries import build_summary, select_summaries
+from wardfix.tickets.waiting import build_messages_filter, build_pending_filter
+
+# Nine digits always fit the integer column.
+TICKET_NUMBER_PATTERN = re.compile(r"#?([0-9]{1,9})")
+
+CREATION_SORT_KEY: SortKey = (Ticket.created_at, Ticket.ticket_number)
+PRIORITY_SORT_KEY: SortKey = (Ticket.urgency != Urgency.URGENT, *CREATION_SORT_KEY)
+
+
+class TicketView(StrEnum):
+    MESSAGES = "messages"
+    PENDING = "pending"
+    COMPLETED = "completed"
+    PROGRESS = "progress"
+
+
+SORT_KEYS: dict[TicketView, SortKey] = {
+    # Each status has one required action, so its group stays contiguous across pages.
+    TicketView.MESSAGES: (Ticket.status, *PRIORITY_SORT_KEY),
+    TicketView.PENDING: PRIORITY_SORT_KEY,
+    TicketView.COMPLETED: (TicketParticipant.closed_at, TicketParticipant.ticket_id),
+    TicketView.PROGRESS: CREATION_SORT_KEY,
+}
+
+
+@dataclass(frozen=True)
+class TicketQuery:
+    view: TicketView
+    limit: int
+    cursor: str | None = None
+    status: TicketStatus | None = None
+    is_open: bool | None = None
+    asset_id: UUID | None = None
+    start_date: date | None = None
+    end_date: date | None = None
+    search_query: str = ""
+
+
+def list_tickets(actor: User, query: TicketQuery) -> dict[str, Any]:
+    page = fetch_view_page(actor, query)
+    result: dict[str, Any] = {
+        "items": [build_summary(row) for row in page.items],
+        "next_cursor": page.next_cursor,
+    }
+    if query.view == TicketView.MESSAGES:
+        result["required_action_counts"] = count_required_actions(actor)
+    return result
+
+
+def fetch_view_page(actor: User, query: TicketQuery) -> Page:
+    statement = select_summaries(actor).where(*build_query_filters(query))
+    match query.view:
+        case TicketView.MESSAGES:
+            statement = statement.where(build_messages_filter(actor))
+        case TicketView.PENDING:
+            statement = statement.where(build_pending_filter(actor))
+        case TicketView.COMPLETED:
+            statement = statement.join(TicketParticipant).where(
+                TicketParticipant.user_id == actor.id
+            )
+    return fetch_page(
+        statement,
+        SORT_KEYS[query.view],
+        cursor=query.cursor,
+        limit=query.limit,
+        is_descending=query.view in (TicketView.COMPLETED, TicketView.PROGRESS),
+    )
+
+
+def build_query_filters(query: TicketQuery) -> list[ColumnElement[bool]]:
+    is_completed_view = query.view == TicketView.COMPLETED
+    date_column = TicketParticipant.closed_at if is_completed_view else Ticket.created_at
+    filters = []
+    if query.status:
+        filters.append(Ticket.status == query.status)
+    if query.is_open is not None:
+        filters.append(IS_TICKET_OPEN if query.is_open else ~IS_TICKET_OPEN)
+    if query.asset_id:
+        filters.append(Ticket.asset_id == query.asset_id)
+    if query.start_date:
+        filters.append(date_column >= get_day_start(query.start_date))
+    if query.end_date:
+        filters.append(date_column < get_next_day_start(query.end_date))
+    if query.search_query:
+        filters.append(build_ticket_search_filter(query.search_query))
+    return filters
+
+
+def build_ticket_search_filter(search_query: str) -> ColumnElement[bool]:
+    matches_asset = build_search_filter(Asset.search_text, search_query)
+    number_match = TICKET_NUMBER_PATTERN.fullmatch(search_query)
+    if number_match is None:
+        return matches_asset
+    matches_number = Ticket.ticket_number == int(number_match[1])
+    numbered_asset_id = select(Ticket.asset_id).where(matches_number).correlate(None)
+    # No index serves an OR across two tables. The second, implied condition is on assets alone.
+    return and_(
+        or_(matches_asset, matches_number),
+        or_(matches_asset, Asset.id == numbered_asset_id.scalar_subquery()),
+    )
