@@ -1,6 +1,8 @@
 """The production server. Override a value with GUNICORN_CMD_ARGS or a command-line flag."""
 
 import os
+import runpy
+from pathlib import Path
 
 wsgi_app = "wardfix:create_app()"
 bind = "127.0.0.1:8000"
@@ -9,3 +11,12 @@ workers = int(os.environ.get("WEB_CONCURRENCY", "2"))
 # queries block every other request.
 worker_class = "gevent"
 worker_connections = 2000
+# Open sockets never finish by themselves, so every shutdown lasts this many seconds.
+graceful_timeout = 10
+
+
+def on_starting(_server: object) -> None:
+    """Exit on an invalid environment; the master would otherwise respawn workers forever."""
+    # Importing the module by name would import the whole application, like preload_app.
+    module = runpy.run_path(str(Path(__file__).parent / "wardfix" / "environment.py"))
+    module["validate_environment"](os.environ)

@@ -8,9 +8,12 @@ from flask import Flask
 from flask_jwt_extended import JWTManager
 from flask_migrate import Migrate
 from flask_smorest import Api
+from werkzeug.middleware.proxy_fix import ProxyFix
 
 from wardfix.accounts import administration_routes, session_routes
+from wardfix.accounts import commands as account_commands
 from wardfix.accounts.authentication import authenticate_request
+from wardfix.accounts.rate_limits import configure_rate_limits
 from wardfix.action_summary import routes as action_summary_routes
 from wardfix.approvals import routes as approval_routes
 from wardfix.assets import routes as asset_routes
@@ -50,10 +53,13 @@ BLUEPRINTS = (
 def create_app(environment: Mapping[str, str] = os.environ) -> Flask:
     app = Flask(__name__, static_folder=None)
     app.config.from_mapping(load_config(environment))
+    proxy_count = app.config["TRUSTED_PROXY_COUNT"]
+    app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
 
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY), render_as_batch=False)
     JWTManager(app)
+    configure_rate_limits(app)
     configure_task_queue(app)
     configure_notifications(app)
 
@@ -62,6 +68,7 @@ def create_app(environment: Mapping[str, str] = os.environ) -> Flask:
     api.init_app(app)
     for blueprint in BLUEPRINTS:
         api.register_blueprint(blueprint)
+    app.register_blueprint(account_commands.blueprint)
 
     app.before_request(authenticate_request)
     register_error_handlers(app)

@@ -7,20 +7,14 @@ from typing import Any
 
 from sqlalchemy import make_url
 
-REQUIRED_VARIABLES = ("DATABASE_URL", "REDIS_URL", "SECRET_KEY", "MEDIA_DIRECTORY")
+from wardfix.environment import validate_environment
+
 MAX_JSON_BODY_BYTES = 1024 * 1024
 ACCESS_TOKEN_LIFETIME = timedelta(days=7)
 
 
-class ConfigurationError(RuntimeError):
-    pass
-
-
 def load_config(environment: Mapping[str, str]) -> dict[str, Any]:
-    missing_variables = [name for name in REQUIRED_VARIABLES if not environment.get(name)]
-    if missing_variables:
-        raise ConfigurationError(f"Environment variable not set: {', '.join(missing_variables)}")
-
+    validate_environment(environment)
     database_url = make_url(environment["DATABASE_URL"]).set(drivername="postgresql+psycopg")
     return {
         "SECRET_KEY": environment["SECRET_KEY"],
@@ -28,12 +22,16 @@ def load_config(environment: Mapping[str, str]) -> dict[str, Any]:
         "SQLALCHEMY_ENGINE_OPTIONS": {
             "pool_pre_ping": True,
             "pool_size": 10,
+            # Keeps password hashes and mailed setup codes out of logged exceptions.
+            "hide_parameters": True,
             "connect_args": {"connect_timeout": 5, "options": "-c timezone=UTC"},
         },
         "REDIS_URL": environment["REDIS_URL"],
         # Installations that share one Redis must not receive each other's tasks or events.
         "REDIS_KEY_PREFIX": f"wardfix:{database_url.database}:",
         "MEDIA_DIRECTORY": Path(environment["MEDIA_DIRECTORY"]).resolve(),
+        # With 0, X-Forwarded-For is ignored, so a client cannot choose its own address.
+        "TRUSTED_PROXY_COUNT": int(environment.get("TRUSTED_PROXY_COUNT") or 0),
         "MAX_CONTENT_LENGTH": MAX_JSON_BODY_BYTES,
         "JWT_ACCESS_TOKEN_EXPIRES": ACCESS_TOKEN_LIFETIME,
         **load_mail_config(environment),
@@ -50,12 +48,12 @@ def load_config(environment: Mapping[str, str]) -> dict[str, Any]:
 def load_mail_config(environment: Mapping[str, str]) -> dict[str, Any]:
     return {
         "MAIL_SERVER": environment.get("MAIL_SERVER"),
-        "MAIL_PORT": int(environment.get("MAIL_PORT", "25")),
+        "MAIL_PORT": int(environment.get("MAIL_PORT") or 25),
         "MAIL_USE_TLS": parse_flag(environment.get("MAIL_USE_TLS", "")),
         "MAIL_USE_SSL": parse_flag(environment.get("MAIL_USE_SSL", "")),
         "MAIL_USERNAME": environment.get("MAIL_USERNAME"),
         "MAIL_PASSWORD": environment.get("MAIL_PASSWORD"),
-        "MAIL_DEFAULT_SENDER": environment.get("MAIL_DEFAULT_SENDER", "wardfix@localhost"),
+        "MAIL_DEFAULT_SENDER": environment.get("MAIL_DEFAULT_SENDER") or "wardfix@localhost",
     }
 
 

@@ -14,6 +14,7 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("is_equipment_dept", sa.Boolean(), nullable=False),
+        sa.Column("created_by_id", sa.Uuid(), nullable=True),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_departments")),
     )
     op.create_index(
@@ -29,6 +30,7 @@ def upgrade() -> None:
         sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("attempt_count", sa.Integer(), nullable=False),
         sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("failed_at", sa.DateTime(timezone=True), nullable=True),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_outbox_mails")),
     )
     op.create_index(
@@ -36,7 +38,7 @@ def upgrade() -> None:
         "outbox_mails",
         ["next_attempt_at"],
         unique=False,
-        postgresql_where=sa.text("sent_at IS NULL"),
+        postgresql_where=sa.text("sent_at IS NULL AND failed_at IS NULL"),
     )
     op.create_table(
         "pm_digests",
@@ -71,9 +73,13 @@ def upgrade() -> None:
         sa.Column("email", sa.Text(), nullable=True),
         sa.Column("extension", sa.Text(), nullable=True),
         sa.Column("password_hash", sa.Text(), nullable=True),
+        sa.Column("created_by_id", sa.Uuid(), nullable=True),
         sa.CheckConstraint(
             "roles <@ ARRAY['dept_user', 'admin', 'engineer', 'approver']",
             name=op.f("ck_users_known_roles"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["created_by_id"], ["users.id"], name=op.f("fk_users_created_by_id")
         ),
         sa.ForeignKeyConstraint(
             ["department_id"], ["departments.id"], name=op.f("fk_users_department_id")
@@ -81,6 +87,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
     )
     op.create_index(op.f("ix_users_department_id"), "users", ["department_id"], unique=False)
+    op.create_index(
+        "ix_users_name", "users", [sa.literal_column("lower(name)"), "id"], unique=False
+    )
     op.create_index(
         "uq_users_account_name", "users", [sa.literal_column("lower(account_name)")], unique=True
     )
@@ -182,6 +191,21 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_pm_plan_batches")),
     )
+    op.create_table(
+        "setup_codes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("issued_by_id", sa.Uuid(), nullable=True),
+        sa.Column("nonce", sa.LargeBinary(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("remaining_attempt_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["issued_by_id"], ["users.id"], name=op.f("fk_setup_codes_issued_by_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_setup_codes_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_setup_codes")),
+    )
+    op.create_index(op.f("ix_setup_codes_user_id"), "setup_codes", ["user_id"], unique=False)
     op.create_table(
         "asset_codes",
         sa.Column("code", sa.Text(), nullable=False),

@@ -2,7 +2,8 @@ import pytest
 
 from tests.support.client import create_client
 from wardfix import create_app
-from wardfix.config import MAX_JSON_BODY_BYTES, REQUIRED_VARIABLES, ConfigurationError
+from wardfix.config import MAX_JSON_BODY_BYTES
+from wardfix.environment import REQUIRED_VARIABLES, ConfigurationError
 
 
 @pytest.mark.parametrize("variable_name", REQUIRED_VARIABLES)

@@ -18,6 +18,11 @@ UNSTORABLE_CHARACTER_PATTERN = re.compile("[\x00\ud800-\udfff]")
 AMOUNT_PATTERN = re.compile(r"^[0-9]+([.,][0-9]{1,2})?$")
 
 
+def validate_storable_text(text: str) -> None:
+    if UNSTORABLE_CHARACTER_PATTERN.search(text):
+        raise ValidationError("Must not contain NUL or unpaired surrogate characters.")
+
+
 class Text(fields.String):
     """Text typed by a user, loaded without surrounding white space."""
 
@@ -29,8 +34,7 @@ class Text(fields.String):
 
     def _deserialize(self, value: Any, attr: str | None, data: Any, **kwargs: Any) -> str:
         text = super()._deserialize(value, attr, data, **kwargs)
-        if UNSTORABLE_CHARACTER_PATTERN.search(text):
-            raise ValidationError("Must not contain NUL or unpaired surrogate characters.")
+        validate_storable_text(text)
         return text.strip()
 
 

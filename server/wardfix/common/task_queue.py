@@ -3,17 +3,16 @@
 from typing import Any
 
 from celery import Celery, Task
-from flask import Flask
+from flask import Flask, current_app
 from kombu import Producer
 
-from wardfix.common.database import run_after_commit
+from wardfix.common.publishing import (
+    REDIS_TIMEOUT_OPTIONS,
+    REDIS_TIMEOUT_SECONDS,
+    publish_after_commit,
+)
 
-# An unresponsive Redis must not hold up the request that publishes to it.
-REDIS_PUBLISH_TIMEOUT_SECONDS = 0.5
-REDIS_PUBLISH_OPTIONS = {
-    "socket_timeout": REDIS_PUBLISH_TIMEOUT_SECONDS,
-    "socket_connect_timeout": REDIS_PUBLISH_TIMEOUT_SECONDS,
-}
+BROKER_POOL_SIZE = 10
 
 
 class AppContextTask(Task):  # type: ignore[type-arg]
@@ -36,6 +35,10 @@ def configure_task_queue(app: Flask) -> None:
         task_reject_on_worker_lost=True,
         worker_prefetch_multiplier=1,
     )
+    # Celery's own pool shares the worker's transport options, which retry without a limit.
+    app.extensions["broker_pool"] = celery.connection_for_write(
+        transport_options={**REDIS_TIMEOUT_OPTIONS, "max_retries": 0}
+    ).Pool(BROKER_POOL_SIZE)
     celery.autodiscover_tasks(
         [
             "wardfix.accounts",
@@ -54,10 +57,10 @@ def enqueue_task(task: "Task[..., Any]", *args: str) -> None:
     The message is lost if Redis is unreachable, so every task also needs a periodic task that
     finds its unfinished work in the database.
     """
+    broker_pool = current_app.extensions["broker_pool"]
 
     def publish_task() -> None:
-        transport_options = {**REDIS_PUBLISH_OPTIONS, "max_retries": 0}
-        with celery.connection_for_write(transport_options=transport_options) as connection:
+        with broker_pool.acquire(block=True, timeout=REDIS_TIMEOUT_SECONDS) as connection:
             task.apply_async(args, producer=Producer(connection), retry=False)
 
-    run_after_commit(publish_task)
+    publish_after_commit(publish_task)

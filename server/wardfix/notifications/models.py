@@ -8,13 +8,19 @@ from wardfix.common.database import Base, CreationTime, UuidPrimaryKey
 
 class OutboxMail(Base):
     __tablename__ = "outbox_mails"
-    __table_args__ = (Index(None, "next_attempt_at", postgresql_where=text("sent_at IS NULL")),)
+    __table_args__ = (
+        Index(
+            None, "next_attempt_at", postgresql_where=text("sent_at IS NULL AND failed_at IS NULL")
+        ),
+    )
 
     id: Mapped[UuidPrimaryKey]
     recipient: Mapped[str]
     subject: Mapped[str]
+    # Emptied once the mail is sent or has failed, because it may hold a setup code.
     body: Mapped[str]
     created_at: Mapped[CreationTime]
     next_attempt_at: Mapped[CreationTime]
     attempt_count: Mapped[int] = mapped_column(default=0)
     sent_at: Mapped[datetime | None]
+    failed_at: Mapped[datetime | None]

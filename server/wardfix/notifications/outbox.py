@@ -6,7 +6,9 @@ from flask import current_app
 
 from wardfix.accounts.models import User
 from wardfix.common.database import db
+from wardfix.common.task_queue import enqueue_task
 from wardfix.notifications.models import OutboxMail
+from wardfix.notifications.tasks import deliver_outbox
 
 
 def is_mail_enabled() -> bool:
@@ -15,11 +17,12 @@ def is_mail_enabled() -> bool:
 
 def enqueue_mail(recipients: Iterable[User], subject: str, body: str) -> None:
     """Queue one plain-text mail for each active user in `recipients` who has an email address."""
-    if not is_mail_enabled():
-        return
     addresses = {user.email for user in recipients if user.active and user.email}
+    if not addresses or not is_mail_enabled():
+        return
     single_line_subject = " ".join(subject.split())
     db.session.add_all(
         OutboxMail(recipient=address, subject=single_line_subject, body=body)
         for address in sorted(addresses)
     )
+    enqueue_task(deliver_outbox)

@@ -1,13 +1,12 @@
 from flask import Flask
-from socketio import RedisManager
+from flask_mail import Mail
 
-from wardfix.common.task_queue import REDIS_PUBLISH_OPTIONS
+from wardfix.notifications.hub import SocketHub
+from wardfix.notifications.live_events import EventPublisher
 
 
 def configure_notifications(app: Flask) -> None:
-    app.extensions["event_publisher"] = RedisManager(
-        app.config["REDIS_URL"],
-        channel=f"{app.config['REDIS_KEY_PREFIX']}socketio",
-        write_only=True,
-        redis_options=REDIS_PUBLISH_OPTIONS,
-    )
+    Mail(app)
+    channel = f"{app.config['REDIS_KEY_PREFIX']}socketio"
+    app.extensions["event_publisher"] = EventPublisher(app.config["REDIS_URL"], channel)
+    app.extensions["socket_hub"] = SocketHub(app, channel)
