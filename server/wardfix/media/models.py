@@ -1,7 +1,7 @@
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey
+from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, literal_column, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from wardfix.common.database import Base, CreationTime, UuidPrimaryKey
@@ -40,6 +40,14 @@ class Photo(Base):
         ),
         CheckConstraint("(owner_type = 'ticket') = (photo_type IS NOT NULL)", name="photo_type"),
         CheckConstraint("(owner_type = 'asset_doc') = (doc_type IS NOT NULL)", name="doc_type"),
+        Index(None, "contract_key", "asset_id", postgresql_where=text("contract_key IS NOT NULL")),
+        Index(
+            "ix_photos_contract_no",
+            literal_column("lower(contract_no)").label("lowered_contract_no"),
+            postgresql_using="gin",
+            postgresql_ops={"lowered_contract_no": "gin_trgm_ops"},
+        ),
+        Index("ix_photos_pending_thumbnail", "at", postgresql_where=text("is_thumbnail_pending")),
     )
 
     id: Mapped[UuidPrimaryKey]
@@ -52,6 +60,16 @@ class Photo(Base):
     photo_type: Mapped[PhotoType | None]
     doc_type: Mapped[DocType | None]
     contract_no: Mapped[str | None]
+    # Equal for the documents of one contract, and NULL for other images. Unnumbered contract
+    # documents are grouped by asset and sort last.
+    contract_key: Mapped[str | None] = mapped_column(
+        Computed(
+            "CASE WHEN doc_type = 'contract' THEN"
+            " coalesce('numbered:' || lower(contract_no), 'unnumbered:' || asset_id::text) END",
+            persisted=True,
+        )
+    )
+    is_thumbnail_pending: Mapped[bool] = mapped_column(default=True)
     uploaded_by: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     at: Mapped[CreationTime]
 
