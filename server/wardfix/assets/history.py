@@ -1,6 +1,7 @@
 """Writes an asset's change history."""
 
 from collections.abc import Mapping
+from uuid import UUID
 
 from wardfix.accounts.models import User
 from wardfix.assets.models import Asset, AssetEvent, AssetEventType, AssetStatus
@@ -12,10 +13,15 @@ FieldChanges = Mapping[str, tuple[object, object]]
 
 
 def record_asset_event(
-    actor: User, asset: Asset, event_type: AssetEventType, changes: FieldChanges
+    actor: User,
+    asset: Asset,
+    event_type: AssetEventType,
+    changes: FieldChanges,
+    event_id: UUID | None = None,
 ) -> None:
     db.session.add(
         AssetEvent(
+            id=event_id,
             asset_id=asset.id,
             actor_id=actor.id,
             type=event_type,

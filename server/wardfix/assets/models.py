@@ -4,7 +4,7 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index
+from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -49,6 +49,7 @@ class Asset(Base):
         Index(None, "department_id", "name", "asset_no"),
         Index(None, "status", "name", "asset_no"),
         Index(None, "model"),
+        Index("ix_assets_serial_no", text("lower(serial_no)")),
         Index(
             None,
             "search_text",
@@ -95,6 +96,7 @@ class AssetCode(Base):
     """
 
     __tablename__ = "asset_codes"
+    __table_args__ = (Index("ix_asset_codes_unpadded_code", text("ltrim(code, '0')")),)
 
     code: Mapped[str] = mapped_column(primary_key=True)
     asset_id: Mapped[UUID] = mapped_column(ForeignKey("assets.id"), index=True)

@@ -3,14 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import (
-    ColumnElement,
-    RowMapping,
-    ScalarSelect,
-    SQLColumnExpression,
-    and_,
-    select,
-)
+from sqlalchemy import ColumnElement, ScalarSelect, SQLColumnExpression, and_, select
 
 from wardfix.accounts.models import Department, User
 from wardfix.accounts.permissions import build_department_filter
@@ -63,7 +56,7 @@ OPEN_TICKET_STATEMENT = select(
     Ticket.created_at,
     select_user_name(Ticket.reporter_id).label("reporter_name"),
     select_user_name(Ticket.assignee_id).label("assignee_name"),
-).where(IS_TICKET_OPEN)
+)
 
 
 def build_asset_filter(
@@ -88,10 +81,10 @@ def list_assets(actor: User, limit: int, cursor: str | None = None, **filters: A
     return fetch_page(statement, [Asset.name, Asset.asset_no], cursor=cursor, limit=limit)
 
 
-def get_asset_summary(asset_id: UUID) -> RowMapping:
-    return db.session.execute(ASSET_SUMMARY_STATEMENT.where(Asset.id == asset_id)).mappings().one()
-
-
-def find_open_ticket(asset_id: UUID) -> RowMapping | None:
-    statement = OPEN_TICKET_STATEMENT.where(Ticket.asset_id == asset_id)
-    return db.session.execute(statement).mappings().one_or_none()
+def get_asset_with_open_ticket(asset_id: UUID) -> dict[str, Any]:
+    summary = db.session.execute(ASSET_SUMMARY_STATEMENT.where(Asset.id == asset_id)).one()
+    open_ticket = None
+    if summary.open_ticket_id:
+        statement = OPEN_TICKET_STATEMENT.where(Ticket.id == summary.open_ticket_id)
+        open_ticket = db.session.execute(statement).mappings().one()
+    return {**summary._asdict(), "open_ticket": open_ticket}

@@ -1,5 +1,8 @@
+from typing import Any
+
 from marshmallow import fields, validate
 
+from wardfix.assets.codes import trim_code
 from wardfix.assets.models import AssetCategory, AssetStatus
 from wardfix.common.fields import Amount, CalendarDate, OptionalText, Text
 from wardfix.common.pagination import PageQuerySchema, PageSchema
@@ -7,6 +10,13 @@ from wardfix.common.schemas import CamelCaseSchema, IdempotentRequestSchema, Res
 from wardfix.tickets.models import RepairOutcome, TicketStatus, Urgency
 
 MANUAL_STATUSES = [AssetStatus.IN_USE.value, AssetStatus.IDLE.value]
+
+
+class Barcode(OptionalText):
+    """Trimmed like a scanned code, so that a barcode filled in by scanning matches later scans."""
+
+    def _deserialize(self, value: Any, attr: str | None, data: Any, **kwargs: Any) -> str:
+        return trim_code(super()._deserialize(value, attr, data, **kwargs))
 
 
 class AssetFilterSchema(CamelCaseSchema):
@@ -20,7 +30,7 @@ class AssetListQuerySchema(AssetFilterSchema, PageQuerySchema):
 
 
 class OptionalAssetFieldsSchema(CamelCaseSchema):
-    barcode = OptionalText()
+    barcode = Barcode()
     model = OptionalText()
     serial_no = OptionalText()
     manufacturer = OptionalText()
@@ -82,3 +92,7 @@ class AssetOpenTicketSchema(ResponseSchema):
     assignee_id = fields.UUID(allow_none=True)
     assignee_name = fields.String(allow_none=True)
     created_at = fields.AwareDateTime()
+
+
+class AssetWithOpenTicketSchema(AssetSummarySchema):
+    open_ticket = fields.Nested(AssetOpenTicketSchema, allow_none=True)
