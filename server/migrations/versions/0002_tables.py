@@ -175,6 +175,9 @@ def upgrade() -> None:
         postgresql_ops={"search_text": "gin_trgm_ops"},
     )
     op.create_index(
+        "ix_assets_serial_no", "assets", [sa.literal_column("lower(serial_no)")], unique=False
+    )
+    op.create_index(
         op.f("ix_assets_status_name_asset_no"),
         "assets",
         ["status", "name", "asset_no"],
@@ -214,6 +217,12 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("code", name=op.f("pk_asset_codes")),
     )
     op.create_index(op.f("ix_asset_codes_asset_id"), "asset_codes", ["asset_id"], unique=False)
+    op.create_index(
+        "ix_asset_codes_unpadded_code",
+        "asset_codes",
+        [sa.literal_column("ltrim(code, '0')")],
+        unique=False,
+    )
     op.create_table(
         "asset_events",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -501,6 +510,16 @@ def upgrade() -> None:
             nullable=True,
         ),
         sa.Column("contract_no", sa.Text(), nullable=True),
+        sa.Column(
+            "contract_key",
+            sa.Text(),
+            sa.Computed(
+                "CASE WHEN doc_type = 'contract' THEN coalesce('numbered:' || lower(contract_no), 'unnumbered:' || asset_id::text) END",
+                persisted=True,
+            ),
+            nullable=True,
+        ),
+        sa.Column("is_thumbnail_pending", sa.Boolean(), nullable=False),
         sa.Column("uploaded_by", sa.Uuid(), nullable=False),
         sa.Column("at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint(
@@ -522,6 +541,28 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_photos")),
     )
     op.create_index(op.f("ix_photos_asset_id"), "photos", ["asset_id"], unique=False)
+    op.create_index(
+        op.f("ix_photos_contract_key_asset_id"),
+        "photos",
+        ["contract_key", "asset_id"],
+        unique=False,
+        postgresql_where=sa.text("contract_key IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_photos_contract_no",
+        "photos",
+        [sa.literal_column("lower(contract_no)").label("lowered_contract_no")],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"lowered_contract_no": "gin_trgm_ops"},
+    )
+    op.create_index(
+        "ix_photos_pending_thumbnail",
+        "photos",
+        ["at"],
+        unique=False,
+        postgresql_where=sa.text("is_thumbnail_pending"),
+    )
     op.create_index(
         op.f("ix_photos_scrap_request_id"), "photos", ["scrap_request_id"], unique=False
     )
