@@ -2,7 +2,7 @@
 
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
-from datetime import date
+from datetime import date, datetime
 from decimal import Decimal
 from tempfile import TemporaryDirectory, TemporaryFile
 
@@ -15,7 +15,13 @@ XLSX_MEDIA_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.s
 BINARY_SCHEMA = {"type": "string", "format": "binary"}
 
 CellValue = str | int | Decimal | date | None
-NUMBER_FORMATS = {str: "@", int: "0", Decimal: "#,##0.00", date: "yyyy-mm-dd"}
+NUMBER_FORMATS = {
+    str: "@",
+    int: "0",
+    Decimal: "#,##0.00",
+    date: "yyyy-mm-dd",
+    datetime: "yyyy-mm-dd hh:mm",
+}
 
 
 @dataclass(frozen=True)
