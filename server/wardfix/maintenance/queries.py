@@ -1,0 +1,172 @@
+"""Reads maintenance plans and tasks, each as one flat row."""
+
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Select, and_, case, func, not_, select
+from sqlalchemy.orm import aliased
+
+from wardfix.accounts.models import Department, Role, User
+from wardfix.accounts.permissions import (
+    build_department_filter,
+    require_equipment_staff,
+    require_role,
+)
+from wardfix.assets.models import Asset, AssetStatus
+from wardfix.common.database import db
+from wardfix.common.errors import NotFoundError
+from wardfix.common.pagination import Page, fetch_page
+from wardfix.common.search import build_search_filter
+from wardfix.maintenance.models import IS_TASK_DONE, IS_TASK_OPEN, PmPlan, PmTask, PmTaskStatus
+from wardfix.maintenance.permissions import build_closable_filter, build_visibility_filter
+from wardfix.settings.queries import get_today
+from wardfix.tickets.models import Ticket
+
+IS_ASSET_MAINTAINABLE = Asset.status != AssetStatus.SCRAPPED
+
+ASSET_COLUMNS = (
+    Asset.asset_no,
+    Asset.name.label("asset_name"),
+    Asset.model.label("asset_model"),
+    Asset.asset_category,
+    Asset.is_high_risk,
+    Department.name.label("department_name"),
+    Asset.location,
+)
+
+Assignee = aliased(User)
+ClosingEngineer = aliased(User)
+
+
+def list_plans(
+    actor: User, query: str, asset_id: UUID | None = None, active: bool | None = None, **paging: Any
+) -> Page:
+    require_equipment_staff(actor)
+    statement = select_plans().where(
+        IS_ASSET_MAINTAINABLE, build_search_filter(Asset.search_text, query)
+    )
+    if asset_id is not None:
+        statement = statement.where(PmPlan.asset_id == asset_id)
+    if active is not None:
+        statement = statement.where(PmPlan.active == active)
+    return fetch_page(statement, [Asset.name, Asset.id, PmPlan.id], **paging)
+
+
+def get_plan(actor: User, plan_id: UUID) -> dict[str, Any]:
+    row = db.session.execute(select_plans().where(PmPlan.id == plan_id)).mappings().one_or_none()
+    if row is None or not actor.is_equipment_staff:
+        raise NotFoundError("pm_plan_not_found", f"No visible plan has id {plan_id}.")
+    return dict(row)
+
+
+def select_plans() -> Select[*tuple[Any, ...]]:
+    open_task_id = select(PmTask.id).where(PmTask.plan_id == PmPlan.id, IS_TASK_OPEN)
+    return (
+        select(
+            *PmPlan.__table__.columns,
+            *ASSET_COLUMNS,
+            Assignee.name.label("assignee_name"),
+            open_task_id.label("open_task_id"),
+            and_(PmPlan.active, PmPlan.next_due < get_today()).label("is_overdue"),
+        )
+        .join_from(PmPlan, Asset, Asset.id == PmPlan.asset_id)
+        .join(Department, Department.id == Asset.department_id)
+        .outerjoin(Assignee, Assignee.id == PmPlan.assignee_id)
+    )
+
+
+def list_asset_models(actor: User, query: str, **paging: Any) -> Page:
+    """List the models of which at least one asset matches `query`, counting all their assets."""
+    require_role(actor, Role.ADMIN)
+    statement = (
+        select(
+            Asset.model,
+            func.mode().within_group(Asset.name).label("asset_name"),
+            func.mode().within_group(Asset.asset_category).label("asset_category"),
+            func.count().label("asset_count"),
+        )
+        .where(Asset.model.is_not(None), IS_ASSET_MAINTAINABLE)
+        .group_by(Asset.model)
+    )
+    if query:
+        matching_asset = aliased(Asset)
+        matching_models = select(matching_asset.model).where(
+            build_search_filter(matching_asset.search_text, query)
+        )
+        statement = statement.where(Asset.model.in_(matching_models))
+    return fetch_page(statement, [Asset.model], **paging)
+
+
+def list_tasks(
+    actor: User,
+    status: PmTaskStatus,
+    plan_id: UUID | None = None,
+    asset_id: UUID | None = None,
+    can_close: bool | None = None,
+    **paging: Any,
+) -> Page:
+    statement = select_visible_tasks(actor)
+    if plan_id is not None:
+        statement = statement.where(PmTask.plan_id == plan_id)
+    if asset_id is not None:
+        statement = statement.where(PmTask.asset_id == asset_id)
+    if can_close is not None:
+        is_closable = build_closable_filter(actor)
+        statement = statement.where(is_closable if can_close else not_(is_closable))
+    if status == PmTaskStatus.DUE:
+        return fetch_page(statement.where(IS_TASK_OPEN), [PmTask.due_date, PmTask.id], **paging)
+    return fetch_page(
+        statement.where(IS_TASK_DONE), [PmTask.done_at, PmTask.id], is_descending=True, **paging
+    )
+
+
+def get_task(actor: User, task_id: UUID) -> dict[str, Any]:
+    statement = select_visible_tasks(actor).where(PmTask.id == task_id)
+    row = db.session.execute(statement).mappings().one_or_none()
+    if row is None:
+        raise build_task_not_found_error(task_id)
+    return dict(row)
+
+
+def build_task_not_found_error(task_id: UUID) -> NotFoundError:
+    return NotFoundError("pm_task_not_found", f"No visible task has id {task_id}.")
+
+
+def select_visible_tasks(actor: User) -> Select[*tuple[Any, ...]]:
+    today = get_today()
+    # A ticket of the asset's previous owner is not visible to its current owner.
+    is_visible_ticket = and_(
+        Ticket.id == PmTask.ticket_id, build_department_filter(actor, Ticket.department_id)
+    )
+    return (
+        select(
+            PmTask.id,
+            PmTask.plan_id,
+            PmTask.asset_id,
+            PmTask.status,
+            PmTask.due_date,
+            PmTask.assignee_id,
+            PmTask.checklist,
+            PmTask.results,
+            PmTask.note,
+            PmTask.done_at,
+            PmTask.done_by,
+            *ASSET_COLUMNS,
+            PmPlan.interval_days,
+            case((PmPlan.active, PmPlan.next_due)).label("next_due"),
+            (PmTask.due_date - today).label("days_until_due"),
+            and_(IS_TASK_OPEN, PmTask.due_date < today).label("is_overdue"),
+            build_closable_filter(actor).label("can_close"),
+            Assignee.name.label("assignee_name"),
+            ClosingEngineer.name.label("done_by_name"),
+            Ticket.id.label("ticket_id"),
+            Ticket.ticket_number,
+        )
+        .join_from(PmTask, PmPlan, PmPlan.id == PmTask.plan_id)
+        .join(Asset, Asset.id == PmTask.asset_id)
+        .join(Department, Department.id == Asset.department_id)
+        .outerjoin(Assignee, Assignee.id == PmTask.assignee_id)
+        .outerjoin(ClosingEngineer, ClosingEngineer.id == PmTask.done_by)
+        .outerjoin(Ticket, is_visible_ticket)
+        .where(build_visibility_filter(actor))
+    )
