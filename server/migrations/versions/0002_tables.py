@@ -460,6 +460,24 @@ def upgrade() -> None:
         postgresql_where=sa.text("status NOT IN ('closed', 'cancelled')"),
     )
     op.create_index(
+        "ix_tickets_statistics",
+        "tickets",
+        ["closed_at"],
+        unique=False,
+        postgresql_include=[
+            "department_id",
+            "asset_id",
+            "assignee_id",
+            "created_at",
+            "accepted_at",
+            "repaired_at",
+            "fault_category",
+            "total_cost",
+            "labor_hours",
+        ],
+        postgresql_where=sa.text("status = 'closed'"),
+    )
+    op.create_index(
         op.f("ix_tickets_status_created_at_ticket_number"),
         "tickets",
         ["status", "created_at", "ticket_number"],
@@ -614,6 +632,13 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'due'"),
     )
     op.create_index(op.f("ix_pm_tasks_plan_id"), "pm_tasks", ["plan_id"], unique=False)
+    op.create_index(
+        "ix_pm_tasks_statistics",
+        "pm_tasks",
+        ["due_date"],
+        unique=False,
+        postgresql_include=["asset_id", "done_at"],
+    )
     op.create_index(
         "uq_pm_tasks_open_plan",
         "pm_tasks",
