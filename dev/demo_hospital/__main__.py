@@ -7,6 +7,7 @@ from sqlalchemy import select
 
 from demo_hospital.assets import seed_assets
 from demo_hospital.people import seed_people
+from demo_hospital.tickets import seed_tickets
 from wardfix import create_app
 from wardfix.accounts.models import User
 from wardfix.common.database import db
@@ -20,6 +21,7 @@ def seed_demo_hospital() -> None:
         return
     seed_people()
     seed_assets(Random(RANDOM_SEED))
+    seed_tickets(Random(RANDOM_SEED))
     db.session.commit()
     print("Seeded the demo hospital.")
 
