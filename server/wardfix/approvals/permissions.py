@@ -69,12 +69,6 @@ def build_decidable_filter(actor: User) -> ColumnElement[bool]:
     )
 
 
-def build_missing_approver_filter() -> ColumnElement[bool]:
-    """Match the pending requests that no active user can decide."""
-    approvers = select_approvers(AssetRequest.from_dept_id, AssetRequest.requester_id)
-    return and_(IS_REQUEST_PENDING, ~approvers.correlate(AssetRequest).exists())
-
-
 def list_approvers(request: AssetRequest) -> list[User]:
     """Return the users who can decide `request`, those of the asset's department first."""
     statement = select_approvers(request.from_dept_id, request.requester_id)
