@@ -6,7 +6,7 @@ from typing import Any
 from sqlalchemy import Row, func, select
 from sqlalchemy.dialects.postgresql import insert
 
-from wardfix.accounts.models import Role, User
+from wardfix.accounts.models import User
 from wardfix.common.clock import get_current_time
 from wardfix.common.database import db
 from wardfix.maintenance.models import PmDigest, PmTask
@@ -14,6 +14,7 @@ from wardfix.maintenance.permissions import build_closable_filter
 from wardfix.maintenance.queries import select_visible_tasks
 from wardfix.notifications.outbox import enqueue_mail
 from wardfix.settings.queries import get_time_zone
+from wardfix.tickets.assignment import IS_ACTIVE_ENGINEER
 
 DIGEST_LOCAL_TIME = time(7)
 MAX_LISTED_TASK_COUNT = 50
@@ -21,9 +22,7 @@ MAX_LISTED_TASK_COUNT = 50
 
 def enqueue_daily_digests() -> None:
     """Queue the mails on the first call of a hospital-local day at or after `DIGEST_LOCAL_TIME`."""
-    engineers = db.session.scalars(
-        select(User).where(User.active, User.roles.contains([Role.ENGINEER]))
-    ).all()
+    engineers = db.session.scalars(select(User).where(IS_ACTIVE_ENGINEER)).all()
     # Before `flask init-hospital` there is no settings row to take the time zone from.
     if not engineers:
         return

@@ -1,9 +1,10 @@
 """Creates, edits, pauses and resumes maintenance plans."""
 
+from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, func, insert, literal, select
+from sqlalchemy import ARRAY, SQLColumnExpression, Uuid, any_, exists, func, insert, literal, select
 
 from wardfix.accounts.models import Role, User
 from wardfix.accounts.permissions import require_role
@@ -14,6 +15,10 @@ from wardfix.common.errors import ConflictError, InvalidInputError
 from wardfix.common.idempotency import find_repeated_record
 from wardfix.maintenance.models import IS_TASK_OPEN, PmPlan, PmPlanBatch, PmTask
 from wardfix.maintenance.queries import IS_ASSET_MAINTAINABLE, get_plan
+from wardfix.tickets.assignment import lock_active_engineer
+
+# One array parameter holds any number of ids, while an IN list is limited to 65,535.
+UUID_ARRAY = ARRAY(Uuid())
 
 
 def create_plan(
@@ -71,52 +76,52 @@ def create_plan_batch(
     if batch := find_repeated_record(PmPlanBatch, request_id, PmPlanBatch.created_by, actor.id):
         return batch
     lock_assignee(schedule.get("assignee_id"))
-    is_of_model = (Asset.model == model) & IS_ASSET_MAINTAINABLE
     asset_ids = db.session.scalars(
-        select(Asset.id).where(is_of_model).order_by(Asset.id).with_for_update(key_share=True)
+        select(Asset.id)
+        .where(Asset.model == model, IS_ASSET_MAINTAINABLE)
+        .order_by(Asset.id)
+        .with_for_update(key_share=True)
     ).all()
     if not asset_ids:
-        raise InvalidInputError({"model": ["No asset that is not scrapped has this model."]})
+        raise InvalidInputError({"model": ["Must be the model of an asset that is not scrapped."]})
 
-    has_equal_plan = exists().where(
-        PmPlan.asset_id == Asset.id,
-        PmPlan.interval_days == schedule["interval_days"],
-        PmPlan.checklist == schedule["checklist"],
-    )
-    created_count = insert_plans(is_of_model & ~has_equal_plan, created_by=actor.id, **schedule)
+    plan_ids = insert_missing_plans(asset_ids, created_by=actor.id, **schedule)
+    insert_open_tasks(plan_ids)
     batch = PmPlanBatch(
         id=request_id,
         created_by=actor.id,
-        created_count=created_count,
-        skipped_count=len(asset_ids) - created_count,
+        created_count=len(plan_ids),
+        skipped_count=len(asset_ids) - len(plan_ids),
     )
     db.session.add(batch)
     return batch
 
 
-def insert_plans(asset_filter: ColumnElement[bool], **plan_values: Any) -> int:
-    """Insert a plan and its open task per matching asset in one statement. Return the count."""
+def insert_missing_plans(asset_ids: Sequence[UUID], **plan_values: Any) -> Sequence[UUID]:
+    has_equal_plan = exists().where(
+        PmPlan.asset_id == Asset.id,
+        PmPlan.interval_days == plan_values["interval_days"],
+        PmPlan.checklist == plan_values["checklist"],
+    )
     constants = [literal(value, getattr(PmPlan, name).type) for name, value in plan_values.items()]
-    plans = (
-        insert(PmPlan)
-        .from_select(
-            ["id", "asset_id", *plan_values],
-            select(func.gen_random_uuid(), Asset.id, *constants).where(asset_filter),
-        )
-        .returning(
-            PmPlan.id, PmPlan.asset_id, PmPlan.next_due, PmPlan.assignee_id, PmPlan.checklist
-        )
-        .cte()
+    rows = select(func.gen_random_uuid(), Asset.id, *constants).where(
+        Asset.id == any_(literal(asset_ids, UUID_ARRAY)), ~has_equal_plan
     )
-    task_ids = db.session.scalars(
-        insert(PmTask)
-        .from_select(
-            ["id", "plan_id", "asset_id", "due_date", "assignee_id", "checklist"],
-            select(func.gen_random_uuid(), plans),
-        )
-        .returning(PmTask.id)
-    )
-    return len(task_ids.all())
+    statement = insert(PmPlan).from_select(["id", "asset_id", *plan_values], rows)
+    return db.session.scalars(statement.returning(PmPlan.id)).all()
+
+
+def insert_open_tasks(plan_ids: Sequence[UUID]) -> None:
+    columns: dict[str, SQLColumnExpression[Any]] = {
+        "id": func.gen_random_uuid(),
+        "plan_id": PmPlan.id,
+        "asset_id": PmPlan.asset_id,
+        "due_date": PmPlan.next_due,
+        "assignee_id": PmPlan.assignee_id,
+        "checklist": PmPlan.checklist,
+    }
+    rows = select(*columns.values()).where(PmPlan.id == any_(literal(plan_ids, UUID_ARRAY)))
+    db.session.execute(insert(PmTask).from_select(list(columns), rows))
 
 
 def lock_maintainable_asset(actor: User, asset_id: UUID) -> None:
@@ -129,10 +134,5 @@ def lock_assignee(assignee_id: UUID | None) -> None:
 
     Call it before locking assets: a deactivation also locks the user first.
     """
-    if assignee_id is None:
-        return
-    statement = select(User.id).where(
-        User.id == assignee_id, User.active, User.roles.contains([Role.ENGINEER])
-    )
-    if db.session.scalar(statement.with_for_update(read=True)) is None:
-        raise InvalidInputError({"assigneeId": ["Must be an active engineer."]})
+    if assignee_id is not None and lock_active_engineer(assignee_id) is None:
+        raise InvalidInputError({"assigneeId": ["Must be the id of an active engineer."]})
