@@ -103,6 +103,29 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_access_tokens_user_id"), "access_tokens", ["user_id"], unique=False)
     op.create_table(
+        "asset_imports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("queued", "running", "succeeded", "failed", name="assetimportstatus"),
+            nullable=False,
+        ),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("content", sa.LargeBinary(), nullable=True),
+        sa.Column("options", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("result", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.CheckConstraint(
+            "(content IS NOT NULL) = (status IN ('queued', 'running'))",
+            name=op.f("ck_asset_imports_content"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["created_by"], ["users.id"], name=op.f("fk_asset_imports_created_by")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_asset_imports")),
+    )
+    op.create_table(
         "assets",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("asset_no", sa.Text(), nullable=False),

@@ -1,0 +1,133 @@
+"""The steps of an asset import, shared by the Celery job and the command line."""
+
+from collections.abc import Callable, Iterator
+from dataclasses import dataclass, field
+from itertools import islice
+from typing import NamedTuple
+from uuid import UUID
+
+from psycopg.errors import UniqueViolation
+from sqlalchemy import func, select
+from sqlalchemy.exc import IntegrityError
+
+from wardfix.common.database import db
+from wardfix.inventory.importing import columns, limits, staging, writes
+from wardfix.inventory.importing.checks import check_staged_rows
+from wardfix.inventory.importing.departments import DepartmentResolver
+from wardfix.inventory.importing.rows import ParsedRow, RowParser, read_data_rows, read_filled_rows
+from wardfix.inventory.importing.summary import summarize_staged_rows
+from wardfix.inventory.importing.tables import Row, Table, create_file_error, open_table
+from wardfix.inventory.importing.types import (
+    ImportErrorCode,
+    ImportFileError,
+    ImportOptions,
+    ImportResult,
+)
+
+BATCH_ROW_COUNT = 2000
+IMPORT_LOCK_NAME = "asset_import"
+
+
+class Batch(NamedTuple):
+    first_row_number: int
+    last_row_number: int
+    row_count: int
+
+
+@dataclass
+class AssetImporter:
+    options: ImportOptions
+    # None on the command line.
+    actor_id: UUID | None
+    report_progress: Callable[[ImportResult], None]
+    result: ImportResult = field(default_factory=ImportResult)
+
+    def import_file(self, content: bytes) -> ImportResult:
+        """Import `content` in the caller's transaction. A failed import writes nothing."""
+        try:
+            with db.session.begin_nested():
+                batches = self.stage_file(content)
+                self.check_rows()
+                if not self.options.dry_run:
+                    self.save_rows(batches)
+        except ImportFileError as error:
+            self.result.set_error(error)
+            if not self.options.dry_run:
+                self.result.created_count = self.result.updated_count = 0
+                self.result.saved_row_count = 0
+        return self.result
+
+    def stage_file(self, content: bytes) -> list[Batch]:
+        with open_table(content, self.options.sheet_name) as table:
+            self.result.sheet_names = table.sheet_names
+            self.result.sheet_name = table.sheet_name
+            header_row = self.read_header(table)
+            self.count_rows(read_data_rows(table, header_row))
+            columns.check_columns(self.result.columns, self.options.column_mapping)
+
+            _, titles = header_row
+            parser = RowParser(self.result.columns, len(titles), self.options)
+            parser.detect_notations(read_data_rows(table, header_row))
+            return self.stage_rows(map(parser.parse_row, read_data_rows(table, header_row)))
+
+    def read_header(self, table: Table) -> Row:
+        first_rows = list(islice(read_filled_rows(table), limits.HEADER_SEARCH_ROW_COUNT))
+        if not first_rows:
+            raise create_file_error(ImportErrorCode.NO_ROWS)
+        header_row = columns.find_header_row(first_rows)
+        self.result.header_row_number, titles = header_row
+        samples = list(islice(read_data_rows(table, header_row), limits.HEADER_SEARCH_ROW_COUNT))
+        self.result.columns = columns.build_columns(titles, samples, self.options.column_mapping)
+        self.result.missing_fields = columns.list_missing_fields(self.result.columns)
+        return header_row
+
+    def count_rows(self, rows: Iterator[Row]) -> None:
+        row_count = sum(1 for _ in islice(rows, limits.MAX_ROW_COUNT + 1))
+        if row_count == 0:
+            raise create_file_error(ImportErrorCode.NO_ROWS)
+        if row_count > limits.MAX_ROW_COUNT:
+            raise create_file_error(ImportErrorCode.TOO_MANY_ROWS)
+        self.result.total_row_count = row_count
+        self.report_progress(self.result)
+
+    def stage_rows(self, parsed_rows: Iterator[ParsedRow]) -> list[Batch]:
+        if not self.options.dry_run:
+            # Imports run one at a time, so that each sees what the previous one created.
+            lock_key = func.hashtextextended(IMPORT_LOCK_NAME, 0)
+            db.session.execute(select(func.pg_advisory_xact_lock(lock_key)))
+        staging.create_staging_tables()
+        departments = DepartmentResolver()
+        batches = []
+        while rows := list(islice(parsed_rows, BATCH_ROW_COUNT)):
+            staging.stage_rows(rows, departments)
+            batches.append(Batch(rows[0].row_number, rows[-1].row_number, len(rows)))
+            self.result.processed_row_count += len(rows)
+            self.report_progress(self.result)
+        return batches
+
+    def check_rows(self) -> None:
+        staging.match_existing_assets()
+        staging.analyze_staging_tables()
+        check_staged_rows(self.options.create_departments)
+        summarize_staged_rows(self.result)
+
+        department_count = len(self.result.unknown_departments)
+        if self.options.create_departments and department_count > limits.MAX_NEW_DEPARTMENT_COUNT:
+            message = f"File names more than {limits.MAX_NEW_DEPARTMENT_COUNT} new departments."
+            raise ImportFileError(ImportErrorCode.TOO_MANY_DEPARTMENTS, message)
+        if self.result.invalid_row_count and not self.options.skip_invalid_rows:
+            message = f"Invalid rows: {self.result.invalid_row_count}; skipInvalidRows is not set."
+            raise ImportFileError(ImportErrorCode.INVALID_ROWS, message)
+
+    def save_rows(self, batches: list[Batch]) -> None:
+        try:
+            writes.create_unknown_departments()
+            for batch in batches:
+                writes.save_batch(self.actor_id, batch.first_row_number, batch.last_row_number)
+                self.result.saved_row_count += batch.row_count
+                self.report_progress(self.result)
+        except IntegrityError as error:
+            if not isinstance(error.orig, UniqueViolation):
+                raise
+            message = "Another request took an asset code or department name during the import."
+            raise ImportFileError(ImportErrorCode.CONCURRENT_CHANGE, message) from error
