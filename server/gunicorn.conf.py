@@ -13,6 +13,8 @@ worker_class = "gevent"
 worker_connections = 2000
 # Open sockets never finish by themselves, so every shutdown lasts this many seconds.
 graceful_timeout = 10
+# The default path is shared by every instance and needs a writable home directory.
+control_socket_disable = True
 
 
 def on_starting(_server: object) -> None:

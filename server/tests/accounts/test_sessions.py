@@ -1,18 +1,18 @@
+from datetime import timedelta
+
+import pytest
+import time_machine
+
+from tests.support.accounts import PASSWORD, create_user_with_password, sign_in
 from tests.support.client import create_client
-from tests.support.database import capture_statements
-from tests.support.factories import UserFactory
-from wardfix.accounts.passwords import hash_password
-
-PASSWORD = "correct-password"
-
-
-def sign_in(account_name, password):
-    body = {"accountName": account_name, "password": password}
-    return create_client().post("/auth/login", json=body)
+from tests.support.database import capture_statements, count_rows
+from wardfix.accounts.models import AccessToken
+from wardfix.accounts.tasks import delete_expired_credentials
+from wardfix.common.clock import get_current_time
 
 
 def test_sign_in_ignores_the_letter_case_of_the_account_name():
-    user = UserFactory(account_name="g.okafor", password_hash=hash_password(PASSWORD))
+    user = create_user_with_password(account_name="g.okafor")
 
     response = sign_in("G.Okafor", PASSWORD)
 
@@ -20,7 +20,7 @@ def test_sign_in_ignores_the_letter_case_of_the_account_name():
 
 
 def test_wrong_password_and_unknown_account_get_the_same_reply():
-    UserFactory(account_name="g.okafor", password_hash=hash_password(PASSWORD))
+    create_user_with_password(account_name="g.okafor")
 
     wrong_password = sign_in("g.okafor", "wrong-password")
     unknown_account = sign_in("nobody", PASSWORD)
@@ -51,3 +51,42 @@ def test_profile_and_settings_load_in_one_statement(nurse):
 
     assert response.json["settings"]["approvalCostLimit"] == "5000.00"
     assert len(statements) == 1
+
+
+def test_deactivated_user_cannot_sign_in():
+    user = create_user_with_password(active=False)
+
+    assert sign_in(user.account_name, PASSWORD).status_code == 401
+
+
+def test_user_without_a_password_cannot_sign_in(nurse):
+    assert sign_in(nurse.account_name, PASSWORD).status_code == 401
+
+
+@pytest.mark.parametrize(
+    "suffix", ["\x00", "\ud800", "x" * 1_000_000], ids=["nul", "surrogate", "1mb"]
+)
+def test_sign_in_refuses_an_unusable_password_as_invalid_input(suffix):
+    user = create_user_with_password()
+
+    response = sign_in(user.account_name, PASSWORD + suffix)
+
+    assert list(response.json["fieldErrors"]) == ["password"]
+
+
+def test_token_expires_after_seven_days(nurse):
+    client = create_client(nurse)
+
+    with time_machine.travel(get_current_time() + timedelta(days=7, seconds=1)):
+        assert client.get("/me").status_code == 401
+
+
+def test_cleanup_deletes_only_expired_tokens(nurse):
+    with time_machine.travel(get_current_time() - timedelta(days=8)):
+        create_client(nurse)
+    current_client = create_client(nurse)
+
+    delete_expired_credentials()
+
+    assert count_rows(AccessToken) == 1
+    assert current_client.get("/me").status_code == 200

@@ -1,0 +1,40 @@
+"""HTTP and Socket.IO clients of a server from `run_gunicorn`."""
+
+from contextlib import contextmanager
+
+import requests
+import socketio
+
+from tests.support.client import create_client
+
+# The app's own request timeout.
+REQUEST_TIMEOUT_SECONDS = 15
+
+
+def post_json(server, path, body, user=None, headers=None):
+    headers = dict(headers or {})
+    if user is not None:
+        headers["Authorization"] = f"Bearer {create_client(user).access_token}"
+    return requests.post(
+        server.url + path, json=body, headers=headers, timeout=REQUEST_TIMEOUT_SECONDS
+    )
+
+
+def post_report(server, reporter, asset):
+    body = {"assetId": str(asset.id), "description": "Display is blank.", "urgency": "normal"}
+    return post_json(server, "/tickets", body, reporter)
+
+
+@contextmanager
+def connect_socket(server, auth):
+    """Yield a connected client, whose `events` collects each event as `(name, payload)`."""
+    client = socketio.Client(reconnection=False, handle_sigint=False)
+    client.events = []
+    client.on("*", lambda name, payload: client.events.append((name, payload)))
+    client.connect(
+        server.url, auth=auth, transports=["websocket"], wait_timeout=REQUEST_TIMEOUT_SECONDS
+    )
+    try:
+        yield client
+    finally:
+        client.disconnect()
