@@ -27,7 +27,7 @@ def test_invalid_variable_is_refused_by_name(environment, name, value):
     "command",
     [
         "flask --app wardfix db upgrade",
-        f"gunicorn --bind={HOST}:0",
+        f"gunicorn --bind={HOST}:0 --log-level=warning",
         "celery -A wardfix.worker worker",
     ],
 )

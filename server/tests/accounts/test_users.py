@@ -6,9 +6,10 @@ import pytest
 from tests.support.accounts import set_password
 from tests.support.client import create_client, run_concurrently
 from tests.support.database import capture_statements, count_rows
-from tests.support.factories import UserFactory
+from tests.support.factories import TicketFactory, UserFactory
 from wardfix.accounts.models import Role, User
 from wardfix.notifications.models import OutboxMail
+from wardfix.tickets.models import TicketStatus
 
 
 @pytest.fixture
@@ -143,6 +144,34 @@ def test_tokens_stay_revoked_after_reactivation(client, nurse):
     client.patch(f"/users/{nurse.id}", json={"active": True})
 
     assert nurse_client.get("/me").status_code == 401
+
+
+@pytest.mark.parametrize(
+    ("changes", "expected_status"),
+    [
+        ({"active": False}, "submitted"),
+        ({"roles": ["approver"]}, "submitted"),
+        ({"roles": ["approver", "engineer"]}, "dispatched"),
+    ],
+)
+def test_tickets_return_to_dispatch_when_their_engineer_is_removed(
+    client, engineer, changes, expected_status
+):
+    ticket = TicketFactory(status=TicketStatus.DISPATCHED, assignee=engineer)
+
+    client.patch(f"/users/{engineer.id}", json=changes)
+
+    assert client.get(f"/tickets/{ticket.id}").json["status"] == expected_status
+
+
+def test_deactivation_unassigns_maintenance_tasks(client, engineer, asset):
+    plan = {"intervalDays": 30, "checklist": ["Test the alarm"], "nextDue": "2030-01-01"}
+    client.post("/pm-plans", json={**plan, "assetId": asset.id, "assigneeId": engineer.id})
+
+    client.patch(f"/users/{engineer.id}", json={"active": False})
+
+    [task] = client.get("/pm-tasks?status=due").json["items"]
+    assert task["assigneeId"] is None
 
 
 @pytest.mark.parametrize("changes", [{"active": False}, {"roles": ["engineer"]}])

@@ -14,6 +14,8 @@ from wardfix.accounts.setup_codes import invalidate_setup_codes, issue_setup_cod
 from wardfix.common.database import db
 from wardfix.common.errors import ConflictError, InvalidInputError
 from wardfix.common.idempotency import find_repeated_record
+from wardfix.maintenance.lifecycle import unassign_engineer
+from wardfix.tickets.assignment import release_engineer_tickets
 
 
 def create_user(
@@ -57,6 +59,9 @@ def update_user(actor: User, user_id: UUID, **changes: Any) -> User:
         revoke_user_tokens(user)
     elif user.department_id != previous_department_id or roles != previous_roles:
         reconnect_sockets(User.id == user.id)
+    if Role.ENGINEER in previous_roles - roles:
+        release_engineer_tickets(actor, user)
+        unassign_engineer(user)
     return user
 
 

@@ -4,6 +4,7 @@ import smtplib
 import ssl
 from contextlib import suppress
 from email.charset import QP, Charset
+from email.header import Header
 
 from flask import current_app
 from flask_mail import Connection, Message
@@ -43,7 +44,7 @@ def send_mail(mail: OutboxMail) -> None:
     charset = Charset("utf-8")
     charset.body_encoding = QP
     message = Message(
-        subject=mail.subject,
+        subject=escape_subject(mail.subject),
         recipients=[mail.recipient],
         body=mail.body,
         charset=charset,  # type: ignore[arg-type]
@@ -51,3 +52,10 @@ def send_mail(mail: OutboxMail) -> None:
     )
     with SmtpConnection(current_app.extensions["mail"]) as connection:
         connection.send(message)
+
+
+def escape_subject(subject: str) -> str:
+    """Encode a `subject` that a mail client would otherwise decode as an RFC 2047 encoded word."""
+    if "=?" not in subject:
+        return subject
+    return Header(subject, "utf-8", header_name="Subject").encode(linesep="\r\n")
