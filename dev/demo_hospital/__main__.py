@@ -6,6 +6,7 @@ import flask_migrate
 from sqlalchemy import select
 
 from demo_hospital.assets import seed_assets
+from demo_hospital.maintenance import seed_maintenance
 from demo_hospital.people import seed_people
 from demo_hospital.tickets import seed_tickets
 from wardfix import create_app
@@ -22,6 +23,7 @@ def seed_demo_hospital() -> None:
     seed_people()
     seed_assets(Random(RANDOM_SEED))
     seed_tickets(Random(RANDOM_SEED))
+    seed_maintenance(Random(RANDOM_SEED))
     db.session.commit()
     print("Seeded the demo hospital.")
 
