@@ -5,6 +5,7 @@ from random import Random
 import flask_migrate
 from sqlalchemy import select
 
+from demo_hospital.asset_requests import seed_asset_requests
 from demo_hospital.assets import seed_assets
 from demo_hospital.maintenance import seed_maintenance
 from demo_hospital.people import seed_people
@@ -23,6 +24,7 @@ def seed_demo_hospital() -> None:
     seed_people()
     seed_assets(Random(RANDOM_SEED))
     seed_tickets(Random(RANDOM_SEED))
+    seed_asset_requests()
     seed_maintenance(Random(RANDOM_SEED))
     db.session.commit()
     print("Seeded the demo hospital.")
