@@ -52,6 +52,9 @@ def encode_jpeg(image: Image.Image, long_edge_pixels: int) -> bytes:
     bounds = (long_edge_pixels, long_edge_pixels)
     image.draft("RGB", bounds)  # Lets a large JPEG decode at a fraction of its size.
     ImageOps.exif_transpose(image, in_place=True)
+    if image.mode == "I;16":
+        # `convert` clips 16-bit values instead of scaling them, which would turn a scan white.
+        image = image.point(lambda value: value / 256)
     foreground = image.convert("RGBA")
     foreground.thumbnail(bounds)
     # A new image has no metadata, and gives transparent pixels a white background.

@@ -21,7 +21,9 @@ from wardfix.media.queries import count_photos, get_visible_photo
 from wardfix.media.storage import delete_photo_files, get_original_path, write_file_atomically
 from wardfix.media.tasks import generate_thumbnail
 from wardfix.notifications.live_events import publish_event
-from wardfix.tickets.models import Ticket, TicketStatus
+from wardfix.tickets.access import lock_visible_ticket
+from wardfix.tickets.models import TicketStatus
+from wardfix.tickets.timeline import publish_ticket_change
 
 MAX_PHOTO_COUNT = 6
 
@@ -66,9 +68,7 @@ def upload_photo(
 
 
 def attach_to_ticket(actor: User, photo: Photo, ticket_id: UUID, photo_type: PhotoType) -> None:
-    ticket = db.session.get(Ticket, ticket_id, with_for_update={"key_share": True})
-    if ticket is None or not can_see_department(actor, ticket.department_id):
-        raise NotFoundError("ticket_not_found", f"No visible ticket has id {ticket_id}.")
+    ticket = lock_visible_ticket(actor, ticket_id)
     if photo_type == PhotoType.FAULT and actor.id != ticket.reporter_id:
         raise ForbiddenError("forbidden", "photoType fault requires the ticket's reporter.")
     if photo_type == PhotoType.REPAIR and actor.id != ticket.assignee_id:
@@ -79,8 +79,7 @@ def attach_to_ticket(actor: User, photo: Photo, ticket_id: UUID, photo_type: Pho
 
     photo.ticket_id = ticket_id
     photo.photo_type = photo_type
-    payload = {"ticketId": str(ticket_id), "version": ticket.version}
-    publish_event("ticket_changed", payload, [ticket.department_id])
+    publish_ticket_change(ticket)
 
 
 def attach_to_asset(actor: User, photo: Photo, asset_id: UUID) -> None:
