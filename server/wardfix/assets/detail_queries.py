@@ -17,7 +17,7 @@ from wardfix.assets.queries import (
 )
 from wardfix.common.database import db
 from wardfix.common.pagination import Page, fetch_page
-from wardfix.maintenance.models import PmPlan, PmTask, PmTaskStatus
+from wardfix.maintenance.models import IS_TASK_DONE, IS_TASK_OPEN, PmPlan, PmTask
 from wardfix.media.queries import count_documents, list_documents
 from wardfix.settings.queries import get_today
 from wardfix.tickets.models import IS_TICKET_CLOSED, Ticket
@@ -99,8 +99,8 @@ def list_open_maintenance_tasks(asset: Asset) -> Sequence[RowMapping]:
             (PmTask.due_date < get_today()).label("is_overdue"),
             select_user_name(PmTask.assignee_id).label("assignee_name"),
         )
-        .join_from(PmTask, PmPlan, PmTask.plan_id == PmPlan.id)
-        .where(PmPlan.asset_id == asset.id, PmTask.status == PmTaskStatus.DUE)
+        .join_from(PmTask, PmPlan)
+        .where(PmTask.asset_id == asset.id, IS_TASK_OPEN)
         .order_by(PmTask.due_date, PmTask.id)
     )
     return db.session.execute(statement).mappings().all()
@@ -117,7 +117,6 @@ def list_maintenance_records(asset: Asset, **page_query: Any) -> Page:
             PmTask.note,
             select_user_name(PmTask.done_by).label("done_by_name"),
         )
-        .join_from(PmTask, PmPlan, PmTask.plan_id == PmPlan.id)
-        .where(PmPlan.asset_id == asset.id, PmTask.status == PmTaskStatus.DONE)
+        .where(PmTask.asset_id == asset.id, IS_TASK_DONE)
     )
     return fetch_page(statement, [PmTask.done_at, PmTask.id], is_descending=True, **page_query)
