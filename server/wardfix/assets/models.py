@@ -48,6 +48,7 @@ class Asset(Base):
         Index(None, "name", "asset_no"),
         Index(None, "department_id", "name", "asset_no"),
         Index(None, "status", "name", "asset_no"),
+        Index(None, "asset_no"),
         Index(None, "model"),
         Index("ix_assets_serial_no", text("lower(serial_no)")),
         Index(

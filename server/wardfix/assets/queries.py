@@ -78,7 +78,9 @@ def build_asset_filter(
 
 def list_assets(actor: User, limit: int, cursor: str | None = None, **filters: Any) -> Page:
     statement = ASSET_SUMMARY_STATEMENT.where(build_asset_filter(actor, **filters))
-    return fetch_page(statement, [Asset.name, Asset.asset_no], cursor=cursor, limit=limit)
+    # In name order, a search for "ventilator" would scan every alphabetically earlier asset first.
+    sort_key = [Asset.asset_no] if filters.get("q") else [Asset.name, Asset.asset_no]
+    return fetch_page(statement, sort_key, cursor=cursor, limit=limit)
 
 
 def get_asset_with_open_ticket(asset_id: UUID) -> dict[str, Any]:

@@ -28,7 +28,7 @@ blueprint = Blueprint("assets", __name__)
 @blueprint.arguments(AssetListQuerySchema, location="query")
 @blueprint.response(200, AssetPageSchema)
 def list_assets(query: dict[str, Any]) -> Page:
-    """List the visible assets by name. `q` searches name, number, model and serial number."""
+    """List visible assets by name, or by number when `q` searches name, number, model or serial."""
     return queries.list_assets(get_actor(), **query)
 
 

@@ -79,13 +79,14 @@ def fetch_contract_keys(is_visible: ColumnElement[bool], q: str, **page_query: A
         .join_from(Photo, Asset)
         .where(Photo.contract_key.is_not(None), is_visible)
     )
+    if not q:
+        return fetch_page(visible_keys.distinct(), [Photo.contract_key], **page_query)
     # Each side of the UNION uses its own trigram index, which an OR across two tables cannot.
     matching_keys = union(
         visible_keys.where(build_search_filter(func.lower(Photo.contract_no), q)),
         visible_keys.where(build_search_filter(Asset.search_text, q)),
-    )
-    keys = (matching_keys if q else visible_keys.distinct()).subquery()
-    return fetch_page(select(keys), [keys.c.contract_key], **page_query)
+    ).subquery()
+    return fetch_page(select(matching_keys), [matching_keys.c.contract_key], **page_query)
 
 
 def build_contract(rows: Sequence[RowMapping]) -> dict[str, Any]:
