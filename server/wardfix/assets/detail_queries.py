@@ -107,16 +107,13 @@ def list_open_maintenance_tasks(asset: Asset) -> Sequence[RowMapping]:
 
 
 def list_maintenance_records(asset: Asset, **page_query: Any) -> Page:
-    statement = (
-        select(
-            PmTask.id,
-            PmTask.due_date,
-            PmTask.done_at,
-            PmTask.checklist,
-            PmTask.results,
-            PmTask.note,
-            select_user_name(PmTask.done_by).label("done_by_name"),
-        )
-        .where(PmTask.asset_id == asset.id, IS_TASK_DONE)
-    )
+    statement = select(
+        PmTask.id,
+        PmTask.due_date,
+        PmTask.done_at,
+        PmTask.checklist,
+        PmTask.results,
+        PmTask.note,
+        select_user_name(PmTask.done_by).label("done_by_name"),
+    ).where(PmTask.asset_id == asset.id, IS_TASK_DONE)
     return fetch_page(statement, [PmTask.done_at, PmTask.id], is_descending=True, **page_query)

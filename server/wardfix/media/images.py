@@ -55,11 +55,11 @@ def encode_jpeg(image: Image.Image, long_edge_pixels: int) -> bytes:
     if image.mode == "I;16":
         # `convert` clips 16-bit values instead of scaling them, which would turn a scan white.
         image = image.point(lambda value: value / 256)
-    foreground = image.convert("RGBA")
+    foreground = image.convert("RGBA" if image.has_transparency_data else "RGB")
     foreground.thumbnail(bounds)
     # A new image has no metadata, and gives transparent pixels a white background.
     canvas = Image.new("RGB", foreground.size, "white")
-    canvas.paste(foreground, mask=foreground)
+    canvas.paste(foreground, mask=foreground if foreground.has_transparency_data else None)
     output = BytesIO()
     canvas.save(output, "JPEG", quality=JPEG_QUALITY)
     return output.getvalue()

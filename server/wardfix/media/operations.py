@@ -6,13 +6,15 @@ from sqlalchemy import ColumnElement
 from werkzeug.datastructures import FileStorage
 
 from wardfix.accounts.models import Role, User
-from wardfix.accounts.permissions import can_see_department, require_role
-from wardfix.approvals.models import AssetRequest, AssetRequestStatus, AssetRequestType
+from wardfix.accounts.permissions import require_role
+from wardfix.approvals.models import AssetRequestStatus, AssetRequestType
+from wardfix.approvals.notifications import publish_request_change
+from wardfix.approvals.permissions import get_visible_request
 from wardfix.assets.access import lock_visible_asset
 from wardfix.assets.history import record_asset_event
 from wardfix.assets.models import AssetEventType
 from wardfix.common.database import db, run_after_commit
-from wardfix.common.errors import ConflictError, ForbiddenError, NotFoundError
+from wardfix.common.errors import ConflictError, ForbiddenError
 from wardfix.common.idempotency import find_repeated_record
 from wardfix.common.task_queue import enqueue_task
 from wardfix.media.images import normalize_upload
@@ -20,7 +22,6 @@ from wardfix.media.models import DocType, OwnerType, Photo, PhotoType
 from wardfix.media.queries import count_photos, get_visible_photo
 from wardfix.media.storage import delete_photo_files, get_original_path, write_file_atomically
 from wardfix.media.tasks import generate_thumbnail
-from wardfix.notifications.live_events import publish_event
 from wardfix.tickets.access import lock_visible_ticket
 from wardfix.tickets.models import TicketStatus
 from wardfix.tickets.timeline import publish_ticket_change
@@ -92,14 +93,9 @@ def attach_to_asset(actor: User, photo: Photo, asset_id: UUID) -> None:
 
 
 def attach_to_scrap_request(actor: User, photo: Photo, scrap_request_id: UUID) -> None:
-    request = db.session.get(AssetRequest, scrap_request_id, with_for_update={"key_share": True})
-    if (
-        request is None
-        or request.type != AssetRequestType.SCRAP
-        or not can_see_department(actor, request.from_dept_id)
-    ):
-        message = f"No visible scrap request has id {scrap_request_id}."
-        raise NotFoundError("request_not_found", message)
+    request = get_visible_request(actor, AssetRequestType.SCRAP, scrap_request_id)
+    # The row lock serializes this upload with the request's decision and with other uploads.
+    db.session.refresh(request, with_for_update={"key_share": True})
     if actor.id != request.requester_id:
         raise ForbiddenError("forbidden", "ownerType scrap requires the requester.")
     if request.status != AssetRequestStatus.PENDING:
@@ -108,8 +104,7 @@ def attach_to_scrap_request(actor: User, photo: Photo, scrap_request_id: UUID) -
     require_photo_capacity(Photo.scrap_request_id == scrap_request_id)
 
     photo.scrap_request_id = scrap_request_id
-    payload = {"requestId": str(scrap_request_id), "type": request.type.value}
-    publish_event("approval_changed", payload, [request.from_dept_id])
+    publish_request_change(request)
 
 
 def require_photo_capacity(*conditions: ColumnElement[bool]) -> None:
