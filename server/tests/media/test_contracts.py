@@ -1,0 +1,84 @@
+import pytest
+
+from tests.support.client import create_client
+from tests.support.database import capture_statements
+from tests.support.factories import AssetFactory
+from tests.support.images import upload_document
+
+
+@pytest.fixture(autouse=True)
+def contract_documents(admin, ward):
+    pump = AssetFactory(asset_no="EQ-1", department=ward)
+    ventilator = AssetFactory(asset_no="EQ-2", name="Ventilator")
+    client = create_client(admin)
+    for asset, contract_no in [
+        (ventilator, "SC-100"),
+        (pump, "sc-100"),
+        (pump, "SC-100"),
+        (ventilator, "SC-200"),
+        (pump, ""),
+        (pump, ""),
+    ]:
+        upload_document(client, asset, docType="contract", contractNo=contract_no)
+    upload_document(client, pump, docType="invoice", contractNo="SC-100")
+
+
+def summarize_contracts(user, **query):
+    """Return each listed contract as (number, asset numbers, document count)."""
+    items = create_client(user).get("/contracts", query_string=query).json["items"]
+    return [
+        (item["contractNo"], [asset["assetNo"] for asset in item["assets"]], len(item["documents"]))
+        for item in items
+    ]
+
+
+def test_contract_documents_are_grouped_by_number_in_any_letter_case(engineer):
+    assert summarize_contracts(engineer) == [
+        ("SC-100", ["EQ-1", "EQ-2"], 3),
+        ("SC-200", ["EQ-2"], 1),
+        (None, ["EQ-1"], 2),
+    ]
+
+
+def test_unnumbered_documents_of_different_assets_stay_separate(admin):
+    upload_document(create_client(admin), AssetFactory(asset_no="EQ-3"), docType="contract")
+
+    assert (None, ["EQ-3"], 1) in summarize_contracts(admin)
+
+
+def test_clinical_department_sees_only_the_documents_of_its_own_assets(nurse):
+    assert summarize_contracts(nurse) == [("sc-100", ["EQ-1"], 2), (None, ["EQ-1"], 2)]
+
+
+def test_search_matches_the_contract_number(engineer):
+    assert summarize_contracts(engineer, q="c-2") == [("SC-200", ["EQ-2"], 1)]
+
+
+def test_search_by_asset_returns_whole_contracts(engineer):
+    assert summarize_contracts(engineer, q="ventil") == [
+        ("SC-100", ["EQ-1", "EQ-2"], 3),
+        ("SC-200", ["EQ-2"], 1),
+    ]
+
+
+def test_search_does_not_match_another_departments_assets(nurse):
+    assert summarize_contracts(nurse, q="ventil") == []
+
+
+def test_paging_never_splits_a_contract(engineer):
+    first_page = create_client(engineer).get("/contracts?limit=1").json
+
+    remaining_contracts = summarize_contracts(engineer, cursor=first_page["nextCursor"])
+
+    assert [len(item["documents"]) for item in first_page["items"]] == [3]
+    assert remaining_contracts == [("SC-200", ["EQ-2"], 1), (None, ["EQ-1"], 2)]
+
+
+def test_list_costs_three_statements(engineer):
+    client = create_client(engineer)
+
+    with capture_statements() as statements:
+        response = client.get("/contracts")
+
+    assert len(response.json["items"]) == 3
+    assert len(statements) == 3
