@@ -7,6 +7,7 @@ from sqlalchemy import select
 
 from demo_hospital.asset_requests import seed_asset_requests
 from demo_hospital.assets import seed_assets
+from demo_hospital.documents import seed_documents, seed_fault_photos
 from demo_hospital.maintenance import seed_maintenance
 from demo_hospital.people import seed_people
 from demo_hospital.tickets import seed_tickets
@@ -23,7 +24,9 @@ def seed_demo_hospital() -> None:
         return
     seed_people()
     seed_assets(Random(RANDOM_SEED))
+    seed_documents(Random(RANDOM_SEED))
     seed_tickets(Random(RANDOM_SEED))
+    seed_fault_photos()
     seed_asset_requests()
     seed_maintenance(Random(RANDOM_SEED))
     db.session.commit()

@@ -1,20 +1,22 @@
 """The demo hospital's assets."""
 
-from datetime import timedelta
+from datetime import datetime, timedelta
 from decimal import Decimal
 from itertools import cycle, islice
 from random import Random
 
 from demo_hospital.catalog import DEPARTMENT_INVENTORIES, DEVICE_MODELS
-from demo_hospital.people import get_department
-from wardfix.assets.models import Asset, AssetStatus
+from demo_hospital.people import get_department, get_user
+from wardfix.assets.models import Asset, AssetEvent, AssetEventType, AssetStatus
 from wardfix.common.database import db
-from wardfix.settings.queries import get_today
+from wardfix.settings.queries import get_day_start, get_today
 
 # The README's walkthrough scans this pump, so it stays in use with nothing open on it.
 WALKTHROUGH_BARCODE = "690123"
 WALKTHROUGH_ASSET_NO = "EQ-00872"
 IDLE_PROBABILITY = 0.08
+ADMIN_ACCOUNT_NAME = "m.chen"
+REGISTRATION_DELAY = timedelta(days=6, hours=10, minutes=20)
 
 
 def seed_assets(random: Random) -> None:
@@ -36,6 +38,25 @@ def seed_assets(random: Random) -> None:
 
     db.session.add_all(assets)
     db.session.flush()
+    seed_creation_events(assets)
+
+
+def seed_creation_events(assets: list[Asset]) -> None:
+    admin = get_user(ADMIN_ACCOUNT_NAME)
+    db.session.add_all(
+        AssetEvent(
+            asset_id=asset.id,
+            actor_id=admin.id,
+            type=AssetEventType.CREATED,
+            at=get_registration_time(asset),
+        )
+        for asset in assets
+    )
+
+
+def get_registration_time(asset: Asset) -> datetime:
+    assert asset.purchase_date is not None
+    return get_day_start(asset.purchase_date) + REGISTRATION_DELAY
 
 
 def build_asset(random: Random, device_name: str, number: int) -> Asset:

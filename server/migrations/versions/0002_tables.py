@@ -181,6 +181,7 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_assets")),
     )
+    op.create_index(op.f("ix_assets_asset_no"), "assets", ["asset_no"], unique=False)
     op.create_index(
         op.f("ix_assets_department_id_name_asset_no"),
         "assets",
