@@ -135,12 +135,12 @@ def test_maintenance_is_counted_as_overdue_or_due_today(engineer):
     assert fetch_summary(engineer)["maintenanceCounts"] == {"overdue": 2, "today": 1}
 
 
-def test_asset_count_covers_the_unscrapped_assets_of_my_department(nurse, ward):
+def test_asset_count_covers_every_asset_of_my_department(nurse, ward):
     AssetFactory.create_batch(2, department=ward)
     AssetFactory(department=ward, status=AssetStatus.SCRAPPED)
     AssetFactory()
 
-    assert fetch_summary(nurse)["departmentAssetCount"] == 2
+    assert fetch_summary(nurse)["departmentAssetCount"] == 3
 
 
 def test_new_hospital_has_no_setup_step_done(admin):

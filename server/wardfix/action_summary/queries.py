@@ -6,7 +6,7 @@ from sqlalchemy import RowMapping, exists, func, select
 
 from wardfix.accounts.models import Department, Role, User
 from wardfix.approvals.messages import count_waiting_requests, list_request_messages
-from wardfix.assets.models import Asset, AssetStatus
+from wardfix.assets.models import Asset
 from wardfix.common.database import db
 from wardfix.maintenance.counts import count_due_tasks
 from wardfix.tickets.counts import count_ticket_views, list_action_items
@@ -36,9 +36,8 @@ def build_action_summary(actor: User) -> dict[str, Any]:
 
 def fetch_hospital_state(actor: User) -> RowMapping:
     """Return the department's asset count and the fields of `SetupProgressSchema`."""
-    department_asset_count = select(func.count()).where(
-        Asset.department_id == actor.department_id, Asset.status != AssetStatus.SCRAPPED
-    )
+    # A condition on status would replace the index-only scan with a read of every asset row.
+    department_asset_count = select(func.count()).where(Asset.department_id == actor.department_id)
     statement = select(
         department_asset_count.label("department_asset_count"),
         exists().select_from(Asset).label("has_assets"),

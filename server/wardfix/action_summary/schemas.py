@@ -45,7 +45,7 @@ class ActionSummarySchema(ResponseSchema):
         metadata={"description": "Oldest first. A long list is cut to its newest items."},
     )
     ticket_action_items = fields.Nested(TicketActionItemSchema, many=True)
-    department_asset_count = fields.Integer(metadata={"description": "Excludes scrapped assets."})
+    department_asset_count = fields.Integer(metadata={"description": "Includes scrapped assets."})
     setup_progress = fields.Nested(
         SetupProgressSchema,
         allow_none=True,
