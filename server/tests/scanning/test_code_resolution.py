@@ -1,11 +1,14 @@
 from urllib.parse import quote
 
 import pytest
+import requests
 from hypothesis import HealthCheck, given, strategies
 from hypothesis import settings as hypothesis_settings
 
 from tests.support.client import create_client
 from tests.support.factories import AssetFactory, TicketFactory
+from tests.support.processes import run_gunicorn
+from tests.support.remote_clients import REQUEST_TIMEOUT_SECONDS
 from wardfix.assets.models import AssetStatus
 from wardfix.tickets.models import TicketStatus
 
@@ -110,6 +113,16 @@ def test_unknown_code_is_not_found(client, code):
     response = scan_code(client, code)
 
     assert (response.status_code, response.json["code"]) == (404, "asset_not_found")
+
+
+def test_production_server_preserves_encoded_slashes(client, environment):
+    path = f"/assets/by-code/{quote('https://tags.example.org//t/9?v=2', safe='')}"
+    headers = {"Authorization": f"Bearer {client.access_token}"}
+
+    with run_gunicorn(environment) as server:
+        response = requests.get(server.url + path, headers=headers, timeout=REQUEST_TIMEOUT_SECONDS)
+
+    assert response.json()["assetNo"] == "EQ-00102"
 
 
 def test_digits_that_match_two_assets_are_ambiguous(client):
