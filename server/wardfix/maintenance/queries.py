@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, and_, case, func, not_, select
+from sqlalchemy import Select, SQLColumnExpression, and_, case, func, not_, select
 from sqlalchemy.orm import aliased
 
 from wardfix.accounts.models import Department, Role, User
@@ -30,12 +30,9 @@ ASSET_COLUMNS = (
     Asset.model.label("asset_model"),
     Asset.asset_category,
     Asset.is_high_risk,
-    Department.name.label("department_name"),
+    select(Department.name).where(Department.id == Asset.department_id).label("department_name"),
     Asset.location,
 )
-
-Assignee = aliased(User)
-ClosingEngineer = aliased(User)
 
 
 def list_plans(
@@ -61,39 +58,40 @@ def get_plan(actor: User, plan_id: UUID) -> dict[str, Any]:
 
 def select_plans() -> Select[*tuple[Any, ...]]:
     open_task_id = select(PmTask.id).where(PmTask.plan_id == PmPlan.id, IS_TASK_OPEN)
-    return (
-        select(
-            *PmPlan.__table__.columns,
-            *ASSET_COLUMNS,
-            Assignee.name.label("assignee_name"),
-            open_task_id.label("open_task_id"),
-            and_(PmPlan.active, PmPlan.next_due < get_today()).label("is_overdue"),
-        )
-        .join_from(PmPlan, Asset, Asset.id == PmPlan.asset_id)
-        .join(Department, Department.id == Asset.department_id)
-        .outerjoin(Assignee, Assignee.id == PmPlan.assignee_id)
-    )
+    return select(
+        *PmPlan.__table__.columns,
+        *ASSET_COLUMNS,
+        select_user_name(PmPlan.assignee_id).label("assignee_name"),
+        open_task_id.label("open_task_id"),
+        and_(PmPlan.active, PmPlan.next_due < get_today()).label("is_overdue"),
+    ).join_from(PmPlan, Asset, Asset.id == PmPlan.asset_id)
+
+
+def select_user_name(user_id: SQLColumnExpression[UUID | None]) -> Select[str]:
+    return select(User.name).where(User.id == user_id)
 
 
 def list_asset_models(actor: User, query: str, **paging: Any) -> Page:
     """List the models of which at least one asset matches `query`, counting all their assets."""
     require_role(actor, Role.ADMIN)
+    counted_asset = aliased(Asset)
+    asset_count = select(func.count(counted_asset.id)).where(
+        counted_asset.model == Asset.model, counted_asset.status != AssetStatus.SCRAPPED
+    )
     statement = (
         select(
             Asset.model,
             func.mode().within_group(Asset.name).label("asset_name"),
             func.mode().within_group(Asset.asset_category).label("asset_category"),
-            func.count().label("asset_count"),
+            asset_count.label("asset_count"),
         )
-        .where(Asset.model.is_not(None), IS_ASSET_MAINTAINABLE)
+        .where(
+            Asset.model.is_not(None),
+            IS_ASSET_MAINTAINABLE,
+            build_search_filter(Asset.search_text, query),
+        )
         .group_by(Asset.model)
     )
-    if query:
-        matching_asset = aliased(Asset)
-        matching_models = select(matching_asset.model).where(
-            build_search_filter(matching_asset.search_text, query)
-        )
-        statement = statement.where(Asset.model.in_(matching_models))
     return fetch_page(statement, [Asset.model], **paging)
 
 
@@ -157,16 +155,13 @@ def select_visible_tasks(actor: User) -> Select[*tuple[Any, ...]]:
             (PmTask.due_date - today).label("days_until_due"),
             and_(IS_TASK_OPEN, PmTask.due_date < today).label("is_overdue"),
             build_closable_filter(actor).label("can_close"),
-            Assignee.name.label("assignee_name"),
-            ClosingEngineer.name.label("done_by_name"),
+            select_user_name(PmTask.assignee_id).label("assignee_name"),
+            select_user_name(PmTask.done_by).label("done_by_name"),
             Ticket.id.label("ticket_id"),
             Ticket.ticket_number,
         )
         .join_from(PmTask, PmPlan, PmPlan.id == PmTask.plan_id)
         .join(Asset, Asset.id == PmTask.asset_id)
-        .join(Department, Department.id == Asset.department_id)
-        .outerjoin(Assignee, Assignee.id == PmTask.assignee_id)
-        .outerjoin(ClosingEngineer, ClosingEngineer.id == PmTask.done_by)
         .outerjoin(Ticket, is_visible_ticket)
         .where(build_visibility_filter(actor))
     )

@@ -141,5 +141,5 @@ def convert_to_cell(value: CellValue, time_zone: ZoneInfo) -> CellValue:
     return value
 
 
-def convert_to_hours(seconds: float | None) -> Decimal | None:
+def convert_to_hours(seconds: int | None) -> Decimal | None:
     return None if seconds is None else round(Decimal(seconds) / SECONDS_PER_HOUR, 2)

@@ -1,7 +1,8 @@
-"""Covering indexes, so that no figure reads the rows of `tickets` or `pm_tasks`."""
+"""Covering indexes for the statistics queries."""
 
 from sqlalchemy import Index, text
 
+from wardfix.assets.models import Asset
 from wardfix.maintenance.models import PmTask
 from wardfix.tickets.models import Ticket
 
@@ -26,4 +27,27 @@ Index(
     postgresql_include=["department_id", *AGGREGATED_TICKET_COLUMNS],
     postgresql_where=CLOSED_INDEX_PREDICATE,
 )
+Index(
+    "ix_tickets_department_statistics",
+    Ticket.department_id,
+    Ticket.closed_at,
+    postgresql_include=AGGREGATED_TICKET_COLUMNS,
+    postgresql_where=CLOSED_INDEX_PREDICATE,
+)
+# An index-only scan of an expression index needs the expression's columns included.
+Index(
+    "ix_tickets_accept_duration",
+    ACCEPT_DURATION,
+    Ticket.closed_at,
+    postgresql_include=["accepted_at", "created_at"],
+    postgresql_where=CLOSED_INDEX_PREDICATE,
+)
+Index(
+    "ix_tickets_repair_duration",
+    REPAIR_DURATION,
+    Ticket.closed_at,
+    postgresql_include=["repaired_at", "created_at"],
+    postgresql_where=CLOSED_INDEX_PREDICATE,
+)
+Index("ix_assets_high_risk", Asset.id, postgresql_where=text("is_high_risk"))
 Index("ix_pm_tasks_statistics", PmTask.due_date, postgresql_include=["asset_id", "done_at"])

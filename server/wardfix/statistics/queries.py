@@ -3,15 +3,18 @@
 from typing import Any
 
 from sqlalchemy import (
+    BigInteger,
     ColumnElement,
     Date,
     Executable,
     and_,
     cast,
+    extract,
     func,
     literal,
     or_,
     select,
+    text,
     union_all,
 )
 
@@ -26,6 +29,8 @@ from wardfix.statistics.models import ACCEPT_DURATION, REPAIR_DURATION
 from wardfix.tickets.models import IS_TICKET_CLOSED, Ticket
 
 COSTLIEST_ASSET_COUNT = 10
+# The sums of 100,000 assets take about 45 MB, and spill to disk at PostgreSQL's default of 4 MB.
+ASSET_AGGREGATION_MEMORY = "64MB"
 
 TICKET_COUNT = func.count().label("ticket_count")
 TOTAL_COST = func.coalesce(func.sum(Ticket.total_cost), 0).label("total_cost")
@@ -39,14 +44,16 @@ def compute_statistics(actor: User, date_range: DateRange) -> dict[str, Any]:
     ticket_filter = build_ticket_filter(actor, date_range)
     months = sum_cost_by_month(actor, date_range)
     workloads = sum_workload_by_engineer(ticket_filter)
+    ticket_count = sum(month["ticket_count"] for month in months)
     return {
         "start_date": date_range.start_date,
         "end_date": date_range.end_date,
         "department_name": None if actor.is_equipment_staff else actor.department.name,
-        "ticket_count": sum(month["ticket_count"] for month in months),
+        "ticket_count": ticket_count,
         "total_cost": sum(month["total_cost"] for month in months),
         "labor_hours": sum(workload["labor_hours"] for workload in workloads),
-        **compute_median_durations(ticket_filter),
+        "median_accept_seconds": find_median_seconds(ACCEPT_DURATION, ticket_filter, ticket_count),
+        "median_repair_seconds": find_median_seconds(REPAIR_DURATION, ticket_filter, ticket_count),
         "cost_by_month": months,
         "cost_by_department": sum_cost_by_department(ticket_filter),
         "workload_by_engineer": workloads,
@@ -114,6 +121,7 @@ def count_faults_by_category(ticket_filter: ColumnElement[bool]) -> Rows:
 
 
 def list_costliest_assets(actor: User, ticket_filter: ColumnElement[bool]) -> Rows:
+    db.session.execute(text(f"SET LOCAL work_mem = '{ASSET_AGGREGATION_MEMORY}'"))
     totals = (
         select(Ticket.asset_id, TICKET_COUNT, TOTAL_COST)
         .where(ticket_filter)
@@ -136,33 +144,47 @@ def list_costliest_assets(actor: User, ticket_filter: ColumnElement[bool]) -> Ro
     )
 
 
-def compute_median_durations(ticket_filter: ColumnElement[bool]) -> dict[str, Any]:
-    durations = {"median_accept_seconds": ACCEPT_DURATION, "median_repair_seconds": REPAIR_DURATION}
-    medians = [
-        func.percentile_cont(0.5).within_group(func.date_part("epoch", duration)).label(label)
-        for label, duration in durations.items()
-    ]
-    [row] = fetch_rows(select(*medians).where(ticket_filter))
-    return row
+def find_median_seconds(
+    duration: ColumnElement[Any], ticket_filter: ColumnElement[bool], ticket_count: int
+) -> int | None:
+    """Read the middle one or two rows in index order; `percentile_cont` would sort every row."""
+    if ticket_count == 0:
+        return None
+    middle_rows = (
+        select(duration.label("duration"))
+        .where(ticket_filter)
+        .order_by(duration)
+        .offset((ticket_count - 1) // 2)
+        .limit(1 if ticket_count % 2 else 2)
+        .subquery()
+    )
+    return db.session.scalar(
+        select(cast(extract("epoch", func.avg(middle_rows.c.duration)), BigInteger))
+    )
 
 
 def count_on_time_tasks(actor: User, date_range: DateRange) -> dict[str, dict[str, int]]:
     done_date = cast(func.timezone(get_settings().time_zone, PmTask.done_at), Date)
     is_on_time = done_date <= PmTask.due_date
-    task_count, on_time_count, high_risk_task_count, high_risk_on_time_count = db.session.execute(
+    is_high_risk = Asset.id.is_not(None)
+    statement = (
         select(
             func.count(),
             func.count().filter(is_on_time),
-            func.count().filter(Asset.is_high_risk),
-            func.count().filter(Asset.is_high_risk, is_on_time),
+            func.count().filter(is_high_risk),
+            func.count().filter(is_high_risk, is_on_time),
         )
-        .join_from(PmTask, Asset, Asset.id == PmTask.asset_id)
+        .outerjoin_from(PmTask, Asset, and_(Asset.id == PmTask.asset_id, Asset.is_high_risk))
         .where(
             PmTask.due_date.between(date_range.start_date, date_range.end_date),
             or_(PmTask.due_date < get_today(), PmTask.done_at.is_not(None)),
-            build_department_filter(actor, Asset.department_id),
         )
-    ).one()
+    )
+    if not actor.is_equipment_staff:
+        own_asset_ids = select(Asset.id).where(Asset.department_id == actor.department_id)
+        statement = statement.where(PmTask.asset_id.in_(own_asset_ids))
+    counts = db.session.execute(statement).one()
+    task_count, on_time_count, high_risk_task_count, high_risk_on_time_count = counts
     return {
         "maintenance": {"task_count": task_count, "on_time_count": on_time_count},
         "high_risk_maintenance": {
