@@ -188,6 +188,13 @@ def upgrade() -> None:
         ["department_id", "name", "asset_no"],
         unique=False,
     )
+    op.create_index(
+        "ix_assets_high_risk",
+        "assets",
+        ["id"],
+        unique=False,
+        postgresql_where=sa.text("is_high_risk"),
+    )
     op.create_index(op.f("ix_assets_model"), "assets", ["model"], unique=False)
     op.create_index(op.f("ix_assets_name_asset_no"), "assets", ["name", "asset_no"], unique=False)
     op.create_index(
@@ -449,6 +456,14 @@ def upgrade() -> None:
         sa.UniqueConstraint("ticket_number", name=op.f("uq_tickets_ticket_number")),
     )
     op.create_index(
+        "ix_tickets_accept_duration",
+        "tickets",
+        [sa.literal_column("(accepted_at - created_at)"), "closed_at"],
+        unique=False,
+        postgresql_include=["accepted_at", "created_at"],
+        postgresql_where=sa.text("status = 'closed'"),
+    )
+    op.create_index(
         op.f("ix_tickets_asset_id_created_at"), "tickets", ["asset_id", "created_at"], unique=False
     )
     op.create_index(
@@ -470,6 +485,23 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        "ix_tickets_department_statistics",
+        "tickets",
+        ["department_id", "closed_at"],
+        unique=False,
+        postgresql_include=[
+            "asset_id",
+            "assignee_id",
+            "created_at",
+            "accepted_at",
+            "repaired_at",
+            "fault_category",
+            "total_cost",
+            "labor_hours",
+        ],
+        postgresql_where=sa.text("status = 'closed'"),
+    )
+    op.create_index(
         "ix_tickets_open_assignee",
         "tickets",
         ["assignee_id"],
@@ -482,6 +514,14 @@ def upgrade() -> None:
         ["created_at", "ticket_number"],
         unique=False,
         postgresql_where=sa.text("status NOT IN ('closed', 'cancelled')"),
+    )
+    op.create_index(
+        "ix_tickets_repair_duration",
+        "tickets",
+        [sa.literal_column("(repaired_at - created_at)"), "closed_at"],
+        unique=False,
+        postgresql_include=["repaired_at", "created_at"],
+        postgresql_where=sa.text("status = 'closed'"),
     )
     op.create_index(
         "ix_tickets_statistics",

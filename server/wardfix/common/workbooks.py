@@ -69,4 +69,5 @@ def write_sheet(workbook: Workbook, sheet: Sheet) -> None:
                 worksheet.write_string(row_index, column_index, value, formats[str])
             elif value is not None:
                 worksheet.write(row_index, column_index, value, formats[type(value)])
-        gevent.sleep()  # Yields to the worker's other requests.
+        # Unlike `gevent.sleep()`, this polls the sockets of the worker's other requests each time.
+        gevent.idle()
