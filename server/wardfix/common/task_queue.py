@@ -1,10 +1,12 @@
 """The Celery application, and how a request hands work to it."""
 
+from functools import cache
 from typing import Any
 
 from celery import Celery, Task
 from flask import Flask, current_app
-from kombu import Producer
+from kombu import Connection, Producer
+from kombu.connection import ConnectionPool
 
 from wardfix.common.publishing import (
     REDIS_TIMEOUT_OPTIONS,
@@ -36,9 +38,9 @@ def configure_task_queue(app: Flask) -> None:
         worker_prefetch_multiplier=1,
     )
     # Celery's own pool shares the worker's transport options, which retry without a limit.
-    app.extensions["broker_pool"] = celery.connection_for_write(
+    app.extensions["broker_connection"] = celery.connection_for_write(
         transport_options={**REDIS_TIMEOUT_OPTIONS, "max_retries": 0}
-    ).Pool(BROKER_POOL_SIZE)
+    )
     celery.autodiscover_tasks(
         [
             "wardfix.accounts",
@@ -51,13 +53,19 @@ def configure_task_queue(app: Flask) -> None:
     )
 
 
+@cache
+def get_broker_pool(connection: Connection) -> ConnectionPool:
+    """Created on first use, because a fork closes the pools that a worker process inherits."""
+    return connection.Pool(BROKER_POOL_SIZE)
+
+
 def enqueue_task(task: "Task[..., Any]", *args: str) -> None:
     """Publish `task` once the current transaction commits.
 
     The message is lost if Redis is unreachable, so every task also needs a periodic task that
     finds its unfinished work in the database.
     """
-    broker_pool = current_app.extensions["broker_pool"]
+    broker_pool = get_broker_pool(current_app.extensions["broker_connection"])
 
     def publish_task() -> None:
         with broker_pool.acquire(block=True, timeout=REDIS_TIMEOUT_SECONDS) as connection:

@@ -1,23 +1,30 @@
-"""The production server, worker and scheduler, with Redis or the SMTP server unavailable."""
+"""The production server, worker and scheduler together, also during Redis and SMTP outages."""
 
 from contextlib import nullcontext
+from datetime import timedelta
 
 import pytest
 
 from tests.support.database import count_rows
+from tests.support.factories import TicketFactory
 from tests.support.processes import (
+    CELERY_COMMAND,
     find_free_port,
     get_redis_url,
     run_celery_beat,
     run_celery_worker,
     run_gunicorn,
+    run_process,
     run_redis,
     run_smtp_server,
     run_unresponsive_server,
     wait_until,
 )
 from tests.support.remote_clients import post_json, post_report
+from wardfix.common.clock import get_current_time
 from wardfix.notifications.models import OutboxMail
+from wardfix.tickets.models import Urgency
+from wardfix.tickets.tasks import run_escalation
 
 
 @pytest.fixture(params=[nullcontext, run_unresponsive_server], ids=["refusing", "unresponsive"])
@@ -73,6 +80,22 @@ def test_report_is_mailed_without_the_scheduler(
         [mail] = wait_for_mails(smtp_server, admin)
 
     assert f"wardfix://tickets/{ticket['id']}" in mail.get_content()
+
+
+def test_task_can_enqueue_mail_from_a_forked_worker(
+    process_environment, redis_port, smtp_port, admin
+):
+    TicketFactory(urgency=Urgency.URGENT, created_at=get_current_time() - timedelta(hours=1))
+
+    with (
+        run_redis(redis_port),
+        run_smtp_server(smtp_port) as smtp_server,
+        run_celery_worker(process_environment),
+        run_process([*CELERY_COMMAND, "call", run_escalation.name], process_environment),
+    ):
+        [mail] = wait_for_mails(smtp_server, admin)
+
+    assert "overdue" in mail["Subject"]
 
 
 def test_actions_succeed_during_a_redis_outage_and_mail_follows(
