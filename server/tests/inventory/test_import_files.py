@@ -63,6 +63,7 @@ def test_sample_file_gives_the_clean_assets(client, file_name):
         pytest.param("\r".join(CLEAN_TEXT.splitlines()).encode(), id="carriage returns"),
         pytest.param(f"sep=;\n{CLEAN_TEXT.replace(',', ';')}".encode(), id="separator line"),
         pytest.param((CLEAN_TEXT + CLEAN_TEXT.splitlines()[0]).encode(), id="repeated header"),
+        pytest.param(f"{CLEAN_TEXT}Total,,,,,16378.33".encode(), id="total row"),
     ],
 )
 def test_other_csv_form_gives_the_clean_assets(client, content):
@@ -94,6 +95,14 @@ def test_failed_workbook_lists_its_sheets(client):
     job = import_file(client, save_workbook(workbook), sheetName="Pumps")
 
     assert (job["errorCode"], job["sheetNames"]) == ("sheet_not_found", ["Cover", "Devices"])
+
+
+def test_cover_sheet_is_skipped(client):
+    workbook = build_workbook(Cover=[["Asset register"]], Devices=[TITLES, VALID_ROW])
+
+    job = import_file(client, save_workbook(workbook))
+
+    assert (job["sheetName"], job["createdCount"]) == ("Devices", 1)
 
 
 def test_sheet_name_selects_the_sheet(client):

@@ -8,11 +8,13 @@ from tests.inventory.support import (
     TITLES,
     build_column_csv,
     build_csv,
+    build_workbook,
     build_xlsx,
     import_file,
     list_asset_values,
     list_row_errors,
     read_sample,
+    save_workbook,
 )
 from tests.support.database import count_rows
 from wardfix.assets.models import Asset
@@ -55,7 +57,7 @@ def test_date_that_contradicts_the_chosen_order_is_a_row_error(client):
 
 def test_date_spellings_give_the_same_day(client):
     spellings = ["2022/3/14", "20220314", "14-Mar-22", "March 14th, 2022", "2022年3月14日"]
-    spellings += ["2022-03-14T09:30:00Z", "14.03.22 9:30"]
+    spellings += ["2022-03-14T09:30:00Z", "14.03.22 9:30", "２０２２－０３－１４"]
 
     import_file(client, build_column_csv("Purchased", *spellings))
 
@@ -105,6 +107,7 @@ def test_numeric_cells_are_read_as_the_spreadsheet_shows_them(client):
         ("High risk", "Maybe", "invalid_boolean"),
         ("Model", "x" * 201, "too_long"),
         ("Model", "#REF!", "spreadsheet_error"),
+        ("Model", "VP\x00" + "7" * 100, "invalid_text"),
         ("Barcode", "4,51E+11", "scientific_notation"),
     ],
 )
@@ -166,3 +169,12 @@ def test_category_column_overrides_the_name(client):
     import_file(client, build_csv(f"{HEADER},Category", "EQ-1,Syringe pump,ICU,Laboratory"))
 
     assert list_asset_values(Asset.asset_category) == ["laboratory"]
+
+
+def test_number_whose_zeros_are_only_a_cell_format_is_a_row_error(client):
+    workbook = build_workbook(Assets=[TITLES, [417, "Pump", "ICU"], [10417, "Bed", "ICU"]])
+    workbook["Assets"]["A2"].number_format = "00000"
+
+    job = import_file(client, save_workbook(workbook))
+
+    assert list_row_errors(job) == [(2, "leading_zeros_not_stored")]

@@ -62,13 +62,15 @@ def parse_text(cell: Cell) -> str:
     return text
 
 
-def parse_identifier(cell: Cell) -> str:
+def parse_identifier(zero_padding_width: int, cell: Cell) -> str:
     """Refuse an identifier that a spreadsheet has converted, because the original is lost."""
     if isinstance(cell, date):
         raise CellError(RowErrorCode.CONVERTED_TO_DATE)
     text = parse_text(cell)
     if SCIENTIFIC_NOTATION_PATTERN.fullmatch(text):
         raise CellError(RowErrorCode.SCIENTIFIC_NOTATION)
+    if isinstance(cell, int | float) and len(text) < zero_padding_width:
+        raise CellError(RowErrorCode.LEADING_ZEROS_NOT_STORED)
     formula_match = TEXT_FORMULA_PATTERN.fullmatch(text)
     return formula_match[1] if formula_match else text
 

@@ -26,11 +26,14 @@ TITLE_REMARK_PATTERN = re.compile(r"[(\[（].*")
 
 def find_header_row(first_rows: Sequence[Row]) -> Row:
     """Return the row with the most known titles, or else the first that spans most of the table."""
-    best_row = max(first_rows, key=count_recognized_fields)
-    if count_recognized_fields(best_row) >= MIN_RECOGNIZED_FIELD_COUNT:
-        return best_row
+    if has_known_titles(first_rows):
+        return max(first_rows, key=count_recognized_fields)
     table_width = max(map(count_filled_cells, first_rows))
     return next(row for row in first_rows if count_filled_cells(row) > table_width / 2)
+
+
+def has_known_titles(rows: Sequence[Row]) -> bool:
+    return any(count_recognized_fields(row) >= MIN_RECOGNIZED_FIELD_COUNT for row in rows)
 
 
 def count_recognized_fields(row: Row) -> int:

@@ -5,6 +5,7 @@ where they do not, the user has to choose.
 """
 
 import re
+import unicodedata
 from collections.abc import Callable
 from contextlib import suppress
 from dataclasses import dataclass, field
@@ -34,9 +35,7 @@ MONTH_NUMBERS = {"sept": "9"} | {
 # As in POSIX: 68 is 2068 and 69 is 1969.
 TWO_DIGIT_YEAR_PIVOT = 69
 
-CURRENCY = "|".join(
-    [*list_currencies(), r"[A-Z]{0,2}\$", "[£¥￥\u20a0-\u20c0元]", r"kr\.?|Rs\.?|zł"]
-)
+CURRENCY = "|".join([*list_currencies(), r"[A-Z]{0,2}\$", "[£¥\u20a0-\u20c0元]", r"kr\.?|Rs\.?|zł"])
 CURRENCY_PATTERN = re.compile(rf"^(?:{CURRENCY})|(?:{CURRENCY})$")
 # Groups of two digits are for the Indian system: 12,34,567.
 AMOUNT_PATTERNS = {
@@ -100,8 +99,13 @@ def is_valid_amount(value: Decimal) -> bool:
     return value <= MAX_AMOUNT and value == round(value, 2)
 
 
+def normalize_cell(cell: Cell) -> str:
+    """Return the cell's text with full-width digits and punctuation in their ASCII form."""
+    return unicodedata.normalize("NFKC", quote_cell(cell))
+
+
 def interpret_date(cell: Cell) -> dict[DateOrder, date]:
-    parts = split_date(quote_cell(cell).lower())
+    parts = split_date(normalize_cell(cell).lower())
     if len(parts) != 3:
         return {}
     interpretations = {}
@@ -134,7 +138,7 @@ def build_date(parts: list[str], order: DateOrder) -> date:
 
 
 def interpret_amount(cell: Cell) -> dict[DecimalSeparator, Decimal]:
-    text = CURRENCY_PATTERN.sub("", quote_cell(cell)).strip()
+    text = CURRENCY_PATTERN.sub("", normalize_cell(cell)).strip()
     interpretations = {}
     for separator, pattern in AMOUNT_PATTERNS.items():
         # A workbook's numeric cell has the same value in every notation.

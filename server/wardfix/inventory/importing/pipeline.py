@@ -1,8 +1,9 @@
 """The steps of an asset import, shared by the Celery job and the command line."""
 
 from collections.abc import Callable, Iterator
+from contextlib import ExitStack
 from dataclasses import dataclass, field
-from itertools import islice
+from itertools import chain, islice
 from typing import NamedTuple
 from uuid import UUID
 
@@ -14,7 +15,7 @@ from wardfix.common.database import db
 from wardfix.inventory.importing import columns, limits, staging, writes
 from wardfix.inventory.importing.checks import check_staged_rows
 from wardfix.inventory.importing.departments import DepartmentResolver
-from wardfix.inventory.importing.rows import ParsedRow, RowParser, read_data_rows, read_filled_rows
+from wardfix.inventory.importing.rows import ParsedRow, RowParser, read_data_rows, read_first_rows
 from wardfix.inventory.importing.summary import summarize_staged_rows
 from wardfix.inventory.importing.tables import Row, Table, create_file_error, open_table
 from wardfix.inventory.importing.types import (
@@ -58,20 +59,34 @@ class AssetImporter:
         return self.result
 
     def stage_file(self, content: bytes) -> list[Batch]:
-        with open_table(content, self.options.sheet_name) as table:
-            self.result.sheet_names = table.sheet_names
+        with ExitStack() as stack:
+            table = self.choose_table(lambda name: stack.enter_context(open_table(content, name)))
             self.result.sheet_name = table.sheet_name
             header_row = self.read_header(table)
             self.count_rows(read_data_rows(table, header_row))
             columns.check_columns(self.result.columns, self.options.column_mapping)
 
             _, titles = header_row
-            parser = RowParser(self.result.columns, len(titles), self.options)
+            parser = RowParser(
+                self.result.columns, len(titles), table.zero_padding_width, self.options
+            )
             parser.detect_notations(read_data_rows(table, header_row))
             return self.stage_rows(map(parser.parse_row, read_data_rows(table, header_row)))
 
+    def choose_table(self, open_sheet: Callable[[str | None], Table]) -> Table:
+        """Without `sheet_name`, prefer the first sheet with known titles to a cover sheet."""
+        first_table = open_sheet(self.options.sheet_name)
+        self.result.sheet_names = first_table.sheet_names
+        if self.options.sheet_name:
+            return first_table
+        other_names = first_table.sheet_names[1 : limits.HEADER_SEARCH_SHEET_COUNT]
+        for table in chain([first_table], map(open_sheet, other_names)):
+            if columns.has_known_titles(read_first_rows(table)):
+                return table
+        return first_table
+
     def read_header(self, table: Table) -> Row:
-        first_rows = list(islice(read_filled_rows(table), limits.HEADER_SEARCH_ROW_COUNT))
+        first_rows = read_first_rows(table)
         if not first_rows:
             raise create_file_error(ImportErrorCode.NO_ROWS)
         header_row = columns.find_header_row(first_rows)

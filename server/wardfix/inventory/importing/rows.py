@@ -2,6 +2,8 @@
 
 from collections.abc import Callable, Iterable, Iterator, Sequence
 from dataclasses import dataclass
+from functools import partial
+from itertools import islice
 from typing import Any, NamedTuple
 
 from wardfix.inventory.importing.cells import (
@@ -14,7 +16,12 @@ from wardfix.inventory.importing.cells import (
     parse_text,
     quote_cell,
 )
-from wardfix.inventory.importing.notation import create_amount_parser, create_date_parser
+from wardfix.inventory.importing.limits import HEADER_SEARCH_ROW_COUNT
+from wardfix.inventory.importing.notation import (
+    create_amount_parser,
+    create_date_parser,
+    interpret_amount,
+)
 from wardfix.inventory.importing.tables import Cell, Row, Table
 from wardfix.inventory.importing.types import (
     ImportColumn,
@@ -24,7 +31,7 @@ from wardfix.inventory.importing.types import (
     ImportOptions,
     RowErrorCode,
 )
-from wardfix.inventory.importing.vocabulary import find_category
+from wardfix.inventory.importing.vocabulary import TOTAL_LABELS, find_category
 
 DATE_FIELDS = (ImportField.PURCHASE_DATE, ImportField.WARRANTY_END)
 IDENTIFIER_FIELDS = (ImportField.ASSET_NO, ImportField.BARCODE, ImportField.SERIAL_NO)
@@ -49,22 +56,37 @@ def read_filled_rows(table: Table) -> Iterator[Row]:
     return ((number, cells) for number, cells in table.read_rows() if any(map(format_cell, cells)))
 
 
+def read_first_rows(table: Table) -> list[Row]:
+    return list(islice(read_filled_rows(table), HEADER_SEARCH_ROW_COUNT))
+
+
 def read_data_rows(table: Table, header_row: Row) -> Iterator[Row]:
-    """Yield the rows below the header, except its repetitions in a paginated report."""
+    """Yield the rows below the header, except a report's totals and repeated headers."""
     header_row_number, titles = header_row
     for row_number, cells in read_filled_rows(table):
-        if row_number > header_row_number and cells != titles:
+        if row_number > header_row_number and cells != titles and not is_total_row(cells):
             yield row_number, cells
 
 
+def is_total_row(cells: Sequence[Cell]) -> bool:
+    texts = filter(None, map(format_cell, cells))
+    return next(texts).lower().rstrip(":") in TOTAL_LABELS and all(map(interpret_amount, texts))
+
+
 class RowParser:
-    def __init__(self, columns: Sequence[ImportColumn], width: int, options: ImportOptions) -> None:
-        self.width = width
+    def __init__(
+        self,
+        columns: Sequence[ImportColumn],
+        header_width: int,
+        zero_padding_width: int,
+        options: ImportOptions,
+    ) -> None:
+        self.header_width = header_width
         self.fields_by_index = {column.index: column.field for column in columns if column.field}
         self.date_parser = create_date_parser(options.date_order)
         self.amount_parser = create_amount_parser(options.decimal_separator)
         self.cell_parsers: dict[ImportField, Callable[[Cell], object]] = {
-            **dict.fromkeys(IDENTIFIER_FIELDS, parse_identifier),
+            **dict.fromkeys(IDENTIFIER_FIELDS, partial(parse_identifier, zero_padding_width)),
             **dict.fromkeys(DATE_FIELDS, self.date_parser.parse_cell),
             ImportField.PRICE: self.amount_parser.parse_cell,
             ImportField.STATUS: parse_status,
@@ -101,7 +123,7 @@ class RowParser:
             except CellError as error:
                 errors.append(RowError(row_number, error.code, field, quote_cell(cell)))
         # An unquoted delimiter inside a value shifts the later cells into the wrong columns.
-        if extra_text := next(filter(None, map(quote_cell, cells[self.width :])), None):
+        if extra_text := next(filter(None, map(quote_cell, cells[self.header_width :])), None):
             errors.append(RowError(row_number, RowErrorCode.EXTRA_CELLS, None, extra_text))
         return ParsedRow(row_number, values, errors)
 

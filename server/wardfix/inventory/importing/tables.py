@@ -3,9 +3,11 @@
 import csv
 import io
 import pickle
+import re
 import signal
 import subprocess
 import sys
+import zlib
 from collections.abc import Callable, Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass, field
@@ -15,7 +17,7 @@ from pathlib import Path
 from tempfile import TemporaryDirectory
 from zipfile import BadZipFile, ZipFile
 
-import charset_normalizer
+import chardet
 import clevercsv
 
 from wardfix.inventory.importing import limits, workbook_process
@@ -27,10 +29,15 @@ Row = tuple[int, list[Cell]]
 
 ZIP_SIGNATURE = b"PK\x03\x04"
 XLS_SIGNATURE = b"\xd0\xcf\x11\xe0"
+STYLES_PATH = "xl/styles.xml"
+ZERO_PADDING_PATTERN = re.compile(rb'formatCode="(00+)"')
 CSV_DELIMITERS = [",", ";", "\t", "|"]
 DIALECT_SAMPLE_LENGTH = 8192
 # What spreadsheets save. With every encoding allowed, a short file often matches a rare one.
-CSV_ENCODINGS = ["utf_8", "utf_16", "cp1252", "cp1250", "cp1251", "gb18030", "cp950", "cp932"]
+CSV_ENCODINGS = [
+    *("utf-8", "utf-8-sig", "utf-16"),
+    *("cp1252", "cp1251", "gb18030", "big5", "cp932", "cp949"),
+]
 
 ERROR_MESSAGES = {
     ImportErrorCode.FILE_TOO_LARGE: f"File exceeds {limits.MAX_FILE_BYTES} bytes.",
@@ -54,6 +61,8 @@ class Table:
     read_rows: Callable[[], Iterator[Row]]
     sheet_names: list[str] = field(default_factory=list)
     sheet_name: str | None = None
+    # The longest number format such as 00000, which shows zeros that the cell does not store.
+    zero_padding_width: int = 0
 
 
 def create_file_error(code: ImportErrorCode) -> ImportFileError:
@@ -72,13 +81,18 @@ def open_table(content: bytes, sheet_name: str | None) -> Iterator[Table]:
 
 
 def open_csv(content: bytes) -> Table:
-    match = charset_normalizer.from_bytes(content, cp_isolation=CSV_ENCODINGS).best()
-    if match is None:
+    encoding = chardet.detect(
+        content,
+        max_bytes=limits.MAX_FILE_BYTES,
+        include_encodings=CSV_ENCODINGS,
+        no_match_encoding=None,
+        compat_names=False,
+    )["encoding"]
+    if encoding is None:
         raise create_file_error(ImportErrorCode.UNREADABLE_FILE)
-    text = str(match)
-    sample = text[:DIALECT_SAMPLE_LENGTH]
-    if "\0" in sample:
-        raise create_file_error(ImportErrorCode.UNREADABLE_FILE)
+    text = content.decode(encoding)
+    # The detector raises an exception on NUL, which is a row error later.
+    sample = text[:DIALECT_SAMPLE_LENGTH].replace("\0", "")
     dialect = clevercsv.Detector().detect(sample, delimiters=CSV_DELIMITERS)
     delimiter = dialect.delimiter if dialect and dialect.delimiter else ","
     return Table(partial(read_csv_rows, text, delimiter))
@@ -101,23 +115,34 @@ def read_csv_rows(text: str, delimiter: str) -> Iterator[Row]:
 
 
 def open_workbook(content: bytes, sheet_name: str | None, output_path: Path) -> Table:
+    zero_padding_width = 0
     if content.startswith(ZIP_SIGNATURE):
-        check_uncompressed_size(content)
+        try:
+            with ZipFile(io.BytesIO(content)) as archive:
+                check_uncompressed_size(archive)
+                zero_padding_width = find_zero_padding_width(archive)
+        except (BadZipFile, EOFError, RuntimeError, ValueError, zlib.error) as error:
+            raise create_file_error(ImportErrorCode.UNREADABLE_FILE) from error
     run_workbook_process(content, sheet_name, output_path)
     with output_path.open("rb") as file:
         summary = pickle.load(file)
     read_rows = partial(read_workbook_rows, output_path)
-    return Table(read_rows, summary["sheet_names"], summary["sheet_name"])
+    return Table(read_rows, summary["sheet_names"], summary["sheet_name"], zero_padding_width)
 
 
-def check_uncompressed_size(content: bytes) -> None:
-    try:
-        with ZipFile(io.BytesIO(content)) as archive:
-            byte_count = sum(member.file_size for member in archive.infolist())
-    except (BadZipFile, NotImplementedError, ValueError) as error:
-        raise create_file_error(ImportErrorCode.UNREADABLE_FILE) from error
+def check_uncompressed_size(archive: ZipFile) -> None:
+    byte_count = sum(member.file_size for member in archive.infolist())
     if byte_count > limits.MAX_UNCOMPRESSED_WORKBOOK_BYTES:
         raise create_file_error(ImportErrorCode.WORKBOOK_TOO_LARGE)
+
+
+def find_zero_padding_width(archive: ZipFile) -> int:
+    if STYLES_PATH not in archive.namelist():
+        return 0
+    with archive.open(STYLES_PATH) as file:
+        # Number formats are the first element of the styles.
+        number_formats = ZERO_PADDING_PATTERN.findall(file.read(limits.MEBIBYTE))
+    return max(map(len, number_formats), default=0)
 
 
 def run_workbook_process(content: bytes, sheet_name: str | None, output_path: Path) -> None:

@@ -79,6 +79,7 @@ class RowErrorCode(StrEnum):
     DUPLICATE_CODE = auto()
     CODE_IN_USE = auto()
     LEADING_ZEROS_DIFFER = auto()
+    LEADING_ZEROS_NOT_STORED = auto()
     EXTRA_CELLS = auto()
 
 
@@ -89,7 +90,7 @@ class RowAction(StrEnum):
 
 
 class ImportFileError(Exception):
-    """Stops the whole import. `row_number` and `value` locate the cause, where it has a place."""
+    """Stops the whole import. `row_number` and `value` identify the cause, if it is one cell."""
 
     def __init__(
         self,

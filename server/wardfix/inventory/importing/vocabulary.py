@@ -64,6 +64,7 @@ STATUS_TERMS = {
     ),
 }
 
+TOTAL_LABELS = {"total", "totals", "subtotal", "grand total", "合计", "总计"}
 BOOLEAN_TERMS = {True: "yes, y, true, 1, x, 是", False: "no, n, false, 0, 否"}
 
 # The first match wins, so "Defibrillator monitor" is not filed under monitoring.

@@ -17,7 +17,7 @@ ELLIPSIS = "…"
 LINE_HEIGHT_RATIO = 1.2
 MIN_FONT_SIZE = 6
 # Text shrinks to this size before a word is split across lines.
-MAX_SPLIT_FONT_SIZE = 8
+MAX_SPLIT_FONT_SIZE = 7
 
 # Embedded in the PDF. It covers Latin, Greek and Cyrillic.
 MAIN_FONT = TTFont("Inter-SemiBold", Path(__file__).parent / "fonts" / "Inter-SemiBold.ttf")
