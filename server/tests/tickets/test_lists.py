@@ -6,6 +6,7 @@ from tests.support.database import capture_statements
 from tests.support.factories import AssetFactory, EngineerFactory, TicketFactory, UserFactory
 from tests.support.tickets import apply_action, list_ticket_ids, list_tickets, post_comment
 from wardfix.common.database import db
+from wardfix.tickets.lists import MAX_SEARCH_ASSET_ID_COUNT
 
 # For each view, a status in which the assignee sees a ticket there.
 STATUS_BY_VIEW = {
@@ -140,6 +141,16 @@ def test_search_by_number_omits_the_assets_other_tickets(admin, asset):
     assert list_ticket_ids(admin, "progress", q=f"#{ticket.ticket_number}") == [str(ticket.id)]
 
 
+def test_search_that_matches_very_many_assets_omits_none(admin, ward):
+    assets = AssetFactory.build_batch(MAX_SEARCH_ASSET_ID_COUNT + 2, department=ward)
+    db.session.add_all(assets)
+    db.session.commit()
+    ticket = TicketFactory(asset=assets[-1])
+    TicketFactory(asset__name="Ventilator")
+
+    assert list_ticket_ids(admin, "progress", q="pump") == [str(ticket.id)]
+
+
 def test_summary_has_what_a_card_shows(ticket_driver, ward, nurse, engineer):
     asset = AssetFactory(department=ward, location="Room 12", asset_category="infusion")
     ticket_driver.create_ticket("repaired", asset)
@@ -194,7 +205,7 @@ def test_list_costs_at_most_three_statements(ticket_driver, engineer, view):
     client = create_client(engineer)
 
     with capture_statements() as statements:
-        response = client.get(f"/tickets?view={view}&startDate=2020-01-01")
+        response = client.get(f"/tickets?view={view}&q=pump&startDate=2020-01-01")
 
     assert len(response.json["items"]) == 4
     assert len(statements) <= 3

@@ -7,10 +7,11 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, or_, select
+from sqlalchemy import ColumnElement, or_, select
 
 from wardfix.accounts.models import User
 from wardfix.assets.models import Asset
+from wardfix.common.database import db
 from wardfix.common.pagination import Page, SortKey, fetch_page
 from wardfix.common.search import build_search_filter
 from wardfix.settings.queries import get_day_start, get_next_day_start
@@ -21,6 +22,7 @@ from wardfix.tickets.waiting import build_messages_filter, build_pending_filter
 
 # Nine digits always fit the integer column.
 TICKET_NUMBER_PATTERN = re.compile(r"#?([0-9]{1,9})")
+MAX_SEARCH_ASSET_ID_COUNT = 500
 
 CREATION_SORT_KEY: SortKey = (Ticket.created_at, Ticket.ticket_number)
 PRIORITY_SORT_KEY: SortKey = (Ticket.urgency != Urgency.URGENT, *CREATION_SORT_KEY)
@@ -32,6 +34,9 @@ class TicketView(StrEnum):
     COMPLETED = "completed"
     PROGRESS = "progress"
 
+
+# These views include closed tickets, so they grow without bound and show the newest first.
+HISTORY_VIEWS = (TicketView.COMPLETED, TicketView.PROGRESS)
 
 SORT_KEYS: dict[TicketView, SortKey] = {
     # Each status has one required action, so its group stays contiguous across pages.
@@ -82,7 +87,7 @@ def fetch_view_page(actor: User, query: TicketQuery) -> Page:
         SORT_KEYS[query.view],
         cursor=query.cursor,
         limit=query.limit,
-        is_descending=query.view in (TicketView.COMPLETED, TicketView.PROGRESS),
+        is_descending=query.view in HISTORY_VIEWS,
     )
 
 
@@ -101,19 +106,18 @@ def build_query_filters(query: TicketQuery) -> list[ColumnElement[bool]]:
     if query.end_date:
         filters.append(date_column < get_next_day_start(query.end_date))
     if query.search_query:
-        filters.append(build_ticket_search_filter(query.search_query))
+        filters.append(build_ticket_search_filter(query))
     return filters
 
 
-def build_ticket_search_filter(search_query: str) -> ColumnElement[bool]:
-    matches_asset = build_search_filter(Asset.search_text, search_query)
-    number_match = TICKET_NUMBER_PATTERN.fullmatch(search_query)
-    if number_match is None:
-        return matches_asset
-    matches_number = Ticket.ticket_number == int(number_match[1])
-    numbered_asset_id = select(Ticket.asset_id).where(matches_number).correlate(None)
-    # No index serves an OR across two tables. The second, implied condition is on assets alone.
-    return and_(
-        or_(matches_asset, matches_number),
-        or_(matches_asset, Asset.id == numbered_asset_id.scalar_subquery()),
-    )
+def build_ticket_search_filter(query: TicketQuery) -> ColumnElement[bool]:
+    matches_asset = build_search_filter(Asset.search_text, query.search_query)
+    if query.view in HISTORY_VIEWS:
+        # The planner overestimates a rare combination of common words, and then scans every ticket.
+        statement = select(Asset.id).where(matches_asset).limit(MAX_SEARCH_ASSET_ID_COUNT + 1)
+        asset_ids = db.session.scalars(statement).all()
+        if len(asset_ids) <= MAX_SEARCH_ASSET_ID_COUNT:
+            matches_asset = Ticket.asset_id.in_(asset_ids)
+    if number_match := TICKET_NUMBER_PATTERN.fullmatch(query.search_query):
+        return or_(matches_asset, Ticket.ticket_number == int(number_match[1]))
+    return matches_asset
