@@ -1,0 +1,7 @@
+// How a developer or an end-to-end test steers the browser stand-ins.
+
+/** Dispatch a `CustomEvent` of this name on `window` to scan the code in its `detail`. */
+export const SCAN_EVENT_NAME = 'stand-in:scan';
+
+/** Set this localStorage key to `denied` or `blocked` to refuse the camera. */
+export const CAMERA_PERMISSION_KEY = 'stand-in:camera-permission';

@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps } from 'react-native';
+
+import type { ColorName } from '../constants/theme';
+import { MAX_FONT_SCALE, type TextVariant, typography } from '../constants/typography';
+import { useTheme } from '../hooks/useTheme';
+
+const SECONDARY_VARIANTS: TextVariant[] = ['caption', 'label', 'micro'];
+
+interface Props extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+}
+
+export function Text({
+  variant = 'body',
+  color = SECONDARY_VARIANTS.includes(variant) ? 'secondary' : 'text',
+  style,
+  ...props
+}: Props): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[typography[variant], { color: colors[color], flexShrink: 1 }, style]}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { isRetryableError } from '../../services/apiError';
+import { describeError } from '../../utils/errors';
+import { ActionBar, type ActionBarProps } from '../layout/ActionBar';
+import { Notice } from '../Notice';
+import { OfflineNotice } from '../states/OfflineNotice';
+
+interface Props extends ActionBarProps {
+  /** The last failure of the form's request. */
+  error?: Error | null;
+  /** Repeats the failed request. The primary action by default. */
+  onRetry?: () => void;
+}
+
+/** The footer of a form: its buttons, below the reason why it failed or cannot be sent. */
+export function SubmitBar({
+  primary,
+  secondary,
+  error,
+  onRetry = primary.onPress,
+}: Props): ReactNode {
+  const isOnline = useIsOnline();
+  return (
+    <>
+      {primary.needsConnection !== false && <OfflineNotice />}
+      {error && isOnline && (
+        <Notice
+          tone="red"
+          message={describeError(error)}
+          action={isRetryableError(error) ? { label: 'Retry', onPress: onRetry } : undefined}
+        />
+      )}
+      <ActionBar primary={primary} secondary={secondary} />
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactNode, Ref } from 'react';
+import {
+  TextInput as NativeTextInput,
+  type TextInputProps as NativeTextInputProps,
+  StyleSheet,
+} from 'react-native';
+
+import { spacing } from '../../constants/theme';
+import { MAX_FONT_SCALE, typography } from '../../constants/typography';
+import { useTheme } from '../../hooks/useTheme';
+
+export interface TextInputProps extends NativeTextInputProps {
+  ref?: Ref<NativeTextInput>;
+}
+
+/** An unframed input in the app's type and colours, which fills the row that it is in. */
+export function TextInput({ style, ...props }: TextInputProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <NativeTextInput
+      placeholderTextColor={colors.secondary}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[styles.input, { color: colors.text }, style]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // No lineHeight: on iOS it pushes single-line text off centre.
+  input: {
+    flex: 1,
+    alignSelf: 'stretch',
+    minWidth: 0,
+    paddingVertical: spacing.gap,
+    paddingLeft: 0,
+    paddingRight: spacing.card,
+    fontFamily: typography.body.fontFamily,
+    fontSize: typography.body.fontSize,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+});

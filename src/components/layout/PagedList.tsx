@@ -1,0 +1,131 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { ScrollBody } from './ScrollBody';
+import { spacing } from '../../constants/theme';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import type { PagedQuery } from '../../hooks/usePagedQuery';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { useTheme } from '../../hooks/useTheme';
+import { isAccessError } from '../../services/apiError';
+import { Button } from '../Button';
+import { SectionHeader } from '../SectionHeader';
+import { EmptyState, type EmptyStateProps } from '../states/EmptyState';
+import { QueryFallback } from '../states/QueryFallback';
+import type { SkeletonShape } from '../states/Skeleton';
+import { StaleDataNotice } from '../states/StaleDataNotice';
+
+interface Props<Item> {
+  query: PagedQuery<unknown>;
+  /** `query.data`, or rows derived from it. */
+  items: readonly Item[] | undefined;
+  getKey: (item: Item) => string;
+  /** Rows are recycled, so a row must keep no state of its own. */
+  renderItem: (item: Item) => ReactNode;
+  /** A header appears wherever this changes from one row to the next. */
+  getSectionTitle?: (item: Item) => string;
+  /** Null where `header` is content enough. */
+  emptyState: EmptyStateProps | null;
+  skeleton?: SkeletonShape;
+  /** Scrolls with the rows, and shows in every state. */
+  header?: ReactNode;
+}
+
+/** A virtualized list with paging, pull to refresh and its loading, empty, error and offline states. */
+export function PagedList<Item>({
+  query,
+  items,
+  getKey,
+  renderItem,
+  getSectionTitle,
+  emptyState,
+  skeleton = 'rows',
+  header,
+}: Props<Item>): ReactNode {
+  const refreshControl = usePullToRefresh();
+  const bottomInset = useBottomInset();
+
+  if (items === undefined || isAccessError(query.error)) {
+    return (
+      <ScrollBody refreshControl={refreshControl}>
+        {header}
+        <QueryFallback query={query} skeleton={skeleton} />
+      </ScrollBody>
+    );
+  }
+  if (items.length === 0) {
+    return (
+      <ScrollBody refreshControl={refreshControl}>
+        <StaleDataNotice query={query} />
+        {header}
+        {emptyState && <EmptyState {...emptyState} />}
+      </ScrollBody>
+    );
+  }
+
+  const sectionTitles = getSectionTitle ? items.map(getSectionTitle) : [];
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={getKey}
+      renderItem={({ item, index }) => {
+        const title = sectionTitles[index];
+        return (
+          <View style={styles.row}>
+            {title !== undefined && title !== sectionTitles[index - 1] && (
+              <SectionHeader title={title} />
+            )}
+            {renderItem(item)}
+          </View>
+        );
+      }}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <StaleDataNotice query={query} />
+          {header}
+          {/* Adds one gap above the first row, only when the header has content. */}
+          <View />
+        </View>
+      }
+      ListFooterComponent={<NextPageStatus query={query} />}
+      onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
+      onEndReachedThreshold={1}
+      // Anchoring would hide a new urgent ticket above the first visible row.
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={refreshControl}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={{ padding: spacing.screen, paddingBottom: bottomInset + spacing.tiny }}
+    />
+  );
+}
+
+function NextPageStatus({ query }: { query: PagedQuery<unknown> }): ReactNode {
+  const { colors } = useTheme();
+  if (!query.hasNextPage) return null;
+  if (query.isFetchingNextPage) {
+    return (
+      <ActivityIndicator
+        aria-label="Loading more"
+        color={colors.secondary}
+        style={styles.spinner}
+      />
+    );
+  }
+  return (
+    <Button
+      label="Load more"
+      variant="link"
+      size="small"
+      needsConnection
+      onPress={query.fetchNextPage}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.gap },
+  row: { gap: spacing.small, paddingBottom: spacing.gap },
+  spinner: { padding: spacing.gap },
+});

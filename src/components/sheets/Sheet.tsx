@@ -1,0 +1,108 @@
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetModal,
+  BottomSheetView,
+} from '@gorhom/bottom-sheet';
+import { type PropsWithChildren, type ReactNode, useEffect, useRef } from 'react';
+import {
+  BackHandler,
+  Keyboard,
+  Platform,
+  ScrollView,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { radii, spacing } from '../../constants/theme';
+import { createThemedStyles } from '../../hooks/useTheme';
+import { IconButton } from '../IconButton';
+import { ItemHeading } from '../ItemHeading';
+
+const MAX_HEIGHT_FRACTION = 0.85;
+
+interface Props extends PropsWithChildren {
+  title: string;
+  subtitle?: string;
+  /** Stays in view below the scrolling content. */
+  footer?: ReactNode;
+  /** Called when the user dismisses the sheet. Stop rendering the sheet to close it. */
+  onClose: () => void;
+}
+
+/** A bottom sheet for a choice or a confirmation, open while it is rendered. It takes no text input. */
+export function Sheet({ title, subtitle, footer, onClose, children }: Props): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
+  const modalRef = useRef<BottomSheetModal>(null);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    modalRef.current?.present();
+  }, []);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onClose]);
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      // The library also reports the end of the closing animation of an unmounted sheet.
+      onDismiss={() => modalRef.current && onClose()}
+      stackBehavior="push"
+      // As one accessible element, the sheet would hide its controls from VoiceOver.
+      accessible={false}
+      accessibilityRole="none"
+      enableContentPanningGesture={false}
+      backdropComponent={Backdrop}
+      backgroundStyle={styles.background}
+      handleIndicatorStyle={styles.handle}
+    >
+      <BottomSheetView>
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          style={[styles.sheet, { maxHeight, paddingBottom: insets.bottom + spacing.gap }]}
+        >
+          <View style={styles.heading}>
+            <ItemHeading
+              title={title}
+              subtitle={subtitle}
+              titleVariant="title"
+              trailing={
+                <IconButton icon="close" label="Close" color="secondary" onPress={onClose} />
+              }
+            />
+          </View>
+          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.section}>
+            {children}
+          </ScrollView>
+          {footer && <View style={[styles.section, styles.footer]}>{footer}</View>}
+        </View>
+      </BottomSheetView>
+    </BottomSheetModal>
+  );
+}
+
+function Backdrop(props: BottomSheetBackdropProps): ReactNode {
+  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />;
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  background: { borderRadius: radii.sheet, backgroundColor: colors.surface },
+  handle: { width: 38, backgroundColor: colors.inputBorder },
+  sheet: { gap: spacing.tiny },
+  heading: { paddingLeft: spacing.screen, paddingRight: 7 },
+  section: { gap: spacing.gap, paddingHorizontal: spacing.screen },
+  footer: { paddingTop: spacing.gap },
+}));

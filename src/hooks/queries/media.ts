@@ -1,0 +1,68 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import { buildUpload, fileApi, unwrapResponse } from '../../services/apiClient';
+import type { Schemas } from '../../types/api';
+import type { LocalPhoto, UploadStatus, UploadStatusById } from '../../types/photos';
+import { useAdapters } from '../useAdapters';
+
+type PhotoOwner = Omit<Schemas['PhotoUpload'], 'id' | 'file'>;
+
+export interface PhotoUploads {
+  /** Uploads, one by one, the photos that are not uploaded yet. Resolves to whether all are. */
+  uploadPhotos: (photos: LocalPhoto[], owner: PhotoOwner) => Promise<boolean>;
+  statusById: UploadStatusById;
+  isUploading: boolean;
+  /** The failures of the last finished run. */
+  failedCount: number;
+  error: Error | null;
+}
+
+export function usePhotoUploads(): PhotoUploads {
+  const { files } = useAdapters();
+  const [statusById, setStatusById] = useState<UploadStatusById>({});
+
+  function setStatus(photo: LocalPhoto, status: UploadStatus): void {
+    setStatusById((current) => ({ ...current, [photo.id]: status }));
+  }
+
+  async function uploadPhoto(photo: LocalPhoto, owner: PhotoOwner): Promise<void> {
+    const upload = buildUpload({ ...owner, id: photo.id }, await files.openFile(photo.uri));
+    await unwrapResponse(fileApi.POST('/media', upload));
+  }
+
+  const {
+    mutateAsync,
+    isPending,
+    data: failures = [],
+  } = useMutation({
+    async mutationFn({ photos, owner }: { photos: LocalPhoto[]; owner: PhotoOwner }) {
+      const errors: Error[] = [];
+      for (const photo of photos) setStatus(photo, 'waiting');
+      for (const photo of photos) {
+        setStatus(photo, 'uploading');
+        try {
+          await uploadPhoto(photo, owner);
+          setStatus(photo, 'uploaded');
+        } catch (error) {
+          errors.push(error as Error);
+          setStatus(photo, 'failed');
+        }
+      }
+      return errors;
+    },
+  });
+
+  async function uploadPhotos(allPhotos: LocalPhoto[], owner: PhotoOwner): Promise<boolean> {
+    const photos = allPhotos.filter((photo) => statusById[photo.id] !== 'uploaded');
+    return photos.length === 0 || (await mutateAsync({ photos, owner })).length === 0;
+  }
+
+  return {
+    uploadPhotos,
+    statusById,
+    isUploading: isPending,
+    failedCount: failures.length,
+    error: failures[0] ?? null,
+  };
+}

@@ -1,0 +1,42 @@
+import { useQueryClient } from '@tanstack/react-query';
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactNode,
+  use,
+  useEffect,
+  useState,
+} from 'react';
+
+import { useIsOnline } from './useIsOnline';
+import { useSession } from './useSession';
+import { openSocket } from '../services/socket';
+
+export type ConnectionStatus = 'live' | 'connecting' | 'offline';
+
+const IsSocketConnectedContext = createContext(false);
+
+/** Keeps the session's socket open, and refetches what is on screen when the server has news. */
+export function LiveUpdatesProvider({ children }: PropsWithChildren): ReactNode {
+  const queryClient = useQueryClient();
+  const accessToken = useSession().session?.accessToken;
+  const [isConnected, setIsConnected] = useState(false);
+
+  useEffect(() => {
+    if (!accessToken) return;
+    return openSocket(accessToken, {
+      onConnectionChange: setIsConnected,
+      onDataChange: () =>
+        queryClient.invalidateQueries({ predicate: (query) => !query.meta?.ignoresLiveUpdates }),
+    });
+  }, [accessToken, queryClient]);
+
+  return <IsSocketConnectedContext value={isConnected}>{children}</IsSocketConnectedContext>;
+}
+
+export function useConnectionStatus(): ConnectionStatus {
+  const isConnected = use(IsSocketConnectedContext);
+  const isOnline = useIsOnline();
+  if (!isOnline) return 'offline';
+  return isConnected ? 'live' : 'connecting';
+}

@@ -1,0 +1,78 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+
+import { NavigationRoot } from './NavigationRoot';
+import type { MainRoutes } from './routes';
+import { TabNavigator } from './TabNavigator';
+import { useProfileSync } from '../hooks/queries/auth';
+import { HospitalSettingsScreen } from '../screens/administration/HospitalSettingsScreen';
+import { PeopleScreen } from '../screens/administration/PeopleScreen';
+import { ApprovalsScreen } from '../screens/approvals/ApprovalsScreen';
+import { MyRequestsScreen } from '../screens/approvals/MyRequestsScreen';
+import { ScrapRequestDetailScreen } from '../screens/approvals/ScrapRequestDetailScreen';
+import { ScrapRequestFormScreen } from '../screens/approvals/ScrapRequestFormScreen';
+import { TransferRequestDetailScreen } from '../screens/approvals/TransferRequestDetailScreen';
+import { TransferRequestFormScreen } from '../screens/approvals/TransferRequestFormScreen';
+import { AssetDetailScreen } from '../screens/assets/AssetDetailScreen';
+import { AssetFormScreen } from '../screens/assets/AssetFormScreen';
+import { ContractsScreen } from '../screens/documents/ContractsScreen';
+import { DocumentUploadScreen } from '../screens/documents/DocumentUploadScreen';
+import { AssetImportScreen } from '../screens/inventory/AssetImportScreen';
+import { LabelsScreen } from '../screens/inventory/LabelsScreen';
+import { MaintenancePlanFormScreen } from '../screens/maintenance/MaintenancePlanFormScreen';
+import { MaintenanceScreen } from '../screens/maintenance/MaintenanceScreen';
+import { MaintenanceTaskScreen } from '../screens/maintenance/MaintenanceTaskScreen';
+import { AccountScreen } from '../screens/profile/AccountScreen';
+import { RepairProgressScreen } from '../screens/progress/RepairProgressScreen';
+import { AssetPickerScreen } from '../screens/report/AssetPickerScreen';
+import { ReportFormScreen } from '../screens/report/ReportFormScreen';
+import { ScannerScreen } from '../screens/report/ScannerScreen';
+import { RecordRepairScreen } from '../screens/tickets/RecordRepairScreen';
+import { TicketDetailScreen } from '../screens/tickets/TicketDetailScreen';
+
+const Stack = createNativeStackNavigator<MainRoutes>();
+
+export function MainNavigator(): ReactNode {
+  useProfileSync();
+  return (
+    <NavigationRoot>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+
+        <Stack.Screen name="Scanner" component={ScannerScreen} />
+        <Stack.Screen name="AssetPicker" component={AssetPickerScreen} />
+        <Stack.Screen name="ReportForm" component={ReportFormScreen} />
+
+        <Stack.Screen name="RepairProgress" component={RepairProgressScreen} />
+
+        <Stack.Screen name="TicketDetail" component={TicketDetailScreen} />
+        <Stack.Screen name="RecordRepair" component={RecordRepairScreen} />
+
+        <Stack.Screen name="AssetDetail" component={AssetDetailScreen} />
+        <Stack.Screen name="AssetForm" component={AssetFormScreen} />
+
+        <Stack.Screen name="DocumentUpload" component={DocumentUploadScreen} />
+        <Stack.Screen name="Contracts" component={ContractsScreen} />
+
+        <Stack.Screen name="Approvals" component={ApprovalsScreen} />
+        <Stack.Screen name="MyRequests" component={MyRequestsScreen} />
+        <Stack.Screen name="TransferRequestForm" component={TransferRequestFormScreen} />
+        <Stack.Screen name="ScrapRequestForm" component={ScrapRequestFormScreen} />
+        <Stack.Screen name="TransferRequestDetail" component={TransferRequestDetailScreen} />
+        <Stack.Screen name="ScrapRequestDetail" component={ScrapRequestDetailScreen} />
+
+        <Stack.Screen name="Maintenance" component={MaintenanceScreen} />
+        <Stack.Screen name="MaintenanceTask" component={MaintenanceTaskScreen} />
+        <Stack.Screen name="MaintenancePlanForm" component={MaintenancePlanFormScreen} />
+
+        <Stack.Screen name="Account" component={AccountScreen} />
+
+        <Stack.Screen name="People" component={PeopleScreen} />
+        <Stack.Screen name="HospitalSettings" component={HospitalSettingsScreen} />
+
+        <Stack.Screen name="AssetImport" component={AssetImportScreen} />
+        <Stack.Screen name="Labels" component={LabelsScreen} />
+      </Stack.Navigator>
+    </NavigationRoot>
+  );
+}

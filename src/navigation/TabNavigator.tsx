@@ -1,0 +1,65 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { TabRoutes } from './routes';
+import { Icon } from '../components/Icon';
+import { typography } from '../constants/typography';
+import { useActionSummary } from '../hooks/queries/actionSummary';
+import { useCurrentUser } from '../hooks/useSession';
+import { useTheme } from '../hooks/useTheme';
+import { AssetsScreen } from '../screens/assets/AssetsScreen';
+import { MessagesScreen } from '../screens/messages/MessagesScreen';
+import { MeScreen } from '../screens/profile/MeScreen';
+import { ReportScreen } from '../screens/report/ReportScreen';
+import { StatisticsScreen } from '../screens/statistics/StatisticsScreen';
+import { hasRole } from '../utils/roles';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const TAB_BAR_HEIGHT = 56;
+const TAB_ICONS = {
+  Messages: 'file-tray',
+  Assets: 'cube',
+  Report: 'scan-circle',
+  Statistics: 'stats-chart',
+  Me: 'person',
+} as const;
+
+export function TabNavigator(): ReactNode {
+  const user = useCurrentUser();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const messageCount = useActionSummary()?.messageCount;
+
+  return (
+    <Tab.Navigator
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        tabBarIcon: ({ focused }) =>
+          focused ? (
+            <Icon name={TAB_ICONS[route.name]} size={25} color="blue" />
+          ) : (
+            <Icon name={`${TAB_ICONS[route.name]}-outline`} size={25} />
+          ),
+        tabBarInactiveTintColor: colors.secondary,
+        tabBarLabelStyle: { ...typography.micro, fontWeight: 'normal' },
+        tabBarBadgeStyle: { fontFamily: typography.badge.fontFamily, fontSize: 11 },
+        tabBarAllowFontScaling: false,
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+      })}
+    >
+      <Tab.Screen
+        name="Messages"
+        component={MessagesScreen}
+        options={{ tabBarBadge: messageCount || undefined }}
+      />
+      <Tab.Screen name="Assets" component={AssetsScreen} />
+      <Tab.Screen name="Report" component={ReportScreen} />
+      {hasRole(user, 'admin', 'approver') && (
+        <Tab.Screen name="Statistics" component={StatisticsScreen} />
+      )}
+      <Tab.Screen name="Me" component={MeScreen} />
+    </Tab.Navigator>
+  );
+}

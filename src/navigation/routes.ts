@@ -1,0 +1,75 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { QueryFilter } from '../types/api';
+import type { AssetReference } from '../types/assets';
+
+export type AuthRoutes = {
+  SignIn: undefined;
+  ForgotPassword: { accountName: string };
+  SetPassword: { accountName: string };
+};
+
+export type TabRoutes = {
+  Messages: undefined;
+  Assets: undefined;
+  Report: undefined;
+  Statistics: undefined;
+  Me: undefined;
+};
+
+export type MainRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+
+  Scanner: { purpose: 'report' | 'open_asset' };
+  AssetPicker: { initialSearch?: string } | undefined;
+  ReportForm: { asset: AssetReference };
+  RepairProgress: undefined;
+
+  TicketDetail: { ticketId: string };
+  RecordRepair: { ticketId: string };
+
+  AssetDetail: { assetId: string };
+  AssetForm: { assetId: string } | undefined;
+  DocumentUpload: { asset?: AssetReference; docType?: 'contract'; contractNo?: string };
+  Contracts: undefined;
+
+  Approvals: undefined;
+  MyRequests: undefined;
+  TransferRequestForm: { asset: AssetReference };
+  ScrapRequestForm: { asset: AssetReference };
+  TransferRequestDetail: { requestId: string };
+  ScrapRequestDetail: { requestId: string };
+
+  Maintenance: undefined;
+  MaintenanceTask: { taskId: string };
+  MaintenancePlanForm: { planId?: string; asset?: AssetReference } | undefined;
+
+  Account: undefined;
+  People: undefined;
+  HospitalSettings: undefined;
+
+  AssetImport: undefined;
+  /** Labels for one asset, or for the assets that match `filter`, which `description` words. */
+  Labels: { asset: AssetReference } | { filter: QueryFilter<'/assets'>; description: string };
+};
+
+export type AuthScreenProps<Name extends keyof AuthRoutes> = NativeStackScreenProps<
+  AuthRoutes,
+  Name
+>;
+
+export type ScreenProps<Name extends keyof MainRoutes> = NativeStackScreenProps<MainRoutes, Name>;
+
+export type TabScreenProps<Name extends keyof TabRoutes> = CompositeScreenProps<
+  BottomTabScreenProps<TabRoutes, Name>,
+  NativeStackScreenProps<MainRoutes>
+>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- types useNavigation()
+    interface RootParamList extends MainRoutes {}
+  }
+}

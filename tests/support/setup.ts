@@ -1,0 +1,47 @@
+// Replaces native modules with the mocks that their libraries ship.
+import 'react-native-gesture-handler/jestSetup';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { timeoutManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native';
+
+import { setApiReachable } from '../../src/services/connectivity';
+import { setCredentials } from '../../src/services/credentials';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/mock'));
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-crypto', () => ({ randomUUID: () => globalThis.crypto.randomUUID() }));
+jest.mock('socket.io-client', () => jest.requireActual('./fakeSocket'));
+// FlashList renders no rows without a measured layout.
+jest.mock('@shopify/flash-list', () => ({
+  FlashList: jest.requireActual('react-native').FlatList,
+}));
+
+configure({ asyncUtilTimeout: 10_000 });
+
+// The cache's seven-day expiry timers must not keep the test process alive.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearTimeout: (timeout) => clearTimeout(timeout),
+  clearInterval: (interval) => clearInterval(interval),
+});
+
+beforeEach(async () => {
+  await AsyncStorage.clear();
+  setCredentials(null);
+  setApiReachable(true);
+});
