@@ -46,17 +46,26 @@ export function MediaFrame({ title, onClose, headerAction, footer, children }: P
 /** A `MediaFrame` above the current screen, open while it is rendered. */
 export function MediaModal(props: Props): ReactNode {
   return (
+    <FullScreenModal onClose={props.onClose}>
+      <MediaFrame {...props} />
+    </FullScreenModal>
+  );
+}
+
+export function FullScreenModal({
+  onClose,
+  children,
+}: Pick<Props, 'onClose' | 'children'>): ReactNode {
+  return (
     <Modal
       animationType="fade"
       statusBarTranslucent
       navigationBarTranslucent
-      onRequestClose={props.onClose}
+      onRequestClose={onClose}
     >
       <StatusBar style="light" />
       {/* On Android a modal is outside the app's gesture root. */}
-      <GestureHandlerRootView>
-        <MediaFrame {...props} />
-      </GestureHandlerRootView>
+      <GestureHandlerRootView>{children}</GestureHandlerRootView>
     </Modal>
   );
 }

@@ -1,0 +1,49 @@
+import { type ReactNode, useState } from 'react';
+
+import { Viewfinder } from './Viewfinder';
+import { useAdapters } from '../../hooks/useAdapters';
+import { useCameraPermission } from '../../hooks/useCameraPermission';
+import { CameraPermissionPrompt } from '../photos/CameraPermissionPrompt';
+import { MediaFrame } from '../photos/MediaFrame';
+import { TorchButton } from '../photos/TorchButton';
+
+interface Props {
+  title: string;
+  /** Fires repeatedly while a code is in view. */
+  onCodeScanned: (code: string) => void;
+  onClose: () => void;
+  /** False releases the camera. */
+  isActive?: boolean;
+  /** Whether a scanned code is being looked up. */
+  isBusy?: boolean;
+  footer?: ReactNode;
+}
+
+/** The camera with a viewfinder and a torch, or the way to allow it. */
+export function ScannerView({
+  onCodeScanned,
+  isActive = true,
+  isBusy = false,
+  ...frame
+}: Props): ReactNode {
+  const { camera } = useAdapters();
+  const permission = useCameraPermission();
+  const [isTorchOn, setIsTorchOn] = useState(false);
+  const isGranted = permission.status === 'granted';
+
+  return (
+    <MediaFrame
+      {...frame}
+      headerAction={isGranted && <TorchButton isOn={isTorchOn} onChange={setIsTorchOn} />}
+    >
+      {isGranted && isActive && (
+        <camera.Preview isTorchOn={isTorchOn} onCodeScanned={onCodeScanned} />
+      )}
+      {isGranted && <Viewfinder isBusy={isBusy} />}
+      <CameraPermissionPrompt
+        permission={permission}
+        message="Wardfix needs the camera to scan labels. You can also type the code."
+      />
+    </MediaFrame>
+  );
+}
