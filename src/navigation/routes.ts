@@ -47,7 +47,7 @@ export type MainRoutes = {
   MaintenancePlanForm: { planId?: string; asset?: AssetReference } | undefined;
 
   Account: undefined;
-  People: undefined;
+  People: { segment: 'people' | 'departments' } | undefined;
   HospitalSettings: undefined;
 
   AssetImport: undefined;

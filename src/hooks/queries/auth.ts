@@ -2,6 +2,7 @@ import { useMutation, type UseMutationResult, useQuery } from '@tanstack/react-q
 import { useEffect } from 'react';
 
 import { api, unwrapResponse } from '../../services/apiClient';
+import { getAuthorization } from '../../services/credentials';
 import { deleteAllDrafts } from '../../services/drafts';
 import type { Schemas } from '../../types/api';
 import { useCurrentUser, useSession } from '../useSession';
@@ -14,18 +15,16 @@ export function useSignIn(): UseMutationResult<Schemas['Session'], Error, Schema
   });
 }
 
-export function useSignOut(): UseMutationResult<void, Error, void> {
+export function useSignOut(): () => Promise<void> {
   const userId = useCurrentUser().id;
   const { endSession } = useSession();
-  return useMutation({
-    meta: { isReadOnly: true },
-    async mutationFn() {
-      // A shared phone must sign out without a signal too; the token then lasts until it expires.
-      await api.POST('/auth/logout').catch(() => undefined);
-      await endSession('signed_out');
-      await deleteAllDrafts(userId);
-    },
-  });
+  return async function signOut() {
+    // Not awaited: a shared phone must sign out at once, also without a signal. If the request
+    // fails, the token is deleted from the phone and lasts on the server until it expires.
+    const headers = { Authorization: getAuthorization() };
+    api.POST('/auth/logout', { headers }).catch(() => undefined);
+    await Promise.all([endSession('signed_out'), deleteAllDrafts(userId)]);
+  };
 }
 
 /** Keeps the session's roles and hospital settings current. */

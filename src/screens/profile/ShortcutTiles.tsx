@@ -1,0 +1,101 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Badge, type BadgeProps } from '../../components/Badge';
+import { Card } from '../../components/Card';
+import { IconTile } from '../../components/IconTile';
+import { Row } from '../../components/layout/Row';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import type { Tone } from '../../constants/theme';
+import { useActionSummary } from '../../hooks/queries/actionSummary';
+import { useCurrentUser } from '../../hooks/useSession';
+import type { Schemas } from '../../types/api';
+import type { IconName } from '../../types/icons';
+import { hasRole } from '../../utils/roles';
+
+interface Shortcut {
+  route: 'Approvals' | 'RepairProgress' | 'Maintenance' | 'Contracts' | 'MyRequests';
+  label: string;
+  icon: IconName;
+  tone: Tone;
+  isAvailable?: (user: Schemas['Profile']) => boolean;
+  getBadge?: (summary: Schemas['ActionSummary']) => BadgeProps | undefined;
+}
+
+const SHORTCUTS: Shortcut[] = [
+  {
+    route: 'Approvals',
+    label: 'My approvals',
+    icon: 'shield-checkmark-outline',
+    tone: 'violet',
+    isAvailable: (user) => hasRole(user, 'approver'),
+    getBadge: getApprovalBadge,
+  },
+  { route: 'RepairProgress', label: 'Repair progress', icon: 'construct-outline', tone: 'blue' },
+  {
+    route: 'Maintenance',
+    label: 'Maintenance',
+    icon: 'calendar-outline',
+    tone: 'teal',
+    isAvailable: (user) => hasRole(user, 'admin', 'engineer'),
+    getBadge: getMaintenanceBadge,
+  },
+  {
+    route: 'Contracts',
+    label: 'Contracts',
+    icon: 'document-text-outline',
+    tone: 'grey',
+    isAvailable: (user) => user.isEquipmentStaff,
+  },
+  { route: 'MyRequests', label: 'My requests', icon: 'swap-horizontal-outline', tone: 'amber' },
+];
+
+export function ShortcutTiles(): ReactNode {
+  const navigation = useNavigation();
+  const user = useCurrentUser();
+  const summary = useActionSummary();
+  const shortcuts = SHORTCUTS.filter(({ isAvailable }) => isAvailable?.(user) ?? true);
+
+  return (
+    <Row isWrapping gap="gap" align="stretch">
+      {shortcuts.map(({ route, label, icon, tone, getBadge }) => {
+        const badge = summary && getBadge?.(summary);
+        return (
+          <Touchable
+            key={route}
+            aria-label={label}
+            aria-valuetext={badge?.label}
+            onPress={() => navigation.navigate(route)}
+            style={styles.tile}
+          >
+            <Card style={styles.card}>
+              <Row isWrapping gap="tiny" justify="space-between">
+                <IconTile icon={icon} tone={tone} />
+                {badge && <Badge {...badge} />}
+              </Row>
+              <Text variant="bodyStrong">{label}</Text>
+            </Card>
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+}
+
+function getApprovalBadge({ approvalCounts }: Schemas['ActionSummary']): BadgeProps | undefined {
+  const totalCount = approvalCounts.repair + approvalCounts.transfer + approvalCounts.scrap;
+  return totalCount > 0 ? { label: String(totalCount), tone: 'red' } : undefined;
+}
+
+function getMaintenanceBadge(summary: Schemas['ActionSummary']): BadgeProps | undefined {
+  const { overdue, today } = summary.maintenanceCounts;
+  if (overdue > 0) return { label: `${overdue} overdue`, tone: 'amber' };
+  return today > 0 ? { label: `${today} today`, tone: 'teal' } : undefined;
+}
+
+const styles = StyleSheet.create({
+  tile: { flexBasis: '40%', flexGrow: 1 },
+  card: { flexGrow: 1, justifyContent: 'space-between' },
+});
