@@ -18,8 +18,17 @@ export function deleteDraft(userId: string, draftKey: string): Promise<void> {
   return AsyncStorage.removeItem(getStorageKey(userId, draftKey));
 }
 
+export async function listDrafts<Values>(userId: string, keyPrefix: string): Promise<Values[]> {
+  const entries = await AsyncStorage.multiGet(await listStorageKeys(userId, keyPrefix));
+  return entries.flatMap(([, json]) => (json === null ? [] : [JSON.parse(json)]));
+}
+
 export async function deleteAllDrafts(userId: string): Promise<void> {
+  const keys = await listStorageKeys(userId, '');
+  await Promise.all(keys.map((key) => AsyncStorage.removeItem(key)));
+}
+
+async function listStorageKeys(userId: string, keyPrefix: string): Promise<string[]> {
   const keys = await AsyncStorage.getAllKeys();
-  const draftKeys = keys.filter((key) => key.startsWith(getStorageKey(userId, '')));
-  await Promise.all(draftKeys.map((key) => AsyncStorage.removeItem(key)));
+  return keys.filter((key) => key.startsWith(getStorageKey(userId, keyPrefix)));
 }
