@@ -42,13 +42,7 @@ const SHORTCUTS: Shortcut[] = [
     isAvailable: (user) => hasRole(user, 'admin', 'engineer'),
     getBadge: getMaintenanceBadge,
   },
-  {
-    route: 'Contracts',
-    label: 'Contracts',
-    icon: 'document-text-outline',
-    tone: 'grey',
-    isAvailable: (user) => user.isEquipmentStaff,
-  },
+  { route: 'Contracts', label: 'Contracts', icon: 'document-text-outline', tone: 'grey' },
   { route: 'MyRequests', label: 'My requests', icon: 'swap-horizontal-outline', tone: 'amber' },
 ];
 
