@@ -5,6 +5,7 @@ interface Credentials {
 }
 
 let credentials: Credentials | null = null;
+let isReplacingToken = false;
 
 export function setCredentials(newCredentials: Credentials | null): void {
   credentials = newCredentials;
@@ -21,5 +22,15 @@ export function getAuthorization(): string | null {
 
 /** Ignores a late 401 for an earlier token, which must not end the current session. */
 export function reportRejectedAuthorization(authorization: string | null): void {
-  if (authorization === getAuthorization()) credentials?.onRejected();
+  if (!isReplacingToken && authorization === getAuthorization()) credentials?.onRejected();
+}
+
+/** Ignores 401s while `replaceToken` runs: the old token is revoked before the new one arrives. */
+export async function runTokenReplacement(replaceToken: () => Promise<void>): Promise<void> {
+  isReplacingToken = true;
+  try {
+    await replaceToken();
+  } finally {
+    isReplacingToken = false;
+  }
 }
