@@ -19,11 +19,13 @@ export type TabRoutes = {
   Me: undefined;
 };
 
+type AssetSearchPurpose = 'report' | 'open_asset';
+
 export type MainRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 
-  Scanner: { purpose: 'report' | 'open_asset' };
-  AssetPicker: { initialSearch?: string } | undefined;
+  Scanner: { purpose: AssetSearchPurpose };
+  AssetPicker: { purpose?: AssetSearchPurpose; initialSearch?: string } | undefined;
   ReportForm: { asset: AssetReference };
   RepairProgress: undefined;
 

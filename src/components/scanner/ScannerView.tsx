@@ -29,21 +29,25 @@ export function ScannerView({
   const { camera } = useAdapters();
   const permission = useCameraPermission();
   const [isTorchOn, setIsTorchOn] = useState(false);
-  const isGranted = permission.status === 'granted';
+  const isCameraOn = isActive && permission.status === 'granted';
 
   return (
     <MediaFrame
       {...frame}
-      headerAction={isGranted && <TorchButton isOn={isTorchOn} onChange={setIsTorchOn} />}
+      headerAction={isCameraOn && <TorchButton isOn={isTorchOn} onChange={setIsTorchOn} />}
     >
-      {isGranted && isActive && (
-        <camera.Preview isTorchOn={isTorchOn} onCodeScanned={onCodeScanned} />
+      {isCameraOn && (
+        <>
+          <camera.Preview isTorchOn={isTorchOn} onCodeScanned={onCodeScanned} />
+          <Viewfinder isBusy={isBusy} />
+        </>
       )}
-      {isGranted && <Viewfinder isBusy={isBusy} />}
-      <CameraPermissionPrompt
-        permission={permission}
-        message="Wardfix needs the camera to scan labels. You can also type the code."
-      />
+      {isActive && (
+        <CameraPermissionPrompt
+          permission={permission}
+          message="Wardfix needs the camera to scan labels. You can also type the code."
+        />
+      )}
     </MediaFrame>
   );
 }
