@@ -8,6 +8,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { CrashBoundary } from './components/states/CrashBoundary';
 import { ToastProvider } from './components/ToastProvider';
 import { darkTheme, lightTheme } from './constants/theme';
 import { FONT_FILES } from './constants/typography';
@@ -20,6 +21,7 @@ import { MainNavigator } from './navigation/MainNavigator';
 import type { SignInAccessory } from './screens/auth/SignInScreen';
 import { getPersistOptions } from './services/cachePersistence';
 import { startConnectivityMonitor } from './services/connectivity';
+import { startLinkListener } from './services/incomingLinks';
 import { createQueryClient } from './services/queryClient';
 import type { Adapters } from './types/adapters';
 
@@ -35,6 +37,7 @@ export function App({ adapters, signInAccessory }: AppProps): ReactNode {
   const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
   const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
   useEffect(() => startConnectivityMonitor(), []);
+  useEffect(() => startLinkListener(adapters.notifications), [adapters]);
   if (!areFontsLoaded && !fontError) return null;
 
   return (
@@ -46,7 +49,9 @@ export function App({ adapters, signInAccessory }: AppProps): ReactNode {
             <ThemeContext value={theme}>
               <ToastProvider>
                 <SessionProvider>
-                  <SessionScreens signInAccessory={signInAccessory} />
+                  <CrashBoundary>
+                    <SessionScreens signInAccessory={signInAccessory} />
+                  </CrashBoundary>
                 </SessionProvider>
               </ToastProvider>
             </ThemeContext>

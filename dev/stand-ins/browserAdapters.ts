@@ -2,6 +2,7 @@ import { browserCamera } from './browserCamera';
 import { BrowserDateInput } from './BrowserDateInput';
 import { browserFiles } from './browserFiles';
 import { browserImages } from './browserImages';
+import { browserNotifications } from './browserNotifications';
 import type { Adapters } from '../../src/types/adapters';
 
 const TOKEN_KEY = 'stand-in:access-token';
@@ -19,5 +20,6 @@ export const browserAdapters: Adapters = {
   camera: browserCamera,
   images: browserImages,
   files: browserFiles,
+  notifications: browserNotifications,
   DateInput: BrowserDateInput,
 };

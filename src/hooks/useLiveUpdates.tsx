@@ -10,6 +10,7 @@ import {
 
 import { useIsOnline } from './useIsOnline';
 import { useSession } from './useSession';
+import { startLiveRefetch } from '../services/liveRefetch';
 import { openSocket } from '../services/socket';
 
 export type ConnectionStatus = 'live' | 'connecting' | 'offline';
@@ -24,11 +25,15 @@ export function LiveUpdatesProvider({ children }: PropsWithChildren): ReactNode 
 
   useEffect(() => {
     if (!accessToken) return;
-    return openSocket(accessToken, {
+    const liveRefetch = startLiveRefetch(queryClient);
+    const closeSocket = openSocket(accessToken, {
       onConnectionChange: setIsConnected,
-      onDataChange: () =>
-        queryClient.invalidateQueries({ predicate: (query) => !query.meta?.ignoresLiveUpdates }),
+      onDataChange: liveRefetch.requestRefetch,
     });
+    return () => {
+      closeSocket();
+      liveRefetch.stop();
+    };
   }, [accessToken, queryClient]);
 
   return <IsSocketConnectedContext value={isConnected}>{children}</IsSocketConnectedContext>;

@@ -3,9 +3,11 @@ import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { TabRoutes } from './routes';
+import { useIncomingLinks } from './useIncomingLinks';
 import { Icon } from '../components/Icon';
 import { typography } from '../constants/typography';
 import { useActionSummary } from '../hooks/queries/actionSummary';
+import { useActionItemAlerts } from '../hooks/useActionItemAlerts';
 import { useCurrentUser } from '../hooks/useSession';
 import { useTheme } from '../hooks/useTheme';
 import { AssetsScreen } from '../screens/assets/AssetsScreen';
@@ -31,6 +33,8 @@ export function TabNavigator(): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const messageCount = useActionSummary()?.messageCount;
+  useIncomingLinks();
+  useActionItemAlerts();
 
   return (
     <Tab.Navigator

@@ -7,6 +7,7 @@ export interface Adapters {
   camera: Camera;
   images: Images;
   files: Files;
+  notifications: Notifications;
   DateInput: ComponentType<DateInputProps>;
 }
 
@@ -69,6 +70,22 @@ export interface Files {
   pickFile(): Promise<PickedFile | null>;
   shareFile(file: DownloadedFile): Promise<void>;
   printPdf(file: DownloadedFile): Promise<void>;
+}
+
+export interface LocalNotification {
+  title: string;
+  body: string;
+  /** The `wardfix://` link that a tap opens. A later notification with the same link replaces it. */
+  url: string;
+}
+
+export interface Notifications {
+  getPermission(): Promise<PermissionStatus>;
+  requestPermission(): Promise<PermissionStatus>;
+  showNotification(notification: LocalNotification): Promise<void>;
+  dismissAllNotifications(): Promise<void>;
+  /** Also reports the tap that launched the app. Returns a function that removes the listener. */
+  addTapListener(listener: (url: string) => void): () => void;
 }
 
 /** Dates are `YYYY-MM-DD`. */

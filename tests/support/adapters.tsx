@@ -26,6 +26,13 @@ export function createTestAdapters() {
       shareFile: jest.fn().mockResolvedValue(undefined),
       printPdf: jest.fn().mockResolvedValue(undefined),
     },
+    notifications: {
+      getPermission: jest.fn().mockResolvedValue('granted'),
+      requestPermission: jest.fn().mockResolvedValue('granted'),
+      showNotification: jest.fn().mockResolvedValue(undefined),
+      dismissAllNotifications: jest.fn().mockResolvedValue(undefined),
+      addTapListener: jest.fn(() => jest.fn()),
+    },
     DateInput,
   };
 }

@@ -2,7 +2,7 @@
 import { EventEmitter } from 'node:events';
 
 class FakeSocket extends EventEmitter {
-  io = new EventEmitter();
+  active = true;
   connect = jest.fn();
   disconnect = jest.fn();
   off = () => this.removeAllListeners();
