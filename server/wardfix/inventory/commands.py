@@ -47,7 +47,7 @@ RESOLVING_FLAGS = {
     metavar="JSON",
     help=f'For example {{"Inv.": "assetNo", "Cost": null}}. Fields: {", ".join(ImportField)}.',
 )
-@click.option("--sheet-name", help="The worksheet to read. Default: the first.")
+@click.option("--sheet-name", help="The worksheet to read. Default: the first with a header.")
 @click.option("--create-departments", is_flag=True, help="Create the unknown departments.")
 @click.option("--skip-invalid-rows", is_flag=True, help="Import the valid rows despite the others.")
 @with_appcontext

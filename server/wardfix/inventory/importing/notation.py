@@ -11,6 +11,7 @@ from contextlib import suppress
 from dataclasses import dataclass, field
 from datetime import date
 from decimal import Decimal
+from functools import lru_cache
 from typing import Generic, TypeVar
 
 from babel.dates import get_month_names
@@ -104,6 +105,7 @@ def normalize_cell(cell: Cell) -> str:
     return unicodedata.normalize("NFKC", quote_cell(cell))
 
 
+@lru_cache(maxsize=16_384)
 def interpret_date(cell: Cell) -> dict[DateOrder, date]:
     parts = split_date(normalize_cell(cell).lower())
     if len(parts) != 3:
