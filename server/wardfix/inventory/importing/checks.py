@@ -58,7 +58,6 @@ def check_codes_in_use() -> None:
 def check_leading_zeros() -> None:
     """A spreadsheet that has turned 00417 into 417 would otherwise duplicate that asset."""
     has_equivalent_asset = exists().where(
-        Asset.asset_no.regexp_match("^[0-9]+$"),
         func.ltrim(Asset.asset_no, "0") == func.ltrim(staged_rows.c.asset_no, "0"),
         func.lower(Asset.name) == func.lower(staged_rows.c.name),
     )

@@ -26,7 +26,7 @@ from sqlalchemy import (
 )
 from sqlalchemy.schema import CreateTable, SchemaItem
 
-from wardfix.assets.models import Asset, AssetCategory, AssetCode, AssetStatus
+from wardfix.assets.models import Asset, AssetCategory, AssetStatus
 from wardfix.common.database import db
 from wardfix.inventory.importing.departments import DepartmentResolver
 from wardfix.inventory.importing.rows import ParsedRow, RowError
@@ -131,11 +131,7 @@ def match_existing_assets() -> None:
     db.session.execute(
         update(staged_rows)
         .values(asset_id=Asset.id)
-        .where(
-            AssetCode.code == staged_rows.c.asset_no_code,
-            Asset.id == AssetCode.asset_id,
-            func.normalize_asset_code(Asset.asset_no) == AssetCode.code,
-        )
+        .where(func.normalize_asset_code(Asset.asset_no) == staged_rows.c.asset_no_code)
     )
 
 

@@ -69,7 +69,7 @@ def update_assets(actor_id: UUID | None, is_in_batch: ColumnElement[bool]) -> No
     db.session.execute(
         update(Asset)
         .values({**UPDATED_VALUES, "version": Asset.version + 1})
-        .where(is_staged, Asset.id.in_(changes_by_asset_id))
+        .where(is_staged, staged_rows.c.asset_id.in_(changes_by_asset_id))
         .execution_options(synchronize_session=False)
     )
     db.session.execute(

@@ -19,6 +19,8 @@ CODE128_HEIGHT_RATIO = 0.25
 ASSET_NO_FONT_SIZE = 13
 NAME_FONT_SIZE = 9
 MAX_ASSET_NO_HEIGHT_RATIO = 0.7
+# Lets the worker's other requests run. With 0, gevent polls their sockets only every 50 labels.
+YIELD_SECONDS = 0.001
 
 
 class Label(NamedTuple):
@@ -39,7 +41,7 @@ def render_label_sheets(labels: Iterable[Label], stock: LabelStock, start_index:
         canvas.translate(*stock.get_label_origin(index_on_page))
         draw_label(canvas, label, stock.label_width, stock.label_height)
         canvas.restoreState()
-        gevent.sleep()  # Yields to the worker's other requests.
+        gevent.sleep(YIELD_SECONDS)
     # Compression runs in a native thread because it would block a gevent worker.
     gevent.get_hub().threadpool.apply(canvas.save)
     file.seek(0)
