@@ -1,7 +1,10 @@
 import { type ReactNode, useState } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { Sheet } from './Sheet';
+import { sizes } from '../../constants/theme';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useTheme } from '../../hooks/useTheme';
 import type { IconName } from '../../types/icons';
 import { DividedRows } from '../Card';
 import { Icon } from '../Icon';
@@ -14,18 +17,26 @@ export interface MenuItem {
   icon: IconName;
   onPress: () => void;
   isDestructive?: boolean;
+  /** Disables the item, and shows below its label. */
+  disabledReason?: string;
 }
 
 interface Props {
   title: string;
   items: MenuItem[];
+  /** Replaces the button with a spinner while an item's request runs. */
+  isBusy?: boolean;
 }
 
 /** A header button that opens a screen's rare actions. They all need a connection. */
-export function HeaderMenu({ title, items }: Props): ReactNode {
+export function HeaderMenu({ title, items, isBusy }: Props): ReactNode {
+  const { colors } = useTheme();
   const isOnline = useIsOnline();
   const [isOpen, setIsOpen] = useState(false);
   if (items.length === 0) return null;
+  if (isBusy) {
+    return <ActivityIndicator aria-label="Working" color={colors.blue} style={styles.spinner} />;
+  }
 
   function selectItem(item: MenuItem): void {
     setIsOpen(false);
@@ -41,14 +52,17 @@ export function HeaderMenu({ title, items }: Props): ReactNode {
           <DividedRows>
             {items.map((item) => {
               const color = item.isDestructive ? 'red' : 'blue';
+              const isEnabled = isOnline && item.disabledReason === undefined;
               return (
                 <ListRow
                   key={item.label}
                   title={item.label}
+                  titleVariant="body"
+                  subtitle={item.disabledReason}
                   leading={
-                    <Icon name={item.icon} size={22} color={isOnline ? color : 'secondary'} />
+                    <Icon name={item.icon} size={22} color={isEnabled ? color : 'secondary'} />
                   }
-                  onPress={isOnline ? () => selectItem(item) : undefined}
+                  onPress={isEnabled ? () => selectItem(item) : undefined}
                 />
               );
             })}
@@ -58,3 +72,5 @@ export function HeaderMenu({ title, items }: Props): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({ spinner: { width: sizes.touchTarget } });
