@@ -50,6 +50,17 @@ def test_clinical_department_sees_only_the_documents_of_its_own_assets(nurse):
     assert summarize_contracts(nurse) == [("sc-100", ["EQ-1"], 2), (None, ["EQ-1"], 2)]
 
 
+def test_covered_asset_has_the_fields_that_the_upload_form_needs(admin, ward):
+    asset = AssetFactory(department=ward, model="VP-700", location="Room 12")
+    client = create_client(admin)
+    upload_document(client, asset, docType="contract", contractNo="SC-300")
+
+    [contract] = client.get("/contracts?q=SC-300").json["items"]
+
+    expected = {"model": "VP-700", "location": "Room 12", "departmentId": str(ward.id)}
+    assert contract["assets"][0].items() >= expected.items()
+
+
 def test_search_matches_the_contract_number(engineer):
     assert summarize_contracts(engineer, q="c-2") == [("SC-200", ["EQ-2"], 1)]
 

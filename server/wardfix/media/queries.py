@@ -60,8 +60,11 @@ def list_contracts(actor: User, q: str = "", **page_query: Any) -> Page:
             Asset.id,
             Asset.asset_no,
             Asset.name,
+            Asset.model,
             Asset.asset_category,
             Asset.status,
+            Asset.location,
+            Asset.department_id,
             Department.name.label("department_name"),
         )
         .join_from(Photo, Asset)

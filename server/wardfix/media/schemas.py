@@ -59,9 +59,12 @@ class ContractAssetSchema(ResponseSchema):
     id = fields.UUID()
     asset_no = fields.String()
     name = fields.String()
+    model = fields.String(allow_none=True)
     asset_category = fields.Enum(AssetCategory, by_value=True)
     status = fields.Enum(AssetStatus, by_value=True)
+    department_id = fields.UUID()
     department_name = fields.String()
+    location = fields.String(allow_none=True)
 
 
 class ContractSchema(ResponseSchema):
