@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { StackScreen } from '../../components/layout/Screen';
+import { RequestDetail } from './RequestDetail';
+import type { ScreenProps } from '../../navigation/routes';
 
-export function ScrapRequestDetailScreen(): ReactNode {
-  return <StackScreen title="Scrap request detail" />;
+export function ScrapRequestDetailScreen({ route }: ScreenProps<'ScrapRequestDetail'>): ReactNode {
+  return <RequestDetail type="scrap" id={route.params.requestId} />;
 }

@@ -1,7 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { StackScreen } from '../../components/layout/Screen';
+import { RequestDetail } from './RequestDetail';
+import type { ScreenProps } from '../../navigation/routes';
 
-export function TransferRequestDetailScreen(): ReactNode {
-  return <StackScreen title="Transfer request detail" />;
+export function TransferRequestDetailScreen({
+  route,
+}: ScreenProps<'TransferRequestDetail'>): ReactNode {
+  return <RequestDetail type="transfer" id={route.params.requestId} />;
 }

@@ -1,0 +1,47 @@
+import { type ReactNode, useState } from 'react';
+import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
+
+import { DepartmentSheet } from './DepartmentSheet';
+import { SelectField } from '../../components/forms/SelectField';
+
+interface Props<Values extends FieldValues> {
+  control: Control<Values>;
+  /** A field that holds a department with its `id` and `name`, or null. */
+  name: FieldPath<Values>;
+  label?: string;
+  excludedId?: string;
+}
+
+/** A required choice of one department. */
+export function DepartmentField<Values extends FieldValues>({
+  control,
+  name,
+  label = 'Department',
+  excludedId,
+}: Props<Values>): ReactNode {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const {
+    field: { ref, value, onChange },
+    fieldState: { error },
+  } = useController({ control, name, rules: { required: 'Choose a department.' } });
+
+  return (
+    <>
+      <SelectField
+        ref={ref}
+        label={label}
+        text={value?.name}
+        error={error?.message}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <DepartmentSheet
+          selectedId={value?.id ?? null}
+          excludedId={excludedId}
+          onSelect={onChange}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}
