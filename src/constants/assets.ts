@@ -24,3 +24,29 @@ export const ASSET_STATUSES: Record<AssetStatus, { label: string; tone: Tone }> 
   out_of_service: { label: 'Out of service', tone: 'red' },
   scrapped: { label: 'Scrapped', tone: 'grey' },
 };
+
+export const ASSET_FIELD_LABELS = {
+  name: 'Name',
+  assetNo: 'Asset number',
+  barcode: 'Barcode',
+  department: 'Department',
+  location: 'Location',
+  status: 'Status',
+  assetCategory: 'Category',
+  manufacturer: 'Manufacturer',
+  model: 'Model',
+  serialNo: 'Serial number',
+  isHighRisk: 'High risk',
+  purchaseDate: 'Purchase date',
+  price: 'Purchase price',
+  warrantyEnd: 'Warranty end',
+};
+
+export const ASSET_HISTORY_TITLES = {
+  repairs: 'Repair history',
+  documents: 'Documents',
+  maintenance: 'Finished checklists',
+  events: 'Change history',
+};
+
+export type AssetHistoryType = keyof typeof ASSET_HISTORY_TITLES;

@@ -15,7 +15,9 @@ import { TransferRequestDetailScreen } from '../screens/approvals/TransferReques
 import { TransferRequestFormScreen } from '../screens/approvals/TransferRequestFormScreen';
 import { AssetDetailScreen } from '../screens/assets/AssetDetailScreen';
 import { AssetFormScreen } from '../screens/assets/AssetFormScreen';
+import { AssetHistoryScreen } from '../screens/assets/AssetHistoryScreen';
 import { ContractsScreen } from '../screens/documents/ContractsScreen';
+import { DocumentAssetPickerScreen } from '../screens/documents/DocumentAssetPickerScreen';
 import { DocumentUploadScreen } from '../screens/documents/DocumentUploadScreen';
 import { AssetImportScreen } from '../screens/inventory/AssetImportScreen';
 import { LabelsScreen } from '../screens/inventory/LabelsScreen';
@@ -50,8 +52,10 @@ export function MainNavigator(): ReactNode {
 
         <Stack.Screen name="AssetDetail" component={AssetDetailScreen} />
         <Stack.Screen name="AssetForm" component={AssetFormScreen} />
+        <Stack.Screen name="AssetHistory" component={AssetHistoryScreen} />
 
         <Stack.Screen name="DocumentUpload" component={DocumentUploadScreen} />
+        <Stack.Screen name="DocumentAssetPicker" component={DocumentAssetPickerScreen} />
         <Stack.Screen name="Contracts" component={ContractsScreen} />
 
         <Stack.Screen name="Approvals" component={ApprovalsScreen} />

@@ -2,6 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { AssetHistoryType } from '../constants/assets';
 import type { QueryFilter } from '../types/api';
 import type { AssetReference } from '../types/assets';
 
@@ -34,7 +35,15 @@ export type MainRoutes = {
 
   AssetDetail: { assetId: string };
   AssetForm: { assetId: string } | undefined;
-  DocumentUpload: { asset?: AssetReference; docType?: 'contract'; contractNo?: string };
+  AssetHistory: { asset: AssetReference; type: AssetHistoryType };
+  DocumentUpload: {
+    asset?: AssetReference;
+    docType?: 'contract';
+    contractNo?: string;
+    /** The contract's assets, which the picker offers first. */
+    coveredAssets?: AssetReference[];
+  };
+  DocumentAssetPicker: { coveredAssets?: AssetReference[] };
   Contracts: undefined;
 
   Approvals: undefined;

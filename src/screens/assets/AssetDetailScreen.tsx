@@ -1,7 +1,43 @@
 import type { ReactNode } from 'react';
 
+import { AssetActionRow, ReportBar } from './AssetActions';
+import { AssetMenu } from './AssetMenu';
+import { ChangeHistorySection, MaintenanceSection, RecordSegments } from './AssetSections';
+import { AssetSummaryCard } from './AssetSummaryCard';
+import { OpenTicketCard, PendingRequestCard } from './OpenItemCards';
+import { DetailBody } from '../../components/layout/DetailBody';
 import { StackScreen } from '../../components/layout/Screen';
+import { Notice } from '../../components/Notice';
+import { QueryBoundary } from '../../components/states/QueryBoundary';
+import { useAsset } from '../../hooks/queries/assets';
+import type { ScreenProps } from '../../navigation/routes';
+import { isAccessError } from '../../services/apiError';
+import { RepairTotals } from '../shared/RepairTotals';
 
-export function AssetDetailScreen(): ReactNode {
-  return <StackScreen title="Asset detail" />;
+export function AssetDetailScreen({ route }: ScreenProps<'AssetDetail'>): ReactNode {
+  const query = useAsset(route.params.assetId);
+  return (
+    <StackScreen
+      title={query.data?.assetNo ?? 'Asset'}
+      headerAction={query.data && !isAccessError(query.error) && <AssetMenu asset={query.data} />}
+    >
+      <QueryBoundary query={query}>
+        {(asset) => (
+          <DetailBody query={query} footer={<ReportBar asset={asset} />}>
+            {asset.status === 'out_of_service' && (
+              <Notice tone="red" message="Cannot be repaired. Do not use." />
+            )}
+            <AssetSummaryCard asset={asset} />
+            {asset.openTicket && <OpenTicketCard ticket={asset.openTicket} />}
+            {asset.pendingRequest && <PendingRequestCard request={asset.pendingRequest} />}
+            <RepairTotals asset={asset} lastRepairAt={asset.lastRepairAt} />
+            <AssetActionRow asset={asset} />
+            <RecordSegments asset={asset} />
+            <MaintenanceSection asset={asset} />
+            <ChangeHistorySection asset={asset} />
+          </DetailBody>
+        )}
+      </QueryBoundary>
+    </StackScreen>
+  );
 }

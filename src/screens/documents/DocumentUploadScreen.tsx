@@ -1,7 +1,132 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
+import { Controller, useForm, useWatch } from 'react-hook-form';
 
+import {
+  DocumentAssetField,
+  type DocumentFormValues,
+  DocumentSummary,
+  DocumentTypeFields,
+} from './DocumentFields';
+import { DiscardGuard } from '../../components/forms/DiscardGuard';
+import { SubmitBar } from '../../components/forms/SubmitBar';
 import { StackScreen } from '../../components/layout/Screen';
+import { ScrollBody } from '../../components/layout/ScrollBody';
+import { PhotoField } from '../../components/photos/PhotoField';
+import { UploadFailureBar } from '../../components/photos/UploadFailureBar';
+import { MAX_DOCUMENT_IMAGE_COUNT } from '../../constants/documents';
+import { usePhotoUploads } from '../../hooks/queries/media';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useToast } from '../../hooks/useToast';
+import type { ScreenProps } from '../../navigation/routes';
+import { formatCount } from '../../utils/text';
 
-export function DocumentUploadScreen(): ReactNode {
-  return <StackScreen title="Document upload" />;
+export function DocumentUploadScreen({
+  route: { params },
+  navigation,
+}: ScreenProps<'DocumentUpload'>): ReactNode {
+  const toast = useToast();
+  const uploads = usePhotoUploads();
+  const form = useForm<DocumentFormValues>({
+    defaultValues: {
+      asset: params.asset ?? null,
+      docType: params.docType ?? null,
+      contractNo: params.contractNo ?? '',
+      photos: [],
+    },
+  });
+  const { control, setValue } = form;
+  const photos = useWatch({ control, name: 'photos' });
+  const uploadedPhotos = photos.filter(({ id }) => uploads.statusById[id] === 'uploaded');
+  const failedPhotos = photos.filter(({ id }) => uploads.statusById[id] === 'failed');
+
+  // The asset picker returns its choice as a route parameter.
+  useEffect(() => {
+    if (params.asset) setValue('asset', params.asset, { shouldValidate: true });
+  }, [params.asset, setValue]);
+
+  const { submit, isSubmitting } = useFormSubmit(form, async (values) => {
+    const isComplete = await uploads.uploadPhotos(values.photos, {
+      ownerType: 'asset_doc',
+      ownerId: values.asset!.id,
+      docType: values.docType!,
+      contractNo: values.contractNo.trim() || null,
+    });
+    if (!isComplete) return;
+    toast.showSuccess(`${formatCount(values.photos.length, 'image')} uploaded`);
+    if (navigation.isFocused()) navigation.goBack();
+  });
+
+  function skipFailedPhotos(): void {
+    setValue(
+      'photos',
+      photos.filter((photo) => !failedPhotos.includes(photo)),
+    );
+    void submit();
+  }
+
+  const currentPhotoNumber = Math.min(
+    uploadedPhotos.length + failedPhotos.length + 1,
+    photos.length,
+  );
+  const hasFailures = failedPhotos.length > 0 && !isSubmitting;
+  const footer =
+    hasFailures && uploadedPhotos.length > 0 ? (
+      <UploadFailureBar
+        savedMessage={`${uploadedPhotos.length} of ${photos.length} uploaded.`}
+        failedCount={failedPhotos.length}
+        error={uploads.error}
+        onRetry={submit}
+        onContinue={skipFailedPhotos}
+      />
+    ) : (
+      <SubmitBar
+        primary={{
+          label: uploads.isUploading
+            ? `Uploading ${currentPhotoNumber} of ${photos.length}`
+            : 'Upload',
+          onPress: submit,
+          isBusy: isSubmitting,
+        }}
+        error={hasFailures ? uploads.error : null}
+      />
+    );
+
+  return (
+    <StackScreen title="Upload document">
+      <ScrollBody footer={footer}>
+        {/* The images of one document must all get the same asset, type and number. */}
+        {uploadedPhotos.length > 0 || uploads.isUploading ? (
+          <DocumentSummary values={form.getValues()} />
+        ) : (
+          <>
+            <DocumentAssetField
+              control={control}
+              onChoose={() =>
+                navigation.navigate('DocumentAssetPicker', { coveredAssets: params.coveredAssets })
+              }
+            />
+            <DocumentTypeFields control={control} />
+          </>
+        )}
+        <Controller
+          control={control}
+          name="photos"
+          rules={{ required: 'Add at least one image.' }}
+          render={({ field: { ref, value, onChange }, fieldState: { error } }) => (
+            <PhotoField
+              ref={ref}
+              label="Images"
+              hint="One image for each page, in order."
+              error={error?.message}
+              photos={value}
+              onChange={onChange}
+              statusById={uploads.statusById}
+              maxCount={MAX_DOCUMENT_IMAGE_COUNT}
+            />
+          )}
+        />
+        <DiscardGuard control={control} />
+      </ScrollBody>
+    </StackScreen>
+  );
 }

@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { Badge } from '../../components/Badge';
+import { Card } from '../../components/Card';
+import { IconTile } from '../../components/IconTile';
+import { ItemHeading } from '../../components/ItemHeading';
+import { Text } from '../../components/Text';
+import { TicketProgress } from '../../components/tickets/TicketProgress';
+import { TicketStatusBadge } from '../../components/tickets/TicketStatusBadge';
+import {
+  APPROVAL_TYPES,
+  ASSET_REQUEST_STATUSES,
+  ASSET_REQUEST_TYPES,
+} from '../../constants/assetRequests';
+import { useNow } from '../../hooks/useNow';
+import type { Schemas } from '../../types/api';
+import { formatTimeAgo } from '../../utils/dates';
+import { joinDetails } from '../../utils/text';
+
+export function OpenTicketCard({ ticket }: { ticket: Schemas['AssetOpenTicket'] }): ReactNode {
+  const navigation = useNavigation();
+  const now = useNow();
+  const isUrgent = ticket.urgency === 'urgent';
+  return (
+    <Card
+      isUrgent={isUrgent}
+      onPress={() => navigation.navigate('TicketDetail', { ticketId: ticket.id })}
+    >
+      <ItemHeading
+        title={`Repair #${ticket.ticketNumber}`}
+        subtitle={joinDetails(
+          isUrgent && 'Urgent',
+          ticket.assigneeName,
+          formatTimeAgo(ticket.createdAt, now),
+        )}
+        trailing={<TicketStatusBadge ticket={ticket} />}
+      />
+      <Text numberOfLines={3}>{ticket.description}</Text>
+      {ticket.holdReason !== null && (
+        <Text variant="notice" color="amber">
+          On hold: {ticket.holdReason}
+        </Text>
+      )}
+      <TicketProgress status={ticket.status} />
+    </Card>
+  );
+}
+
+export function PendingRequestCard({
+  request,
+}: {
+  request: Schemas['AssetPendingRequest'];
+}): ReactNode {
+  const navigation = useNavigation();
+  const now = useNow();
+  const { title, icon, detailRoute } = ASSET_REQUEST_TYPES[request.type];
+  return (
+    <Card onPress={() => navigation.navigate(detailRoute, { requestId: request.id })}>
+      <ItemHeading
+        leading={<IconTile icon={icon} tone={APPROVAL_TYPES[request.type].tone} />}
+        title={request.toDeptName ? `Transfer to ${request.toDeptName}` : title}
+        subtitle={joinDetails(request.requesterName, formatTimeAgo(request.at, now))}
+        trailing={<Badge {...ASSET_REQUEST_STATUSES.pending} />}
+      />
+      <Text numberOfLines={3}>{request.reason}</Text>
+    </Card>
+  );
+}
