@@ -17,7 +17,12 @@ export const files: Files = {
 
   shareFile: async (file) => shareAsync(writeCacheFile(file), { mimeType: file.mimeType }),
 
-  printPdf: async (file) => printAsync({ uri: writeCacheFile(file) }),
+  async printPdf(file) {
+    await printAsync({ uri: writeCacheFile(file) }).catch((error) => {
+      // iOS rejects with this code when the user closes the print dialog.
+      if (error.code !== 'ERR_PRINT_INCOMPLETE') throw error;
+    });
+  },
 };
 
 export function openReadableFile(uri: string): File {
