@@ -4,6 +4,13 @@ export const MESSAGES_BY_ERROR_CODE: Record<string, string> = {
   version_conflict: 'Someone else changed this while you had it open.',
 
   invalid_credentials: 'Wrong account name or password.',
+  last_administrator:
+    'The hospital needs a repair administrator. Give someone else that role first.',
+  user_inactive: 'This account is deactivated. Reactivate it first.',
+  department_has_equipment_roles:
+    'This department has engineers or repair administrators, so it must stay an equipment department.',
+  too_many_labels:
+    'That is more than 1,000 labels. Print one department or a narrower search at a time.',
 
   ticket_not_found: 'This ticket doesn’t exist, or belongs to another department.',
   open_ticket_exists: 'This asset already has an open repair.',

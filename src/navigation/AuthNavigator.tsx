@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 
 import { NavigationRoot } from './NavigationRoot';
 import type { AuthRoutes } from './routes';
+import { ForgotPasswordScreen } from '../screens/auth/ForgotPasswordScreen';
+import { SetPasswordScreen } from '../screens/auth/SetPasswordScreen';
 import { type SignInAccessory, SignInScreen } from '../screens/auth/SignInScreen';
 
 const Stack = createNativeStackNavigator<AuthRoutes>();
@@ -18,6 +20,8 @@ export function AuthNavigator({
         <Stack.Screen name="SignIn">
           {(props) => <SignInScreen {...props} Accessory={signInAccessory} />}
         </Stack.Screen>
+        <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
+        <Stack.Screen name="SetPassword" component={SetPasswordScreen} />
       </Stack.Navigator>
     </NavigationRoot>
   );

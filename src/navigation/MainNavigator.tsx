@@ -5,8 +5,13 @@ import { NavigationRoot } from './NavigationRoot';
 import type { MainRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
 import { useProfileSync } from '../hooks/queries/auth';
+import { DepartmentFormScreen } from '../screens/administration/DepartmentFormScreen';
 import { HospitalSettingsScreen } from '../screens/administration/HospitalSettingsScreen';
 import { PeopleScreen } from '../screens/administration/PeopleScreen';
+import { PersonDetailScreen } from '../screens/administration/PersonDetailScreen';
+import { PersonFormScreen } from '../screens/administration/PersonFormScreen';
+import { SettingPickerScreen } from '../screens/administration/SettingPickerScreen';
+import { SetupCodeScreen } from '../screens/administration/SetupCodeScreen';
 import { ApprovalsScreen } from '../screens/approvals/ApprovalsScreen';
 import { MyRequestsScreen } from '../screens/approvals/MyRequestsScreen';
 import { ScrapRequestDetailScreen } from '../screens/approvals/ScrapRequestDetailScreen';
@@ -25,6 +30,7 @@ import { MaintenancePlanFormScreen } from '../screens/maintenance/MaintenancePla
 import { MaintenanceScreen } from '../screens/maintenance/MaintenanceScreen';
 import { MaintenanceTaskScreen } from '../screens/maintenance/MaintenanceTaskScreen';
 import { AccountScreen } from '../screens/profile/AccountScreen';
+import { ChangePasswordScreen } from '../screens/profile/ChangePasswordScreen';
 import { RepairProgressScreen } from '../screens/progress/RepairProgressScreen';
 import { AssetPickerScreen } from '../screens/report/AssetPickerScreen';
 import { ReportFormScreen } from '../screens/report/ReportFormScreen';
@@ -70,9 +76,15 @@ export function MainNavigator(): ReactNode {
         <Stack.Screen name="MaintenancePlanForm" component={MaintenancePlanFormScreen} />
 
         <Stack.Screen name="Account" component={AccountScreen} />
+        <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
 
         <Stack.Screen name="People" component={PeopleScreen} />
+        <Stack.Screen name="PersonDetail" component={PersonDetailScreen} />
+        <Stack.Screen name="PersonForm" component={PersonFormScreen} />
+        <Stack.Screen name="SetupCode" component={SetupCodeScreen} />
+        <Stack.Screen name="DepartmentForm" component={DepartmentFormScreen} />
         <Stack.Screen name="HospitalSettings" component={HospitalSettingsScreen} />
+        <Stack.Screen name="SettingPicker" component={SettingPickerScreen} />
 
         <Stack.Screen name="AssetImport" component={AssetImportScreen} />
         <Stack.Screen name="Labels" component={LabelsScreen} />

@@ -3,13 +3,13 @@ import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigat
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { AssetHistoryType } from '../constants/assets';
-import type { QueryFilter } from '../types/api';
+import type { QueryFilter, Schemas } from '../types/api';
 import type { AssetReference } from '../types/assets';
 
 export type AuthRoutes = {
   SignIn: undefined;
   ForgotPassword: { accountName: string };
-  SetPassword: { accountName: string };
+  SetPassword: { accountName: string; isResetRequested?: boolean };
 };
 
 export type TabRoutes = {
@@ -58,8 +58,15 @@ export type MainRoutes = {
   MaintenancePlanForm: { planId?: string; asset?: AssetReference } | undefined;
 
   Account: undefined;
+  ChangePassword: undefined;
   People: { segment: 'people' | 'departments' } | undefined;
-  HospitalSettings: undefined;
+  PersonDetail: { userId: string };
+  PersonForm: { account: Omit<Schemas['Account'], 'hasPassword'> } | undefined;
+  SetupCode: { account: Schemas['AccountWithSetupCode'] };
+  DepartmentForm: { department: Schemas['Department'] } | undefined;
+  /** The parameters are the result of `SettingPicker`. */
+  HospitalSettings: MainRoutes['SettingPicker'] | undefined;
+  SettingPicker: { name: 'timeZone' | 'currency'; value: string };
 
   AssetImport: undefined;
   /** Labels for one asset, or for the assets that match `filter`, which `description` words. */

@@ -2,16 +2,53 @@ import { useMutation, type UseMutationResult, useQuery } from '@tanstack/react-q
 import { useEffect } from 'react';
 
 import { api, unwrapResponse } from '../../services/apiClient';
-import { getAuthorization } from '../../services/credentials';
+import { getAuthorization, runTokenReplacement } from '../../services/credentials';
 import { deleteAllDrafts } from '../../services/drafts';
 import type { Schemas } from '../../types/api';
 import { useCurrentUser, useSession } from '../useSession';
+
+export const PROFILE_QUERY_KEY = ['profile'];
 
 export function useSignIn(): UseMutationResult<Schemas['Session'], Error, Schemas['Credentials']> {
   const { startSession } = useSession();
   return useMutation({
     mutationFn: (body) => unwrapResponse(api.POST('/auth/login', { body })),
     onSuccess: startSession,
+  });
+}
+
+export function useRequestPasswordReset(): UseMutationResult<
+  unknown,
+  Error,
+  Schemas['PasswordReset']
+> {
+  return useMutation({
+    mutationFn: (body) => unwrapResponse(api.POST('/auth/password-reset', { body })),
+  });
+}
+
+/** Sets the password with a one-time code, and signs in. */
+export function useSetPassword(): UseMutationResult<
+  Schemas['Session'],
+  Error,
+  Schemas['PasswordSetup']
+> {
+  const { startSession } = useSession();
+  return useMutation({
+    mutationFn: (body) => unwrapResponse(api.POST('/auth/password', { body })),
+    onSuccess: startSession,
+  });
+}
+
+export function useChangePassword(): UseMutationResult<void, Error, Schemas['PasswordChange']> {
+  const { startSession } = useSession();
+  return useMutation({
+    mutationFn: (body) =>
+      runTokenReplacement(() =>
+        unwrapResponse(api.PUT('/me/password', { body })).then(startSession),
+      ),
+    // The mutation's variables hold both passwords.
+    gcTime: 0,
   });
 }
 
@@ -31,7 +68,7 @@ export function useSignOut(): () => Promise<void> {
 export function useProfileSync(): void {
   const { updateProfile } = useSession();
   const { data: profile } = useQuery({
-    queryKey: ['profile'],
+    queryKey: PROFILE_QUERY_KEY,
     queryFn: () => unwrapResponse(api.GET('/me')),
     meta: { persistence: 'never', ignoresLiveUpdates: true },
   });

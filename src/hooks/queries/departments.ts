@@ -1,5 +1,8 @@
+import type { UseMutationResult } from '@tanstack/react-query';
+
 import { api, unwrapResponse } from '../../services/apiClient';
 import type { Schemas } from '../../types/api';
+import { useIdempotentMutation } from '../useIdempotentMutation';
 import { type PagedQuery, usePagedQuery } from '../usePagedQuery';
 
 const PAGE_SIZE = 100;
@@ -12,5 +15,22 @@ export function useDepartments(q?: string): PagedQuery<Schemas['Department']> {
         api.GET('/departments', { params: { query: { q, cursor, limit: PAGE_SIZE } } }),
       ),
     isSearch: q !== undefined,
+  });
+}
+
+/** Updates the department with `departmentId`, or creates one without it. */
+export function useSaveDepartment(
+  departmentId: string | undefined,
+): UseMutationResult<Schemas['Department'], Error, Schemas['DepartmentCreate']> {
+  return useIdempotentMutation({
+    sendRequest: (body, id) =>
+      unwrapResponse(
+        departmentId
+          ? api.PATCH('/departments/{department_id}', {
+              params: { path: { department_id: departmentId } },
+              body,
+            })
+          : api.POST('/departments', { body: { ...body, id } }),
+      ),
   });
 }

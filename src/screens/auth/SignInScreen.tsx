@@ -4,6 +4,8 @@ import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { ACCOUNT_NAME_FIELD } from './credentialFields';
+import { Button } from '../../components/Button';
 import { PasswordField } from '../../components/forms/PasswordField';
 import { SubmitBar } from '../../components/forms/SubmitBar';
 import { TextField } from '../../components/forms/TextField';
@@ -17,7 +19,6 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSession } from '../../hooks/useSession';
 import type { AuthScreenProps } from '../../navigation/routes';
 import type { Schemas } from '../../types/api';
-import { requireText } from '../../utils/formRules';
 
 type Credentials = Schemas['Credentials'];
 
@@ -28,7 +29,7 @@ interface Props extends AuthScreenProps<'SignIn'> {
   Accessory?: SignInAccessory;
 }
 
-export function SignInScreen({ Accessory }: Props): ReactNode {
+export function SignInScreen({ navigation, Accessory }: Props): ReactNode {
   const isOnline = useIsOnline();
   const { endReason } = useSession();
   const signIn = useSignIn();
@@ -38,6 +39,10 @@ export function SignInScreen({ Accessory }: Props): ReactNode {
   function submitCredentials(credentials: Credentials): void {
     form.reset(credentials);
     void submit();
+  }
+
+  function openScreen(name: 'ForgotPassword' | 'SetPassword'): void {
+    navigation.navigate(name, { accountName: form.getValues('accountName') });
   }
 
   return (
@@ -63,12 +68,7 @@ export function SignInScreen({ Accessory }: Props): ReactNode {
         </View>
         <TextField
           control={form.control}
-          name="accountName"
-          label="Account name"
-          rules={requireText('Enter your account name.')}
-          autoCapitalize="none"
-          autoCorrect={false}
-          autoComplete="username"
+          {...ACCOUNT_NAME_FIELD}
           returnKeyType="next"
           submitBehavior="submit"
           onSubmitEditing={() => form.setFocus('password')}
@@ -91,6 +91,20 @@ export function SignInScreen({ Accessory }: Props): ReactNode {
           }}
           error={error}
         />
+        <View>
+          <Button
+            label="Forgot password?"
+            variant="link"
+            size="small"
+            onPress={() => openScreen('ForgotPassword')}
+          />
+          <Button
+            label="New here? Enter your code"
+            variant="link"
+            size="small"
+            onPress={() => openScreen('SetPassword')}
+          />
+        </View>
         {Accessory && <Accessory onSignIn={submitCredentials} />}
       </ScrollBody>
     </SafeAreaView>

@@ -1,0 +1,88 @@
+import { type ReactNode, useState } from 'react';
+import { type Control, useController, useWatch } from 'react-hook-form';
+
+import { ENGINEER_RELEASE_MESSAGE, type PersonValues } from './personValues';
+import { RowGroup } from '../../components/Card';
+import { Field } from '../../components/forms/Field';
+import { SelectField } from '../../components/forms/SelectField';
+import { ChoiceRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
+import { EQUIPMENT_STAFF_ROLES, ROLES } from '../../constants/roles';
+import { listOptions } from '../../utils/options';
+import type { Role } from '../../utils/roles';
+import { DepartmentSheet } from '../shared/DepartmentSheet';
+
+interface Props {
+  control: Control<PersonValues>;
+}
+
+export function DepartmentField({ control }: Props): ReactNode {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const {
+    field: { ref, value: department, onChange },
+    fieldState: { error },
+  } = useController({ control, name: 'department', rules: { required: 'Choose a department.' } });
+
+  return (
+    <>
+      <SelectField
+        ref={ref}
+        label="Department"
+        text={department?.name}
+        error={error?.message}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <DepartmentSheet
+          selectedId={department?.id ?? null}
+          onSelect={onChange}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+export function RolesField({ control }: Props): ReactNode {
+  const isClinical = useWatch({ control, name: 'department' })?.isEquipmentDept === false;
+  const {
+    field: { ref, value: roles, onChange },
+    fieldState: { error },
+    formState: { defaultValues },
+  } = useController({ control, name: 'roles', rules: { required: 'Choose at least one role.' } });
+  const isLosingEngineerRole =
+    defaultValues?.roles?.includes('engineer') && !roles.includes('engineer');
+  // A checked role stays listed, so that a change of department never removes it silently.
+  const options = listOptions(ROLES).filter(
+    ({ value }) => roles.includes(value) || !(isClinical && EQUIPMENT_STAFF_ROLES.includes(value)),
+  );
+
+  function toggleRole(role: Role): void {
+    onChange(roles.includes(role) ? roles.filter((other) => other !== role) : [...roles, role]);
+  }
+
+  return (
+    <Field
+      ref={ref}
+      label="Roles"
+      hint={
+        isClinical ? 'Engineers and administrators belong to an equipment department.' : undefined
+      }
+      error={error?.message}
+    >
+      {isLosingEngineerRole && <Notice message={ENGINEER_RELEASE_MESSAGE} />}
+      <RowGroup>
+        {options.map(({ value, label }) => (
+          <ChoiceRow
+            key={value}
+            role="checkbox"
+            title={label}
+            subtitle={ROLES[value].description}
+            isChecked={roles.includes(value)}
+            onPress={() => toggleRole(value)}
+          />
+        ))}
+      </RowGroup>
+    </Field>
+  );
+}

@@ -1,0 +1,122 @@
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { DepartmentField, RolesField } from './MembershipFields';
+import {
+  buildUserBody,
+  EMPTY_PERSON_VALUES,
+  getPersonValues,
+  type PersonValues,
+} from './personValues';
+import { DiscardGuard } from '../../components/forms/DiscardGuard';
+import { SubmitBar } from '../../components/forms/SubmitBar';
+import { TextField } from '../../components/forms/TextField';
+import { StackScreen } from '../../components/layout/Screen';
+import { ScrollBody } from '../../components/layout/ScrollBody';
+import { MAX_NAME_LENGTH } from '../../constants/limits';
+import { useCreateUser, useUpdateUser } from '../../hooks/queries/users';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useToast } from '../../hooks/useToast';
+import type { ScreenProps } from '../../navigation/routes';
+import { getChangedValues } from '../../utils/changes';
+import { requireText } from '../../utils/formRules';
+
+const MAX_EMAIL_LENGTH = 254;
+const MAX_EXTENSION_LENGTH = 20;
+
+const FIELD_MESSAGES = {
+  accountName: 'Someone already has this account name.',
+  email: 'Enter an address such as name@hospital.org, or leave it empty.',
+  roles: 'Only people in an equipment department can be engineers or repair administrators.',
+};
+
+export function PersonFormScreen({ navigation, route }: ScreenProps<'PersonForm'>): ReactNode {
+  const account = route.params?.account;
+  const initialValues = account ? getPersonValues(account) : EMPTY_PERSON_VALUES;
+  const toast = useToast();
+  const createUser = useCreateUser();
+  const updateUser = useUpdateUser();
+  const form = useForm<PersonValues>({ defaultValues: initialValues });
+
+  async function savePerson(values: PersonValues): Promise<void> {
+    const body = buildUserBody(values);
+    if (account) {
+      const changes = getChangedValues(body, buildUserBody(initialValues));
+      await updateUser.mutateAsync({ userId: account.id, ...changes });
+      toast.showSuccess('Changes saved');
+      navigation.goBack();
+    } else {
+      navigation.replace('SetupCode', { account: await createUser.mutateAsync(body) });
+    }
+  }
+  const { submit, isSubmitting, error } = useFormSubmit(form, savePerson, FIELD_MESSAGES);
+
+  return (
+    <StackScreen title={account ? 'Edit person' : 'New person'}>
+      <ScrollBody
+        footer={
+          <SubmitBar
+            primary={{
+              label: account ? 'Save' : 'Create account',
+              onPress: submit,
+              isBusy: isSubmitting,
+            }}
+            error={error}
+          />
+        }
+      >
+        <TextField
+          control={form.control}
+          name="name"
+          label="Full name"
+          rules={requireText('Enter their name.')}
+          maxLength={MAX_NAME_LENGTH}
+          autoCapitalize="words"
+          autoCorrect={false}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('accountName')}
+        />
+        <TextField
+          control={form.control}
+          name="accountName"
+          label="Account name"
+          placeholder="What they type to sign in"
+          rules={requireText('Enter an account name.')}
+          maxLength={MAX_NAME_LENGTH}
+          autoCapitalize="none"
+          autoCorrect={false}
+          autoComplete="off"
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('email')}
+        />
+        <TextField
+          control={form.control}
+          name="email"
+          label="Email · optional"
+          hint="Without one, you hand them their password code."
+          maxLength={MAX_EMAIL_LENGTH}
+          keyboardType="email-address"
+          autoCapitalize="none"
+          autoCorrect={false}
+          autoComplete="off"
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('extension')}
+        />
+        <TextField
+          control={form.control}
+          name="extension"
+          label="Extension · optional"
+          maxLength={MAX_EXTENSION_LENGTH}
+          keyboardType="phone-pad"
+          returnKeyType="done"
+        />
+        <DepartmentField control={form.control} />
+        <RolesField control={form.control} />
+      </ScrollBody>
+      <DiscardGuard control={form.control} />
+    </StackScreen>
+  );
+}

@@ -1,0 +1,127 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { QUESTIONS } from './importQuestions';
+import type { EditableStep, StepProps } from './importSteps';
+import { RowGroup } from '../../components/Card';
+import { IconTile } from '../../components/IconTile';
+import { ListRow } from '../../components/ListRow';
+import { OptionSheet } from '../../components/sheets/OptionSheet';
+import { Text } from '../../components/Text';
+import { TextLink } from '../../components/TextLink';
+import {
+  isJobFinished,
+  useDiscardImportDraft,
+  useIsImportUploading,
+  useStartImportJob,
+} from '../../hooks/queries/assetImports';
+import { useToast } from '../../hooks/useToast';
+import { describeError } from '../../utils/errors';
+import { listOptions } from '../../utils/options';
+import { formatCount } from '../../utils/text';
+
+interface Props extends StepProps {
+  /** Adds rows that reopen the columns and each answered question. */
+  onEdit?: (step: EditableStep) => void;
+}
+
+/** The chosen file, and how it is being read. */
+export function FileCard({ draft, job, onEdit }: Props): ReactNode {
+  const discardDraft = useDiscardImportDraft();
+  const isUploading = useIsImportUploading();
+  const canDiscard = !isUploading && (job.dryRun || isJobFinished(job));
+  const mappedColumnCount = job.columns.filter((column) => column.field).length;
+
+  return (
+    <RowGroup>
+      <ListRow
+        leading={<IconTile icon="document-text-outline" tone="green" />}
+        title={draft.file.name}
+        titleVariant="heading"
+        subtitle={job.totalRowCount === null ? null : formatCount(job.totalRowCount, 'row')}
+        trailing={canDiscard && <TextLink label="Change file" onPress={discardDraft} />}
+      />
+      {job.sheetNames.length > 1 && isJobFinished(job) && <WorksheetRow draft={draft} job={job} />}
+      {onEdit && job.columns.length > 0 && (
+        <OptionRow
+          label="Columns"
+          text={`${mappedColumnCount} of ${job.columns.length} used`}
+          onPress={() => onEdit('columns')}
+        />
+      )}
+      {onEdit &&
+        listOptions(QUESTIONS).map(({ value: name, label }) => {
+          const answer = QUESTIONS[name].answers.find(({ value }) => value === draft.options[name]);
+          return (
+            answer && (
+              <OptionRow
+                key={name}
+                label={label}
+                text={answer.label}
+                onPress={() => onEdit(name)}
+              />
+            )
+          );
+        })}
+    </RowGroup>
+  );
+}
+
+function WorksheetRow({ draft, job }: StepProps): ReactNode {
+  const toast = useToast();
+  const startJob = useStartImportJob();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  // The columns and answers of one worksheet do not apply to another, so the options start afresh.
+  function selectWorksheet(sheetName: string): void {
+    if (sheetName === job.sheetName) return;
+    startJob.mutate(
+      { file: draft.file, options: { sheetName, dryRun: true } },
+      { onError: (error) => toast.showError(describeError(error)) },
+    );
+  }
+
+  return (
+    <>
+      <OptionRow
+        label="Sheet"
+        text={job.sheetName ?? 'Choose'}
+        onPress={() => setIsPickerOpen(true)}
+      />
+      {isPickerOpen && (
+        <OptionSheet
+          title="Sheet to import"
+          options={job.sheetNames.map((name) => ({ value: name, label: name }))}
+          value={job.sheetName}
+          onSelect={({ value }) => selectWorksheet(value)}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function OptionRow({
+  label,
+  text,
+  onPress,
+}: {
+  label: string;
+  text: string;
+  onPress: () => void;
+}): ReactNode {
+  const isUploading = useIsImportUploading();
+  return (
+    <ListRow
+      title={label}
+      trailing={
+        <Text variant="bodyStrong" style={styles.value}>
+          {text}
+        </Text>
+      }
+      onPress={isUploading ? undefined : onPress}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ value: { maxWidth: '55%', textAlign: 'right' } });

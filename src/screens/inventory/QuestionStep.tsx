@@ -1,0 +1,64 @@
+import { type ReactNode, useState } from 'react';
+
+import { FileCard } from './FileCard';
+import { type QuestionName, QUESTIONS } from './importQuestions';
+import { buildDryRun, type StepProps } from './importSteps';
+import { UploadBar } from './UploadBar';
+import { Card, RowGroup } from '../../components/Card';
+import { IconTile } from '../../components/IconTile';
+import { ScrollBody } from '../../components/layout/ScrollBody';
+import { ChoiceRow, ListRow } from '../../components/ListRow';
+import { SectionHeader } from '../../components/SectionHeader';
+import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+
+export function QuestionStep({ draft, job, name }: StepProps & { name: QuestionName }): ReactNode {
+  const { icon, getTitle, answers } = QUESTIONS[name];
+  const [answer, setAnswer] = useState(draft.options[name]);
+  const title = getTitle(job);
+  useAnnouncement(title);
+
+  return (
+    <ScrollBody
+      footer={
+        <UploadBar
+          label="Continue"
+          isDisabled={answer === undefined}
+          getRequest={() => buildDryRun(draft, { [name]: answer })}
+        />
+      }
+    >
+      <FileCard draft={draft} job={job} />
+      <RowGroup>
+        <ListRow
+          leading={<IconTile icon={icon} tone="amber" />}
+          title={title}
+          titleVariant="heading"
+          subtitle={
+            job.errorValue &&
+            `Row ${job.errorRowNumber} has “${job.errorValue}”, which can be read two ways.`
+          }
+        />
+        {answers.map(({ value, label, description }) => (
+          <ChoiceRow
+            key={label}
+            title={label}
+            subtitle={description}
+            isChecked={value === answer}
+            onPress={() => setAnswer(value)}
+          />
+        ))}
+      </RowGroup>
+      {name === 'createDepartments' && (
+        <>
+          <SectionHeader title="In the file, but not in Wardfix yet" />
+          <Card>
+            {job.unknownDepartments.map((departmentName) => (
+              <Text key={departmentName}>{departmentName}</Text>
+            ))}
+          </Card>
+        </>
+      )}
+    </ScrollBody>
+  );
+}

@@ -1,0 +1,44 @@
+// The import options that a file cannot settle, which the wizard asks about.
+import type { ImportJob, ImportOptions } from '../../hooks/queries/assetImports';
+import type { IconName } from '../../types/icons';
+import { formatCount } from '../../utils/text';
+
+export type QuestionName = 'dateOrder' | 'decimalSeparator' | 'createDepartments';
+
+interface Question<Value> {
+  /** Names the option once it is answered. */
+  label: string;
+  icon: IconName;
+  getTitle: (job: ImportJob) => string;
+  answers: { value: Value; label: string; description: string }[];
+}
+
+export const QUESTIONS: { [Name in QuestionName]: Question<ImportOptions[Name]> } = {
+  dateOrder: {
+    label: 'Dates',
+    icon: 'calendar-outline',
+    getTitle: () => 'How are the dates written?',
+    answers: [
+      { value: 'dmy', label: 'Day first', description: '03/04/2021 is 3 April 2021' },
+      { value: 'mdy', label: 'Month first', description: '03/04/2021 is March 4, 2021' },
+    ],
+  },
+  decimalSeparator: {
+    label: 'Prices',
+    icon: 'cash-outline',
+    getTitle: () => 'How are the prices written?',
+    answers: [
+      { value: 'point', label: 'Decimal point', description: 'Fifteen hundred is 1,500.00' },
+      { value: 'comma', label: 'Decimal comma', description: 'Fifteen hundred is 1.500,00' },
+    ],
+  },
+  createDepartments: {
+    label: 'New departments',
+    icon: 'business-outline',
+    getTitle: (job) => `Create ${formatCount(job.unknownDepartments.length, 'new department')}?`,
+    answers: [
+      { value: true, label: 'Create', description: 'Check the spelling below first' },
+      { value: false, label: 'Don’t create', description: 'Those rows can’t be imported' },
+    ],
+  },
+};
