@@ -7,5 +7,11 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 export function shareRowsById(oldData: unknown, newData: unknown): unknown {
   if (!Array.isArray(oldData) || !Array.isArray(newData)) return replaceEqualDeep(oldData, newData);
   const oldRowsById = new Map(oldData.map((row) => [row.id, row]));
-  return newData.map((row) => replaceEqualDeep(oldRowsById.get(row.id), row));
+  const rows = newData.map((row, index) =>
+    replaceEqualDeep(row.id === undefined ? oldData[index] : oldRowsById.get(row.id), row),
+  );
+  // Placeholder data passes through here on every render, where a new array would cause another.
+  const isUnchanged =
+    rows.length === oldData.length && rows.every((row, index) => row === oldData[index]);
+  return isUnchanged ? oldData : rows;
 }
