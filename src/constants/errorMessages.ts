@@ -22,6 +22,13 @@ export const MESSAGES_BY_ERROR_CODE: Record<string, string> = {
   asset_out_of_service: 'This asset is out of service. It can only be scrapped or reported again.',
   pending_request_exists: 'This asset already has a request waiting for approval.',
 
+  pm_task_not_found: 'This task’s plan was paused, or its asset was scrapped or transferred.',
+  pm_task_closed: 'This task has already been closed.',
+  checklist_changed: 'The checklist was just changed. Review it, then close the task again.',
+
+  range_too_long: 'Choose a range of up to 10 years.',
+  too_many_tickets: 'A workbook holds up to 100,000 tickets. Choose a shorter range.',
+
   photo_not_found: 'This photo has been removed.',
 
   request_not_found: 'This request doesn’t exist, or belongs to another department.',

@@ -1,0 +1,79 @@
+import moment from 'moment';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { BarChart, type barDataItem } from 'react-native-gifted-charts';
+
+import { formatCompactNumber } from './formats';
+import { Text } from '../../components/Text';
+import { typography } from '../../constants/typography';
+import { useTheme } from '../../hooks/useTheme';
+import type { Schemas } from '../../types/api';
+
+const MAX_BAR_HEIGHT = 100;
+const MIN_BAR_HEIGHT = 2;
+const BAR_WIDTH = 30;
+const BAR_RADIUS = 6;
+const MIN_COLUMN_WIDTH = 42;
+
+interface Props {
+  months: Schemas['MonthCost'][];
+  width: number;
+}
+
+/** Scrolls sideways from the latest month when `months` do not fit in `width`. */
+export const MonthlyBarChart = memo(function MonthlyBarChart({ months, width }: Props): ReactNode {
+  const { colors } = useTheme();
+  const maxColumnCount = Math.floor(width / MIN_COLUMN_WIDTH);
+  const isScrollable = months.length > maxColumnCount;
+  // Half a column at the edge shows that the chart scrolls.
+  const columnWidth = width / (isScrollable ? maxColumnCount + 0.5 : months.length);
+  const barSpacing = columnWidth - BAR_WIDTH;
+
+  const bars = months.map(({ month, totalCost }, index): barDataItem => ({
+    value: Number(totalCost),
+    frontColor: index === months.length - 1 ? colors.primary : colors.primaryMuted,
+    topLabelComponent: () => <ChartLabel text={formatCompactNumber(Number(totalCost))} />,
+    labelComponent: () => (
+      <ChartLabel text={moment(month).format(isScrollable ? 'MMM[\n]YYYY' : 'MMM')} />
+    ),
+  }));
+
+  return (
+    <BarChart
+      data={bars}
+      width={width}
+      height={MAX_BAR_HEIGHT}
+      // A maximum of 0 would make every bar's height NaN.
+      maxValue={Math.max(1, ...months.map(({ totalCost }) => Number(totalCost)))}
+      minHeight={MIN_BAR_HEIGHT}
+      barWidth={BAR_WIDTH}
+      barBorderTopLeftRadius={BAR_RADIUS}
+      barBorderTopRightRadius={BAR_RADIUS}
+      spacing={barSpacing}
+      initialSpacing={barSpacing / 2}
+      // The library adds `endSpacing` twice.
+      endSpacing={barSpacing / 4}
+      topLabelContainerStyle={{ width: columnWidth, left: -barSpacing / 2 }}
+      yAxisExtraHeight={typography.caption.lineHeight}
+      xAxisTextNumberOfLines={isScrollable ? 2 : 1}
+      yAxisLabelWidth={0}
+      yAxisThickness={0}
+      hideAxesAndRules
+      disablePress
+      disableScroll={!isScrollable}
+      scrollToEnd
+      scrollAnimation={false}
+    />
+  );
+});
+
+/** Columns have a fixed width, so the text does not scale. The card's details sheet does. */
+function ChartLabel({ text }: { text: string }): ReactNode {
+  return (
+    <Text variant="caption" allowFontScaling={false} style={styles.label}>
+      {text}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({ label: { textAlign: 'center' } });
