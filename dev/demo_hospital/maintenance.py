@@ -14,8 +14,10 @@ from demo_hospital.people import get_user
 from wardfix.assets.models import Asset, AssetStatus
 from wardfix.common.database import db
 from wardfix.maintenance.models import PmPlan, PmTask, PmTaskStatus
-from wardfix.maintenance.plan_operations import insert_open_tasks
+from wardfix.maintenance.plan_operations import create_plan, insert_open_tasks
+from wardfix.maintenance.task_operations import close_task
 from wardfix.settings.queries import get_day_start, get_today
+from wardfix.tickets.models import Ticket, TicketStatus
 
 HISTORY_DURATION = timedelta(days=365)
 HIGH_RISK_PLAN_PROBABILITY = 0.9
@@ -30,6 +32,8 @@ NOTES = [
     "All readings within tolerance.",
     "Tightened the mains cable clamp.",
 ]
+FAILED_CHECK = "Syringe size recognised"
+FAILED_CHECK_NOTE = "Reads a 50 ml syringe as 20 ml. The barrel clamp is worn."
 
 
 class DuePlan(NamedTuple):
@@ -64,6 +68,7 @@ def seed_maintenance(random: Random) -> None:
     for plan in plans.values():
         db.session.add_all(build_finished_tasks(random, plan, engineer_ids))
     db.session.flush()
+    close_task_with_failed_check()
 
 
 def sample_assets(random: Random) -> Iterator[Asset]:
@@ -131,3 +136,23 @@ def build_finished_tasks(
             done_by=plan.assignee_id or random.choice(engineer_ids),
         )
         done_date = due_date - interval
+
+
+def close_task_with_failed_check() -> None:
+    """Fail `FAILED_CHECK` on the asset whose submitted ticket reports the same fault."""
+    asset = db.session.scalars(
+        select(Asset)
+        .join(Ticket, Ticket.asset_id == Asset.id)
+        .where(Ticket.status == TicketStatus.SUBMITTED, Asset.name == "Syringe pump")
+    ).one()
+    procedure = PROCEDURES[asset.name]
+    plan = create_plan(
+        get_user("m.chen"),
+        asset.id,
+        interval_days=procedure.interval_days,
+        checklist=procedure.checklist,
+        next_due=get_today(),
+    )
+    task_id = db.session.scalars(select(PmTask.id).where(PmTask.plan_id == plan.id)).one()
+    results = [check != FAILED_CHECK for check in procedure.checklist]
+    close_task(get_user("t.becker"), task_id, results, FAILED_CHECK_NOTE)
