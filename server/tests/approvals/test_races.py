@@ -1,9 +1,7 @@
-from concurrent.futures import ThreadPoolExecutor
 from functools import partial
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import select, text
 
 from tests.support.asset_requests import (
     REQUEST_TYPES,
@@ -14,34 +12,11 @@ from tests.support.asset_requests import (
 )
 from tests.support.client import create_client
 from tests.support.database import count_rows, reload_record
-from tests.support.processes import wait_until
+from tests.support.locks import run_in_lock_order
 from tests.support.tickets import build_report
 from wardfix.approvals.models import AssetRequest
-from wardfix.assets.models import Asset, AssetEvent, AssetStatus
-from wardfix.common.database import db
+from wardfix.assets.models import AssetEvent, AssetStatus
 from wardfix.tickets.models import Ticket
-
-BLOCKED_SESSION_COUNT_STATEMENT = text(
-    "SELECT count(*) FROM pg_stat_activity"
-    " WHERE datname = current_database() AND wait_event_type = 'Lock'"
-)
-
-
-def count_blocked_sessions():
-    # A new connection each time: pg_stat_activity is constant within a transaction.
-    with db.engine.connect() as connection:
-        return connection.scalar(BLOCKED_SESSION_COUNT_STATEMENT)
-
-
-def run_in_lock_order(asset, *functions):
-    """Run `functions` concurrently, queued for the row lock of `asset` in the given order."""
-    futures = []
-    with ThreadPoolExecutor(len(functions)) as executor, db.engine.begin() as connection:
-        connection.execute(select(Asset.id).where(Asset.id == asset.id).with_for_update())
-        for function in functions:
-            futures.append(executor.submit(function))
-            wait_until(lambda: count_blocked_sessions() == len(futures))
-    return [future.result() for future in futures]
 
 
 def prepare_post(user, path, body):

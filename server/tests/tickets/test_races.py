@@ -2,8 +2,12 @@ from collections import Counter
 from functools import partial
 from uuid import uuid4
 
+import pytest
+
 from tests.support.client import create_client, run_concurrently
 from tests.support.database import count_rows
+from tests.support.locks import run_in_lock_order
+from tests.support.maintenance_factories import PmPlanFactory, PmTaskFactory
 from tests.support.tickets import build_repair, build_report, fetch_ticket
 from wardfix.tickets.models import Ticket
 
@@ -12,6 +16,10 @@ REQUEST_COUNT = 20
 
 def build_post(user, path, body):
     return partial(create_client(user).post, path, json=body)
+
+
+def build_deactivation(admin, user):
+    return partial(create_client(admin).patch, f"/users/{user.id}", json={"active": False})
 
 
 def post_concurrently(user, path, body):
@@ -64,12 +72,45 @@ def test_dispatches_during_a_deactivation_leave_the_engineer_no_ticket(
         build_post(admin, f"/tickets/{ticket_driver.create_ticket()['id']}/actions", body)
         for _ in range(8)
     ]
-    deactivate = partial(
-        create_client(admin).patch, f"/users/{engineer.id}", json={"active": False}
-    )
+    deactivate = build_deactivation(admin, engineer)
 
     deactivation_response, *dispatch_responses = run_concurrently([deactivate, *dispatches])
 
     assert deactivation_response.status_code == 200
     assert {response.status_code for response in dispatch_responses} <= {200, 422}
     assert count_rows(Ticket, Ticket.assignee_id == engineer.id) == 0
+
+
+@pytest.mark.parametrize(
+    ("status", "action"), [("submitted", "dispatch"), ("repaired", "sendback")]
+)
+def test_assignment_and_deactivation_that_lock_the_same_asset_do_not_deadlock(
+    ticket_driver, admin, engineer, asset, status, action
+):
+    PmPlanFactory(asset=asset, assignee_id=engineer.id)
+    ticket = ticket_driver.create_ticket(status, asset)
+    body = {"type": action, "version": ticket["version"], "assigneeId": engineer.id, "note": "Leak"}
+
+    responses = run_in_lock_order(
+        asset,
+        build_post(admin, f"/tickets/{ticket['id']}/actions", body),
+        build_deactivation(admin, engineer),
+    )
+
+    assert [response.status_code for response in responses] == [200, 200]
+    assert fetch_ticket(admin, ticket)["status"] == "submitted"
+
+
+def test_failed_check_and_deactivation_do_not_deadlock(ticket_driver, admin, engineer, asset):
+    task = PmTaskFactory(plan=PmPlanFactory(asset=asset, assignee_id=engineer.id))
+    ticket = ticket_driver.create_ticket("repaired", asset)
+    body = {"results": [True, False], "note": "Battery is flat."}
+
+    responses = run_in_lock_order(
+        asset,
+        build_post(engineer, f"/pm-tasks/{task.id}/close", body),
+        build_deactivation(admin, engineer),
+    )
+
+    assert [response.status_code for response in responses] == [200, 200]
+    assert fetch_ticket(admin, ticket)["status"] == "submitted"

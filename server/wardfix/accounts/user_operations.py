@@ -5,7 +5,7 @@ from uuid import UUID, uuid4, uuid5
 
 from sqlalchemy import exists, select
 
-from wardfix.accounts.locks import lock_administration, lock_user
+from wardfix.accounts.locks import lock_administration, lock_assignments_exclusively, lock_user
 from wardfix.accounts.models import EQUIPMENT_STAFF_ROLES, Department, Role, SetupCode, User
 from wardfix.accounts.permissions import require_role
 from wardfix.accounts.queries import build_account_name_filter, get_user
@@ -60,6 +60,7 @@ def update_user(actor: User, user_id: UUID, **changes: Any) -> User:
     elif user.department_id != previous_department_id or roles != previous_roles:
         reconnect_sockets(User.id == user.id)
     if Role.ENGINEER in previous_roles - roles:
+        lock_assignments_exclusively()
         release_engineer_tickets(actor, user)
         unassign_engineer(user)
     return user

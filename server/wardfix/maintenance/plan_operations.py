@@ -6,6 +6,7 @@ from uuid import UUID
 
 from sqlalchemy import ARRAY, SQLColumnExpression, Uuid, any_, exists, func, insert, literal, select
 
+from wardfix.accounts.locks import lock_assignments_shared
 from wardfix.accounts.models import Role, User
 from wardfix.accounts.permissions import require_role
 from wardfix.assets.access import lock_visible_asset
@@ -15,7 +16,7 @@ from wardfix.common.errors import ConflictError, InvalidInputError
 from wardfix.common.idempotency import find_repeated_record
 from wardfix.maintenance.models import IS_TASK_OPEN, PmPlan, PmPlanBatch, PmTask
 from wardfix.maintenance.queries import IS_ASSET_MAINTAINABLE, get_plan
-from wardfix.tickets.assignment import lock_active_engineer
+from wardfix.tickets.assignment import require_active_engineer
 
 # One array parameter holds any number of ids, while an IN list is limited to 65,535.
 UUID_ARRAY = ARRAY(Uuid())
@@ -130,9 +131,7 @@ def lock_maintainable_asset(actor: User, asset_id: UUID) -> None:
 
 
 def lock_assignee(assignee_id: UUID | None) -> None:
-    """Require an active engineer, and block their deactivation until the transaction ends.
-
-    Call it before locking assets: a deactivation also locks the user first.
-    """
-    if assignee_id is not None and lock_active_engineer(assignee_id) is None:
-        raise InvalidInputError({"assigneeId": ["Must be the id of an active engineer."]})
+    """Require an active engineer or None, and block their removal. Call it before asset locks."""
+    lock_assignments_shared()
+    if assignee_id is not None:
+        require_active_engineer(assignee_id)

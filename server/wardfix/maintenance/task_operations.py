@@ -3,6 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
+from wardfix.accounts.locks import lock_assignments_shared
 from wardfix.accounts.models import Role, User
 from wardfix.accounts.permissions import require_role
 from wardfix.assets.access import lock_visible_asset
@@ -26,6 +27,7 @@ def close_task(
     request_id: UUID | None = None,
 ) -> None:
     """Record `results`, schedule the next task, and report a repair if a check failed."""
+    lock_assignments_shared()
     asset = lock_visible_asset(actor, get_task(actor, task_id)["asset_id"])
     require_role(actor, Role.ENGINEER)
     task = db.session.get(PmTask, task_id)

@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
 
+from wardfix.accounts.locks import lock_assignments_shared
 from wardfix.accounts.models import User
 from wardfix.approvals.beyond_repair import request_scrap_after_repair
 from wardfix.assets.history import change_asset_status
@@ -46,6 +47,7 @@ def apply_ticket_action(actor: User, ticket_id: UUID, request: ActionRequest) ->
     apply_effect, event_type = EFFECTS[request.action]
     if is_repeated_event(actor, ticket_id, event_type, request.request_id):
         return
+    lock_assignments_shared()
     ticket = lock_visible_ticket(actor, ticket_id)
     require_valid_request(actor, ticket, request)
 

@@ -21,20 +21,20 @@ from wardfix.tickets.timeline import change_ticket_status, record_ticket_event
 IS_ACTIVE_ENGINEER = User.active & User.roles.contains([Role.ENGINEER.value])
 
 
-def lock_active_engineer(user_id: UUID | None) -> User | None:
-    """The share lock makes a concurrent deactivation wait, and then release the new ticket too."""
-    return db.session.scalar(
-        select(User)
-        .where(User.id == user_id, IS_ACTIVE_ENGINEER)
-        .with_for_update(read=True, of=User)
-    )
+def find_active_engineer(user_id: UUID | None) -> User | None:
+    """The caller holds `lock_assignments_shared`."""
+    return db.session.scalar(select(User).where(User.id == user_id, IS_ACTIVE_ENGINEER))
+
+
+def require_active_engineer(assignee_id: UUID | None) -> None:
+    if find_active_engineer(assignee_id) is None:
+        raise InvalidInputError({"assigneeId": ["Must be the id of an active engineer."]})
 
 
 def assign_ticket(actor: User, ticket: Ticket, assignee_id: UUID | None) -> None:
     if assignee_id is not None and assignee_id == ticket.assignee_id:
         raise InvalidInputError({"assigneeId": ["Must differ from the current assignee."]})
-    if lock_active_engineer(assignee_id) is None:
-        raise InvalidInputError({"assigneeId": ["Must be the id of an active engineer."]})
+    require_active_engineer(assignee_id)
     ticket.assignee_id = assignee_id
     change_ticket_status(actor, ticket, TicketStatus.DISPATCHED)
 
@@ -46,7 +46,7 @@ def unassign_ticket(actor: User, ticket: Ticket) -> None:
 
 def return_repair(actor: User, ticket: Ticket, return_type: ReturnType, reason: str | None) -> None:
     """Return a repair to its assignee, or to dispatch if they are no longer an engineer."""
-    engineer = lock_active_engineer(ticket.assignee_id)
+    engineer = find_active_engineer(ticket.assignee_id)
     ticket.return_type = return_type
     ticket.return_reason = reason
     if engineer is None:
