@@ -11,7 +11,7 @@ from wardfix.approvals.models import (
     AssetRequestType,
 )
 from wardfix.approvals.permissions import get_visible_request, list_permitted_actions
-from wardfix.assets.access import lock_visible_asset
+from wardfix.assets.access import lock_asset, lock_visible_asset
 from wardfix.assets.availability import can_manage_asset, get_request_block_reason
 from wardfix.assets.history import change_asset_status, record_asset_event
 from wardfix.assets.models import Asset, AssetEventType, AssetStatus
@@ -65,9 +65,7 @@ def apply_request_action(
 ) -> AssetRequest:
     request = get_visible_request(actor, request_type, asset_request_id)
     # Not `lock_visible_asset`: after a transfer, the previous owner still sees the request.
-    asset = db.session.get_one(
-        Asset, request.asset_id, with_for_update={"key_share": True}, populate_existing=True
-    )
+    asset = lock_asset(request.asset_id)
     db.session.refresh(request)
 
     if is_repeated_action(actor, request, action, request_id):
