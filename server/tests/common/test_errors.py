@@ -1,7 +1,11 @@
+from uuid import uuid4
+
 import pytest
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from tests.support.client import create_client
 from wardfix import create_app
+from wardfix.common.database import db
 from wardfix.config import MAX_JSON_BODY_BYTES
 from wardfix.environment import REQUIRED_VARIABLES, ConfigurationError
 
@@ -19,8 +23,11 @@ def test_validation_error_lists_fields_by_json_name():
     assert list(response.json["fieldErrors"]) == ["accountName"]
 
 
-def test_malformed_json_is_invalid_input():
-    response = create_client().post("/auth/login", data="{", content_type="application/json")
+@pytest.mark.parametrize(
+    "body", ["{", "[" * 100_000, "1" * 5000], ids=["truncated", "deeply_nested", "long_integer"]
+)
+def test_malformed_json_is_invalid_input(body):
+    response = create_client().post("/auth/login", data=body, content_type="application/json")
 
     assert (response.status_code, response.json["code"]) == (422, "validation_failed")
 
@@ -36,3 +43,30 @@ def test_unknown_path_has_the_json_error_form():
     response = create_client().get("/unknown")
 
     assert (response.status_code, response.json["code"]) == (404, "not_found")
+
+
+@pytest.mark.parametrize(
+    ("path", "body", "field_path"),
+    [
+        ("/pm-plans", {"checklist": [""] * 101}, "checklist"),
+        (f"/pm-tasks/{uuid4()}/close", {"results": [None] * 101}, "results"),
+        (f"/tickets/{uuid4()}/actions", {"repair": {"parts": [{}] * 101}}, "repair.parts"),
+    ],
+    ids=["checklist", "results", "parts"],
+)
+def test_oversized_list_error_names_the_limit_instead_of_each_item(admin, path, body, field_path):
+    response = create_client(admin).post(path, json=body)
+
+    [message] = response.json["fieldErrors"][field_path]
+    assert "100" in message
+
+
+def test_exhausted_connection_pool_is_a_retryable_error(monkeypatch):
+    def raise_pool_timeout():
+        raise PoolTimeoutError
+
+    monkeypatch.setattr(db.engine.pool, "connect", raise_pool_timeout)
+
+    response = create_client().get("/health")
+
+    assert (response.status_code, response.json["code"]) == (503, "database_unavailable")

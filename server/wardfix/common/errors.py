@@ -4,10 +4,12 @@ import logging
 from collections.abc import Mapping
 from typing import Any
 
-from flask import Flask, request
+from flask import Flask, Request, request
 from flask.typing import ResponseReturnValue
-from marshmallow import fields
+from flask_smorest import Blueprint
+from marshmallow import Schema, fields
 from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.orm.exc import StaleDataError
 from werkzeug.exceptions import BadRequest, HTTPException, RequestEntityTooLarge
 
@@ -75,12 +77,22 @@ class UnavailableError(ApiError):
     status_code = 503
 
 
+@Blueprint.ARGUMENTS_PARSER.location_loader("json")
+def load_json_body(json_request: Request, schema: Schema) -> Any:
+    """Cover the decoder errors that webargs does not: too deep a nesting, too long an integer."""
+    try:
+        return Blueprint.ARGUMENTS_PARSER.load_json(json_request, schema)
+    except (RecursionError, ValueError) as error:
+        raise InvalidInputError({"body": ["Invalid JSON body."]}) from error
+
+
 def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(ApiError, render_api_error)
     app.register_error_handler(HTTPException, render_http_error)
     app.register_error_handler(RequestEntityTooLarge, render_body_size_error)
     app.register_error_handler(StaleDataError, render_stale_data_error)
     app.register_error_handler(OperationalError, render_database_error)
+    app.register_error_handler(PoolTimeoutError, render_database_error)
 
 
 def render_api_error(error: ApiError) -> ResponseReturnValue:
@@ -113,8 +125,8 @@ def render_stale_data_error(_error: StaleDataError) -> ResponseReturnValue:
     return render_api_error(ConflictError("version_conflict", "The record's version has changed."))
 
 
-def render_database_error(error: OperationalError) -> ResponseReturnValue:
-    logger.error("Database operation failed: %s", error.orig)
+def render_database_error(error: OperationalError | PoolTimeoutError) -> ResponseReturnValue:
+    logger.error("Database operation failed: %s", error)
     return render_api_error(
         UnavailableError("database_unavailable", "The database did not answer.")
     )

@@ -49,12 +49,25 @@ class OptionalText(Text):
         return None if text == "" else text
 
 
+class BoundedList(fields.List[Any]):
+    """Checks the length before the items, so that an oversized list is refused quickly."""
+
+    def __init__(
+        self, item_field: fields.Field[Any], validate_length: validate.Length, **kwargs: Any
+    ) -> None:
+        super().__init__(item_field, validate=validate_length, **kwargs)
+
+    def _deserialize(self, value: Any, attr: str | None, data: Any, **kwargs: Any) -> list[Any]:
+        if isinstance(value, list):
+            self._validate(value)
+        return super()._deserialize(value, attr, data, **kwargs)
+
+
 class Amount(fields.Field[Decimal]):
     """Money or hours: a non-negative decimal string. A third decimal place is refused."""
 
     def __init__(self, maximum: Decimal = MAX_AMOUNT, **kwargs: Any) -> None:
-        json_type = ["string", "null"] if kwargs.get("allow_none") else "string"
-        super().__init__(metadata={"type": json_type, "pattern": AMOUNT_PATTERN.pattern}, **kwargs)
+        super().__init__(metadata={"type": "string", "pattern": AMOUNT_PATTERN.pattern}, **kwargs)
         self.maximum = maximum
 
     def _serialize(self, value: Decimal | None, attr: str | None, obj: Any, **kwargs: Any) -> Any:

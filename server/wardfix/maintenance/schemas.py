@@ -3,7 +3,7 @@ from typing import Any
 from marshmallow import ValidationError, fields, validate, validates_schema
 
 from wardfix.assets.models import AssetCategory
-from wardfix.common.fields import MAX_NOTE_LENGTH, CalendarDate, OptionalText, Text
+from wardfix.common.fields import MAX_NOTE_LENGTH, BoundedList, CalendarDate, OptionalText, Text
 from wardfix.common.pagination import PageQuerySchema, PageSchema
 from wardfix.common.schemas import CamelCaseSchema, IdempotentRequestSchema, ResponseSchema
 from wardfix.maintenance.models import PmTaskStatus
@@ -17,7 +17,7 @@ validate_item_count = validate.Length(min=1, max=MAX_CHECKLIST_ITEM_COUNT)
 
 class PmScheduleSchema(IdempotentRequestSchema):
     interval_days = fields.Integer(required=True, strict=True, validate=validate_interval_days)
-    checklist = fields.List(Text(), required=True, validate=validate_item_count)
+    checklist = BoundedList(Text(), validate_item_count, required=True)
     next_due = CalendarDate(required=True)
     assignee_id = fields.UUID(allow_none=True)
 
@@ -35,7 +35,7 @@ class PmPlanUpdateSchema(CamelCaseSchema):
         strict=True, metadata={"description": "If given, it must be the plan's current version."}
     )
     interval_days = fields.Integer(strict=True, validate=validate_interval_days)
-    checklist = fields.List(Text(), validate=validate_item_count)
+    checklist = BoundedList(Text(), validate_item_count)
     next_due = CalendarDate()
     assignee_id = fields.UUID(allow_none=True)
     active = fields.Boolean(metadata={"description": "False pauses the plan; true resumes it."})
@@ -61,11 +61,11 @@ class PmTaskQuerySchema(PageQuerySchema):
 
 
 class PmTaskClosureSchema(IdempotentRequestSchema):
-    results = fields.List(fields.Boolean(), required=True, validate=validate_item_count)
+    results = BoundedList(fields.Boolean(), validate_item_count, required=True)
     note = OptionalText(MAX_NOTE_LENGTH)
-    checklist = fields.List(
+    checklist = BoundedList(
         Text(),
-        validate=validate_item_count,
+        validate_item_count,
         metadata={"description": "The items as loaded; 409 `checklist_changed` if they differ."},
     )
 

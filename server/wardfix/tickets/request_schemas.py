@@ -3,7 +3,14 @@ from typing import Any
 
 from marshmallow import ValidationError, fields, validate, validates_schema
 
-from wardfix.common.fields import MAX_NOTE_LENGTH, Amount, CalendarDate, OptionalText, Text
+from wardfix.common.fields import (
+    MAX_NOTE_LENGTH,
+    Amount,
+    BoundedList,
+    CalendarDate,
+    OptionalText,
+    Text,
+)
 from wardfix.common.pagination import PageQuerySchema
 from wardfix.common.schemas import CamelCaseSchema, IdempotentRequestSchema
 from wardfix.tickets.lists import TicketView
@@ -65,9 +72,7 @@ class RepairInputSchema(CamelCaseSchema):
     fault_category = fields.Enum(FaultCategory, by_value=True, allow_none=True)
     work_done = OptionalText(MAX_NOTE_LENGTH)
     labor_hours = Amount(MAX_LABOR_HOURS, allow_none=True)
-    parts = fields.List(
-        fields.Nested(PartInputSchema), validate=validate.Length(max=MAX_PART_COUNT)
-    )
+    parts = BoundedList(fields.Nested(PartInputSchema), validate.Length(max=MAX_PART_COUNT))
     repair_outcome = fields.Enum(RepairOutcome, by_value=True, allow_none=True)
 
 
