@@ -94,3 +94,11 @@ def test_report_with_another_users_id_is_refused(nurse, asset, other_ward_nurse)
     response = post_report(other_ward_nurse, other_asset, id=ticket["id"])
 
     assert (response.status_code, response.json["code"]) == (409, "id_conflict")
+
+
+def test_report_with_the_id_of_another_assets_ticket_is_refused(nurse, ward, asset):
+    ticket = report_ticket(nurse, asset)
+
+    response = post_report(nurse, AssetFactory(department=ward), id=ticket["id"])
+
+    assert (response.status_code, response.json["code"]) == (409, "id_conflict")

@@ -27,6 +27,8 @@ def report_fault(
     request_id: UUID | None = None,
 ) -> Ticket:
     if ticket := find_repeated_record(Ticket, request_id, Ticket.reporter_id, actor.id):
+        if ticket.asset_id != asset_id:
+            raise ConflictError("id_conflict", f"id {request_id} belongs to another assetId.")
         return ticket
     asset = lock_visible_asset(actor, asset_id)
     if existing_ticket := find_open_ticket(asset):
