@@ -93,8 +93,9 @@ def test_wrong_code_and_unknown_account_get_the_same_reply(user):
     assert set_password(user.account_name, "é000").json == set_password("nobody", "é000").json
 
 
-def test_code_is_not_stored(reset_code):
-    assert reset_code not in db.session.scalar(text("SELECT setup_codes::text FROM setup_codes"))
+@pytest.mark.parametrize("table", ["setup_codes", "outbox_mails"])
+def test_code_is_not_stored(reset_code, table):
+    assert reset_code not in db.session.scalar(text(f"SELECT {table}::text FROM {table}"))
 
 
 @pytest.mark.parametrize(

@@ -1,8 +1,10 @@
+import re
 from datetime import timedelta
 
 import pytest
 import time_machine
 
+from tests.support.accounts import request_password_reset, set_password
 from tests.support.client import run_concurrently
 from tests.support.database import list_queued_mails, reload_record
 from tests.support.factories import UserFactory
@@ -27,7 +29,7 @@ def smtp_server(smtp_port):
         yield server
 
 
-def create_mail(user, subject="Subject", body="Code: 7KQM-X3TD"):
+def create_mail(user, subject="Subject", body="Body"):
     enqueue_mail([user], subject, body)
     db.session.commit()
     return list_queued_mails(user)[-1]
@@ -67,6 +69,15 @@ def test_body_is_erased_after_sending(nurse):
 
     assert reload_record(mail).sent_at is not None
     assert mail.body == ""
+
+
+def test_delivered_setup_code_sets_the_password(smtp_server, nurse):
+    request_password_reset(nurse.account_name)
+
+    deliver_outbox()
+
+    setup_code = re.search(r"Code: (\S+)", smtp_server.messages[0].get_content())[1]
+    assert set_password(nurse.account_name, setup_code).status_code == 200
 
 
 def test_concurrent_workers_send_each_mail_once(smtp_server):

@@ -5,6 +5,7 @@ from tests.support.client import create_client
 from tests.support.database import list_queued_mails
 from tests.support.factories import UserFactory
 from wardfix.accounts.passwords import hash_password
+from wardfix.notifications.smtp import render_body
 
 PASSWORD = "correct-password"
 NEW_PASSWORD = "replacement-password"
@@ -39,4 +40,4 @@ def change_password(client, current_password=PASSWORD, password=NEW_PASSWORD):
 
 
 def get_mailed_code(user):
-    return re.search(r"Code: (\S+)", list_queued_mails(user)[-1].body)[1]
+    return re.search(r"Code: (\S+)", render_body(list_queued_mails(user)[-1]))[1]

@@ -6,18 +6,16 @@ import secrets
 from datetime import timedelta
 from uuid import UUID, uuid4
 
-from flask import current_app
 from sqlalchemy import select, update
 
+from wardfix.accounts.code_derivation import derive_code_text
 from wardfix.accounts.models import SetupCode, User
 from wardfix.common.clock import get_current_time
 from wardfix.common.database import db
+from wardfix.notifications.models import SETUP_CODE_PLACEHOLDER
 from wardfix.notifications.outbox import enqueue_mail, is_mail_enabled
 from wardfix.settings.queries import get_settings, get_time_zone
 
-# 32 characters, so that a byte maps to one without bias. Omits 0, O, 1 and I, which look alike.
-CODE_ALPHABET = "23456789ABCDEFGHJKLMNPQRSTUVWXYZ"
-CODE_LENGTH = 8
 MAX_ATTEMPT_COUNT = 5
 ADMINISTRATOR_CODE_LIFETIME = timedelta(days=7)
 RESET_CODE_LIFETIME = timedelta(hours=1)
@@ -63,16 +61,8 @@ def verify_setup_code(user: User, entered_code: str) -> bool:
         return False
     setup_code.remaining_attempt_count -= 1
     return hmac.compare_digest(
-        normalize_code(entered_code), normalize_code(derive_code_text(setup_code))
+        normalize_code(entered_code), normalize_code(derive_code_text(setup_code.nonce))
     )
-
-
-def derive_code_text(setup_code: SetupCode) -> str:
-    """Return the code as users see it, such as `7KQM-X3TD`."""
-    secret_key = current_app.config["SECRET_KEY"].encode()
-    digest = hmac.digest(secret_key, b"setup-code:" + setup_code.nonce, "sha256")
-    code = "".join(CODE_ALPHABET[byte % len(CODE_ALPHABET)] for byte in digest[:CODE_LENGTH])
-    return f"{code[: CODE_LENGTH // 2]}-{code[CODE_LENGTH // 2 :]}"
 
 
 def normalize_code(code: str) -> bytes:
@@ -87,8 +77,8 @@ def enqueue_setup_code_mail(user: User, setup_code: SetupCode) -> None:
         f"Enter this code in the Wardfix app of {get_settings().hospital_name} "
         "to choose your password.\n\n"
         f"Account name: {user.account_name}\n"
-        f"Code: {derive_code_text(setup_code)}\n\n"
+        f"Code: {SETUP_CODE_PLACEHOLDER}\n\n"
         f"The code works once, until {expiry_time:%d %B %Y at %H:%M}. "
         "If you did not expect this message, you can ignore it.\n"
     )
-    enqueue_mail([user], subject, body)
+    enqueue_mail([user], subject, body, setup_code.nonce)

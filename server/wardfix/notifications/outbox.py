@@ -15,14 +15,21 @@ def is_mail_enabled() -> bool:
     return bool(current_app.config["MAIL_SERVER"])
 
 
-def enqueue_mail(recipients: Iterable[User], subject: str, body: str) -> None:
+def enqueue_mail(
+    recipients: Iterable[User], subject: str, body: str, setup_code_nonce: bytes | None = None
+) -> None:
     """Queue one plain-text mail for each active user in `recipients` who has an email address."""
     addresses = {user.email for user in recipients if user.active and user.email}
     if not addresses or not is_mail_enabled():
         return
     single_line_subject = " ".join(subject.split())
     db.session.add_all(
-        OutboxMail(recipient=address, subject=single_line_subject, body=body)
+        OutboxMail(
+            recipient=address,
+            subject=single_line_subject,
+            body=body,
+            setup_code_nonce=setup_code_nonce,
+        )
         for address in sorted(addresses)
     )
     enqueue_task(deliver_outbox)

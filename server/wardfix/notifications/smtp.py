@@ -9,7 +9,8 @@ from email.header import Header
 from flask import current_app
 from flask_mail import Connection, Message
 
-from wardfix.notifications.models import OutboxMail
+from wardfix.accounts.code_derivation import derive_code_text
+from wardfix.notifications.models import SETUP_CODE_PLACEHOLDER, OutboxMail
 
 SMTP_TIMEOUT_SECONDS = 10
 
@@ -46,12 +47,18 @@ def send_mail(mail: OutboxMail) -> None:
     message = Message(
         subject=escape_subject(mail.subject),
         recipients=[mail.recipient],
-        body=mail.body,
+        body=render_body(mail),
         charset=charset,  # type: ignore[arg-type]
         extra_headers={"Auto-Submitted": "auto-generated"},
     )
     with SmtpConnection(current_app.extensions["mail"]) as connection:
         connection.send(message)
+
+
+def render_body(mail: OutboxMail) -> str:
+    if mail.setup_code_nonce is None:
+        return mail.body
+    return mail.body.replace(SETUP_CODE_PLACEHOLDER, derive_code_text(mail.setup_code_nonce))
 
 
 def escape_subject(subject: str) -> str:
