@@ -1,3 +1,5 @@
+export const TICKET_CONFLICT_MESSAGE = 'Ticket was updated by someone else.';
+
 export const MESSAGES_BY_ERROR_CODE: Record<string, string> = {
   network_error: 'Couldn’t reach the server. Check your connection and try again.',
   timeout: 'The server took too long to answer. Try again.',
@@ -13,6 +15,7 @@ export const MESSAGES_BY_ERROR_CODE: Record<string, string> = {
     'That is more than 1,000 labels. Print one department or a narrower search at a time.',
 
   ticket_not_found: 'This ticket doesn’t exist, or belongs to another department.',
+  ticket_version_conflict: TICKET_CONFLICT_MESSAGE,
   open_ticket_exists: 'This asset already has an open repair.',
   invalid_transition: 'That is no longer possible, because the status has changed.',
 

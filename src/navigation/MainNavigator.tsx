@@ -36,7 +36,10 @@ import { AssetPickerScreen } from '../screens/report/AssetPickerScreen';
 import { ReportFormScreen } from '../screens/report/ReportFormScreen';
 import { ScannerScreen } from '../screens/report/ScannerScreen';
 import { RecordRepairScreen } from '../screens/tickets/RecordRepairScreen';
+import { TicketActionScreen } from '../screens/tickets/TicketActionScreen';
+import { TicketCommentScreen } from '../screens/tickets/TicketCommentScreen';
 import { TicketDetailScreen } from '../screens/tickets/TicketDetailScreen';
+import { TicketPhotosScreen } from '../screens/tickets/TicketPhotosScreen';
 
 const Stack = createNativeStackNavigator<MainRoutes>();
 
@@ -55,6 +58,9 @@ export function MainNavigator(): ReactNode {
 
         <Stack.Screen name="TicketDetail" component={TicketDetailScreen} />
         <Stack.Screen name="RecordRepair" component={RecordRepairScreen} />
+        <Stack.Screen name="TicketAction" component={TicketActionScreen} />
+        <Stack.Screen name="TicketComment" component={TicketCommentScreen} />
+        <Stack.Screen name="TicketPhotos" component={TicketPhotosScreen} />
 
         <Stack.Screen name="AssetDetail" component={AssetDetailScreen} />
         <Stack.Screen name="AssetForm" component={AssetFormScreen} />

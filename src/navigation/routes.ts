@@ -4,6 +4,8 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { AssetHistoryType } from '../constants/assets';
 import type { QueryFilter, Schemas } from '../types/api';
+import type { NoteActionType, TicketPhotoType } from '../constants/tickets';
+import type { QueryFilter } from '../types/api';
 import type { AssetReference } from '../types/assets';
 
 export type AuthRoutes = {
@@ -31,7 +33,11 @@ export type MainRoutes = {
   RepairProgress: undefined;
 
   TicketDetail: { ticketId: string };
-  RecordRepair: { ticketId: string };
+  /** `version` is the one that was on screen when the user chose the action. */
+  RecordRepair: { ticketId: string; version: number };
+  TicketAction: { ticketId: string; version: number; type: NoteActionType };
+  TicketComment: { ticketId: string };
+  TicketPhotos: { ticketId: string; photoType: TicketPhotoType };
 
   AssetDetail: { assetId: string };
   AssetForm: { assetId: string } | undefined;

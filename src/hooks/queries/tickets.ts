@@ -1,12 +1,106 @@
+import { type InfiniteData, noop, type QueryClient, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useState, useSyncExternalStore } from 'react';
+
+import { useActionSummary } from './actionSummary';
 import { api, unwrapResponse } from '../../services/apiClient';
 import type { QueryFilter, Schemas } from '../../types/api';
+import type { QueryState } from '../../types/queries';
+import { useIsOnline } from '../useIsOnline';
 import { type PagedQuery, usePagedQuery } from '../usePagedQuery';
+import { useScreenQuery } from '../useScreenQuery';
 
-export function useTickets(filter: QueryFilter<'/tickets'>): PagedQuery<Schemas['TicketSummary']> {
+type Ticket = Schemas['Ticket'];
+type TicketSummary = Schemas['TicketSummary'];
+
+// Leaves the connection to the request of the screen that is opening.
+const PREFETCH_DELAY_MS = 2000;
+
+export function useTickets(
+  filter: QueryFilter<'/tickets'>,
+  enabled = true,
+): PagedQuery<TicketSummary> {
   return usePagedQuery({
     queryKey: ['tickets', filter],
     fetchPage: (cursor) =>
       unwrapResponse(api.GET('/tickets', { params: { query: { ...filter, cursor } } })),
     isSearch: filter.q !== undefined,
+    enabled,
+    meta: filter.view === 'pending' ? { persistence: 'always' } : undefined,
   });
+}
+
+/** The group sizes that arrived with the first page of the messages view. Sends no request. */
+export function useRequiredActionCounts(): Schemas['RequiredActionCounts'] | undefined {
+  const queryClient = useQueryClient();
+  return useSyncExternalStore(queryClient.getQueryCache().subscribe, () => {
+    const queryKey = ['tickets', { view: 'messages' }];
+    const data = queryClient.getQueryData<InfiniteData<Schemas['TicketPage']>>(queryKey);
+    return data?.pages[0]?.requiredActionCounts;
+  });
+}
+
+/** A cached ticket below `minVersion` counts as not loaded, so a form never opens with its values. */
+export function useTicket(ticketId: string, minVersion = 0): QueryState<Ticket> {
+  const isUsable = (ticket?: Ticket): boolean =>
+    ticket !== undefined && ticket.version >= minVersion;
+  const { data, dataUpdatedAt, error, isFetching, refetch } = useScreenQuery({
+    queryKey: getTicketQueryKey(ticketId),
+    queryFn: () => fetchTicket(ticketId),
+    refetchOnMount: (query) => isUsable(query.state.data) || 'always',
+  });
+  return { data: isUsable(data) ? data : undefined, dataUpdatedAt, error, isFetching, refetch };
+}
+
+export function fetchTicket(ticketId: string): Promise<Ticket> {
+  return unwrapResponse(
+    api.GET('/tickets/{ticket_id}', { params: { path: { ticket_id: ticketId } } }),
+  );
+}
+
+export function cacheTicket(queryClient: QueryClient, ticket: Ticket): void {
+  queryClient.setQueryData(getTicketQueryKey(ticket.id), ticket);
+}
+
+/** Stores the user's Pending list and the detail of each of its tickets, for use offline. */
+export function usePendingTicketPrefetch(): void {
+  const queryClient = useQueryClient();
+  const isOnline = useIsOnline();
+  const hasPendingTickets = Boolean(useActionSummary()?.pendingCount);
+  const [hasDelayElapsed, setHasDelayElapsed] = useState(false);
+  const isEnabled = hasDelayElapsed && hasPendingTickets && isOnline;
+  const { data: tickets } = useTickets({ view: 'pending' }, isEnabled);
+
+  useEffect(() => {
+    const timeout = setTimeout(() => setHasDelayElapsed(true), PREFETCH_DELAY_MS);
+    return () => clearTimeout(timeout);
+  }, []);
+
+  useEffect(() => {
+    if (!isEnabled || !tickets) return;
+    const controller = new AbortController();
+    void prefetchTickets(queryClient, tickets, controller.signal);
+    return () => controller.abort();
+  }, [isEnabled, queryClient, tickets]);
+}
+
+/** Fetches, one by one, the tickets whose cached version is missing or outdated. */
+async function prefetchTickets(
+  queryClient: QueryClient,
+  tickets: TicketSummary[],
+  signal: AbortSignal,
+): Promise<void> {
+  for (const { id, version } of tickets) {
+    if (signal.aborted) return;
+    const queryKey = getTicketQueryKey(id);
+    // As a default, `meta` also applies when `useTicket` replaces the query's options.
+    queryClient.setQueryDefaults(queryKey, { meta: { persistence: 'always' } });
+    const cachedVersion = queryClient.getQueryData<Ticket>(queryKey)?.version ?? 0;
+    if (cachedVersion >= version) continue;
+    // The next run repeats a failed request.
+    await queryClient.query({ queryKey, queryFn: () => fetchTicket(id), staleTime: 0 }).catch(noop);
+  }
+}
+
+function getTicketQueryKey(ticketId: string): string[] {
+  return ['ticket', ticketId];
 }

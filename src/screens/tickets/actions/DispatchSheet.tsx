@@ -1,0 +1,45 @@
+import { type ReactNode, useState } from 'react';
+
+import { EngineerChoices } from './EngineerChoices';
+import { type ActionSheetProps, useSheetAction } from './useSheetAction';
+import { SubmitBar } from '../../../components/forms/SubmitBar';
+import { Sheet } from '../../../components/sheets/Sheet';
+import { useEngineers } from '../../../hooks/queries/engineers';
+import type { Schemas } from '../../../types/api';
+import { joinDetails } from '../../../utils/text';
+import { suggestEngineer } from '../../../utils/ticketActions';
+
+export function DispatchSheet({ ticket, onClose }: ActionSheetProps): ReactNode {
+  const query = useEngineers(ticket.id);
+  const { sendAction, isPending, error } = useSheetAction({ ticket, onClose });
+  const [chosenEngineer, setChosenEngineer] = useState<Schemas['Engineer']>();
+  const engineer = chosenEngineer ?? suggestEngineer(query.data ?? []);
+
+  function dispatchTicket(): void {
+    // The dispatch changes the loads, and a retry must not follow the new suggestion.
+    setChosenEngineer(engineer);
+    sendAction({ type: 'dispatch', assigneeId: engineer?.id });
+  }
+
+  return (
+    <Sheet
+      title={`Dispatch #${ticket.ticketNumber}`}
+      subtitle={joinDetails(ticket.assetName, ticket.departmentName)}
+      onClose={onClose}
+      footer={
+        engineer && (
+          <SubmitBar
+            primary={{
+              label: `Dispatch to ${engineer.name}`,
+              isBusy: isPending,
+              onPress: dispatchTicket,
+            }}
+            error={error}
+          />
+        )
+      }
+    >
+      <EngineerChoices query={query} selectedId={engineer?.id} onSelect={setChosenEngineer} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,50 @@
+import {
+  NOTE_ACTION_TYPES,
+  type NoteActionType,
+  type TicketActionType,
+} from '../constants/tickets';
+import type { Schemas } from '../types/api';
+
+type Engineer = Schemas['Engineer'];
+type Ticket = Schemas['TicketSummary'];
+
+// Experience with the asset outweighs this many additional open tickets.
+const MAX_EXTRA_TICKET_COUNT = 1;
+
+// Both lists are in order of prominence. They only arrange what the server allows.
+const NEXT_ACTION_TYPES: TicketActionType[] = [
+  'dispatch',
+  'accept',
+  'start',
+  'resume',
+  'record',
+  'approve',
+  'signoff',
+];
+const ALTERNATIVE_ACTION_TYPES: TicketActionType[] = ['reject', 'sendback', 'transfer'];
+const MAX_PINNED_ACTION_COUNT = 2;
+
+/** The action with which the user can advance the repair. */
+export function findNextAction({ availableActions }: Ticket): TicketActionType | undefined {
+  return NEXT_ACTION_TYPES.find((type) => availableActions.includes(type));
+}
+
+export function listPinnedActions({ availableActions }: Ticket): TicketActionType[] {
+  return [...NEXT_ACTION_TYPES, ...ALTERNATIVE_ACTION_TYPES]
+    .filter((type) => availableActions.includes(type))
+    .slice(0, MAX_PINNED_ACTION_COUNT);
+}
+
+export function isNoteAction(type: TicketActionType): type is NoteActionType {
+  return NOTE_ACTION_TYPES.some((noteType) => noteType === type);
+}
+
+/** `engineers` is sorted by load, the lowest first. */
+export function suggestEngineer(engineers: Engineer[]): Engineer | undefined {
+  const maxTicketCount = (engineers[0]?.openTicketCount ?? 0) + MAX_EXTRA_TICKET_COUNT;
+  const experiencedEngineer = engineers.find(
+    ({ hasRepairedAsset, openTicketCount }) =>
+      hasRepairedAsset && openTicketCount <= maxTicketCount,
+  );
+  return experiencedEngineer ?? engineers[0];
+}
