@@ -9,6 +9,7 @@ import { useActionSummary } from '../../hooks/queries/actionSummary';
 import { useRequiredActionCounts, useTickets } from '../../hooks/queries/tickets';
 import type { Schemas } from '../../types/api';
 import { joinDetails } from '../../utils/text';
+import { SetupChecklist } from '../administration/SetupChecklist';
 
 const GROUP_LABELS = {
   dispatch: 'To dispatch',
@@ -53,6 +54,7 @@ export function ActionList({ renderTicket, onViewPending }: Props): ReactNode {
       getSectionTitle={(row) => row.sectionTitle}
       renderItem={(row) => row.card}
       skeleton="cards"
+      header={<SetupChecklist />}
       emptyState={{
         icon: 'checkmark-done',
         tone: 'green',

@@ -1,0 +1,78 @@
+import { ADMINISTRATOR, ENGINEER, NURSE } from '../support/accounts';
+import { countTaps, getButton, getText } from '../support/app';
+import { expect, test } from '../support/fixtures';
+import { goOffline } from '../support/network';
+import {
+  createTicket,
+  getCard,
+  openSegment,
+  openTicket,
+  pressCardButton,
+} from '../support/tickets';
+
+test('a dispatch appears as an accept item on the engineer’s phone with no refresh', async ({
+  openApp,
+  connectApi,
+}) => {
+  const ticket = await createTicket(connectApi, 'submitted');
+  const engineerPage = await openApp(ENGINEER);
+  await expect(getText(engineerPage, /^Live$/)).toBeVisible();
+  await expect(getText(engineerPage, 'To accept · 1')).toBeVisible();
+  const page = await openApp(ADMINISTRATOR);
+
+  await pressCardButton(page, ticket, 'Dispatch');
+  await page.getByRole('radio', { name: 'Daniel Reyes' }).click();
+  await getButton(page, 'Dispatch to Daniel Reyes').click();
+
+  await expect(getText(engineerPage, 'To accept · 2')).toBeVisible();
+  await expect(getCard(engineerPage, ticket).getByRole('button', { name: 'Accept' })).toBeVisible();
+});
+
+test('an accepted job moves to Pending', async ({ openApp, connectApi }) => {
+  const ticket = await createTicket(connectApi, 'dispatched');
+  const page = await openApp(ENGINEER);
+
+  await pressCardButton(page, ticket, 'Accept');
+  await expect(getCard(page, ticket)).toBeHidden();
+  await openSegment(page, 'Pending');
+
+  await expect(getCard(page, ticket)).toContainText('Accepted');
+});
+
+test('starting work from Pending takes one tap', async ({ openApp }) => {
+  const page = await openApp(ENGINEER);
+  await openSegment(page, 'Pending');
+  const getTapCount = await countTaps(page);
+
+  await pressCardButton(page, 'Patient monitor', 'Start work');
+
+  await expect(getCard(page, 'Patient monitor')).toContainText('In repair');
+  expect(await getTapCount()).toBe(1);
+});
+
+test('a signed-off ticket moves to Completed', async ({ openApp, connectApi }) => {
+  const ticket = await createTicket(connectApi, 'repaired');
+  const page = await openApp(NURSE);
+
+  await pressCardButton(page, ticket, 'Sign off');
+  await getButton(page, 'Sign off and close').click();
+  await expect(getCard(page, ticket)).toBeHidden();
+  await openSegment(page, 'Completed');
+
+  await expect(getCard(page, ticket)).toContainText('Closed');
+});
+
+test('a pending ticket that was never opened opens offline', async ({ openApp, connectApi }) => {
+  const ticket = await createTicket(connectApi, 'in_repair');
+  const page = await openApp(ENGINEER);
+  const readStoredCache = () => page.evaluate(() => localStorage.getItem('query-cache') ?? '');
+  await expect.poll(readStoredCache).toContain(ticket.events[0].id);
+
+  await goOffline(page);
+  await openSegment(page, 'Pending');
+  await openTicket(page, ticket);
+
+  await expect(getText(page, 'Dispatched to Daniel Reyes')).toBeVisible();
+  await expect(getText(page, /Last updated/)).toBeVisible();
+  await expect(getButton(page, 'Record repair')).toBeDisabled();
+});
