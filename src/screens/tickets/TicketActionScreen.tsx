@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -6,6 +5,7 @@ import { EngineerField } from './actions/EngineerField';
 import { NOTE_FORMS, type NoteFormValues } from './actions/noteForms';
 import { UnavailableActionBar } from './actions/UnavailableActionBar';
 import { useFormAction } from './actions/useFormAction';
+import { useFormExit } from './actions/useFormExit';
 import { RepairCosts } from './detail/RepairCosts';
 import { Card } from '../../components/Card';
 import { Chip, ChipRow } from '../../components/Chip';
@@ -22,7 +22,6 @@ import { MAX_NOTE_LENGTH } from '../../constants/limits';
 import { type NoteActionType, TICKET_ACTIONS } from '../../constants/tickets';
 import { useTicket } from '../../hooks/queries/tickets';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useToast } from '../../hooks/useToast';
 import type { ScreenProps } from '../../navigation/routes';
 import type { Schemas } from '../../types/api';
 import { requireText } from '../../utils/formRules';
@@ -48,8 +47,7 @@ interface FormProps {
 }
 
 function ActionForm({ ticket, type, version }: FormProps): ReactNode {
-  const navigation = useNavigation();
-  const toast = useToast();
+  const exitForm = useFormExit();
   const { label, successMessage } = TICKET_ACTIONS[type];
   const { noteLabel, hint, missingNoteMessage, quickReasons, isDestructive } = NOTE_FORMS[type];
   const { sendAction, isUnavailable } = useFormAction(ticket, type, version);
@@ -58,8 +56,7 @@ function ActionForm({ ticket, type, version }: FormProps): ReactNode {
     form,
     async ({ note, assigneeId }) => {
       await sendAction({ type, note: note.trim() || null, assigneeId });
-      toast.showSuccess(successMessage);
-      navigation.goBack();
+      exitForm(successMessage);
     },
     { assigneeId: 'This engineer can no longer take the job. Choose another.' },
   );

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { useFormExit } from './actions/useFormExit';
 import { DiscardGuard } from '../../components/forms/DiscardGuard';
 import { SubmitBar } from '../../components/forms/SubmitBar';
 import { TextField } from '../../components/forms/TextField';
@@ -9,21 +10,16 @@ import { ScrollBody } from '../../components/layout/ScrollBody';
 import { MAX_NOTE_LENGTH } from '../../constants/limits';
 import { useTicketComment } from '../../hooks/queries/ticketActions';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useToast } from '../../hooks/useToast';
 import type { ScreenProps } from '../../navigation/routes';
 import { requireText } from '../../utils/formRules';
 
-export function TicketCommentScreen({
-  navigation,
-  route,
-}: ScreenProps<'TicketComment'>): ReactNode {
-  const toast = useToast();
+export function TicketCommentScreen({ route }: ScreenProps<'TicketComment'>): ReactNode {
+  const exitForm = useFormExit();
   const { mutateAsync: addComment } = useTicketComment(route.params.ticketId);
   const form = useForm({ defaultValues: { note: '' } });
   const { submit, isSubmitting, error } = useFormSubmit(form, async ({ note }) => {
     await addComment(note.trim());
-    toast.showSuccess('Comment added');
-    navigation.goBack();
+    exitForm('Comment added');
   });
 
   return (

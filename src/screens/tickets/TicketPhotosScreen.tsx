@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
+import { useFormExit } from './actions/useFormExit';
 import { Card } from '../../components/Card';
 import { DiscardGuard } from '../../components/forms/DiscardGuard';
 import { SubmitBar } from '../../components/forms/SubmitBar';
@@ -13,14 +14,13 @@ import { PHOTO_TYPE_LABELS } from '../../constants/tickets';
 import { usePhotoUploads } from '../../hooks/queries/media';
 import { useTicket } from '../../hooks/queries/tickets';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useToast } from '../../hooks/useToast';
 import type { ScreenProps } from '../../navigation/routes';
 import type { LocalPhoto } from '../../types/photos';
 import { listTicketPhotos } from '../../utils/ticketPhotos';
 
-export function TicketPhotosScreen({ navigation, route }: ScreenProps<'TicketPhotos'>): ReactNode {
+export function TicketPhotosScreen({ route }: ScreenProps<'TicketPhotos'>): ReactNode {
   const { ticketId, photoType } = route.params;
-  const toast = useToast();
+  const exitForm = useFormExit();
   const query = useTicket(ticketId);
   const uploads = usePhotoUploads();
   const form = useForm<{ photos: LocalPhoto[] }>({ defaultValues: { photos: [] } });
@@ -35,8 +35,7 @@ export function TicketPhotosScreen({ navigation, route }: ScreenProps<'TicketPho
   const { submit, isSubmitting } = useFormSubmit(form, async ({ photos }) => {
     const owner = { ownerType: 'ticket', ownerId: ticketId, photoType } as const;
     if (!(await uploads.uploadPhotos(photos, owner))) return;
-    toast.showSuccess(photos.length === 1 ? 'Photo added' : 'Photos added');
-    navigation.goBack();
+    exitForm(photos.length === 1 ? 'Photo added' : 'Photos added');
   });
 
   return (

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { Controller } from 'react-hook-form';
 import { Keyboard } from 'react-native';
@@ -12,7 +11,6 @@ import { TICKET_ACTIONS } from '../../../constants/tickets';
 import { usePhotoUploads } from '../../../hooks/queries/media';
 import { useDraftForm } from '../../../hooks/useDraftForm';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
-import { useToast } from '../../../hooks/useToast';
 import type { Schemas } from '../../../types/api';
 import { listTicketPhotos } from '../../../utils/ticketPhotos';
 import {
@@ -23,12 +21,12 @@ import {
 } from '../../../utils/ticketRepair';
 import { UnavailableActionBar } from '../actions/UnavailableActionBar';
 import { useFormAction } from '../actions/useFormAction';
+import { useFormExit } from '../actions/useFormExit';
 
 type Ticket = Schemas['Ticket'];
 
 export function RepairForm({ ticket }: { ticket: Ticket }): ReactNode {
-  const navigation = useNavigation();
-  const toast = useToast();
+  const exitForm = useFormExit();
   const uploads = usePhotoUploads();
   const [suggestedHours] = useState(() => suggestLaborHours(ticket.workStartedAt, Date.now()));
   const { sendAction, isUnavailable, isSaved } = useFormAction(ticket, 'record', ticket.version);
@@ -36,6 +34,17 @@ export function RepairForm({ ticket }: { ticket: Ticket }): ReactNode {
     `repair:${ticket.id}`,
     buildRepairValues(ticket),
   );
+
+  async function closeForm(savedTicket: Ticket): Promise<void> {
+    await discardDraft();
+    exitForm(describeResult(form.getValues('actionType'), savedTicket));
+  }
+
+  async function uploadPhotos(savedTicket: Ticket): Promise<void> {
+    const owner = { ownerType: 'ticket', ownerId: ticket.id, photoType: 'repair' } as const;
+    if (await uploads.uploadPhotos(form.getValues('photos'), owner)) await closeForm(savedTicket);
+  }
+
   const { submit, isSubmitting, error } = useFormSubmit(form, async (values) => {
     Keyboard.dismiss();
     const repair = buildRepairInput(values, suggestedHours);
@@ -45,18 +54,6 @@ export function RepairForm({ ticket }: { ticket: Ticket }): ReactNode {
   function submitAs(actionType: RepairValues['actionType']): void {
     form.setValue('actionType', actionType);
     void submit();
-  }
-
-  async function uploadPhotos(savedTicket: Ticket): Promise<void> {
-    const owner = { ownerType: 'ticket', ownerId: ticket.id, photoType: 'repair' } as const;
-    if (await uploads.uploadPhotos(form.getValues('photos'), owner)) await closeForm(savedTicket);
-  }
-
-  async function closeForm(savedTicket: Ticket): Promise<void> {
-    await discardDraft();
-    toast.showSuccess(describeResult(form.getValues('actionType'), savedTicket));
-    // The user may have left during a slow upload.
-    if (navigation.isFocused()) navigation.goBack();
   }
 
   function renderFooter(): ReactNode {
