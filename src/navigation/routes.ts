@@ -3,9 +3,8 @@ import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigat
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { AssetHistoryType } from '../constants/assets';
-import type { QueryFilter, Schemas } from '../types/api';
 import type { NoteActionType, TicketPhotoType } from '../constants/tickets';
-import type { QueryFilter } from '../types/api';
+import type { QueryFilter, Schemas } from '../types/api';
 import type { AssetReference } from '../types/assets';
 
 export type AuthRoutes = {
