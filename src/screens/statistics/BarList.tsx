@@ -33,9 +33,11 @@ export function BarList({
       aria-label={[label, valueText, detail].filter(Boolean).join(', ')}
       style={styles.bar}
     >
-      <Row isWrapping justify="space-between" style={styles.labels}>
-        <Text color="secondary">{label}</Text>
-        <Text variant="bodyStrong">
+      <Row gap="gap" align="flex-end">
+        <Text color="secondary" style={styles.label}>
+          {label}
+        </Text>
+        <Text variant="bodyStrong" style={styles.value}>
           {valueText}
           {detail ? <Text variant="caption"> · {detail}</Text> : null}
         </Text>
@@ -45,4 +47,8 @@ export function BarList({
   ));
 }
 
-const styles = StyleSheet.create({ bar: { gap: spacing.tiny }, labels: { rowGap: 0 } });
+const styles = StyleSheet.create({
+  bar: { gap: spacing.tiny },
+  label: { flex: 1 },
+  value: { maxWidth: '60%', textAlign: 'right' },
+});

@@ -11,7 +11,8 @@ import type { Schemas } from '../../types/api';
 
 const MAX_BAR_HEIGHT = 100;
 const MIN_BAR_HEIGHT = 2;
-const BAR_WIDTH = 30;
+const BAR_WIDTH_FRACTION = 0.6;
+const MAX_BAR_WIDTH = 64;
 const BAR_RADIUS = 6;
 const MIN_COLUMN_WIDTH = 42;
 
@@ -27,7 +28,8 @@ export const MonthlyBarChart = memo(function MonthlyBarChart({ months, width }: 
   const isScrollable = months.length > maxColumnCount;
   // Half a column at the edge shows that the chart scrolls.
   const columnWidth = width / (isScrollable ? maxColumnCount + 0.5 : months.length);
-  const barSpacing = columnWidth - BAR_WIDTH;
+  const barWidth = Math.min(columnWidth * BAR_WIDTH_FRACTION, MAX_BAR_WIDTH);
+  const barSpacing = columnWidth - barWidth;
 
   const bars = months.map(({ month, totalCost }, index): barDataItem => ({
     value: Number(totalCost),
@@ -40,13 +42,15 @@ export const MonthlyBarChart = memo(function MonthlyBarChart({ months, width }: 
 
   return (
     <BarChart
+      // Resets the scroll offset, which could otherwise hide the bars of a shorter range.
+      key={`${months.length}:${width}`}
       data={bars}
       width={width}
       height={MAX_BAR_HEIGHT}
       // A maximum of 0 would make every bar's height NaN.
       maxValue={Math.max(1, ...months.map(({ totalCost }) => Number(totalCost)))}
       minHeight={MIN_BAR_HEIGHT}
-      barWidth={BAR_WIDTH}
+      barWidth={barWidth}
       barBorderTopLeftRadius={BAR_RADIUS}
       barBorderTopRightRadius={BAR_RADIUS}
       spacing={barSpacing}
@@ -61,7 +65,7 @@ export const MonthlyBarChart = memo(function MonthlyBarChart({ months, width }: 
       hideAxesAndRules
       disablePress
       disableScroll={!isScrollable}
-      scrollToEnd
+      scrollToEnd={isScrollable}
       scrollAnimation={false}
     />
   );
