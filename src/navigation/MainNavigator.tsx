@@ -28,6 +28,7 @@ import { AssetImportScreen } from '../screens/inventory/AssetImportScreen';
 import { LabelsScreen } from '../screens/inventory/LabelsScreen';
 import { MaintenancePlanFormScreen } from '../screens/maintenance/MaintenancePlanFormScreen';
 import { MaintenanceScreen } from '../screens/maintenance/MaintenanceScreen';
+import { MaintenanceTargetPickerScreen } from '../screens/maintenance/MaintenanceTargetPickerScreen';
 import { MaintenanceTaskScreen } from '../screens/maintenance/MaintenanceTaskScreen';
 import { AccountScreen } from '../screens/profile/AccountScreen';
 import { ChangePasswordScreen } from '../screens/profile/ChangePasswordScreen';
@@ -79,6 +80,7 @@ export function MainNavigator(): ReactNode {
 
         <Stack.Screen name="Maintenance" component={MaintenanceScreen} />
         <Stack.Screen name="MaintenanceTask" component={MaintenanceTaskScreen} />
+        <Stack.Screen name="MaintenanceTargetPicker" component={MaintenanceTargetPickerScreen} />
         <Stack.Screen name="MaintenancePlanForm" component={MaintenancePlanFormScreen} />
 
         <Stack.Screen name="Account" component={AccountScreen} />

@@ -6,6 +6,7 @@ import type { AssetHistoryType } from '../constants/assets';
 import type { NoteActionType, TicketPhotoType } from '../constants/tickets';
 import type { QueryFilter, Schemas } from '../types/api';
 import type { AssetReference } from '../types/assets';
+import type { PlanTarget } from '../types/maintenance';
 
 export type AuthRoutes = {
   SignIn: undefined;
@@ -60,7 +61,8 @@ export type MainRoutes = {
 
   Maintenance: undefined;
   MaintenanceTask: { taskId: string };
-  MaintenancePlanForm: { planId?: string; asset?: AssetReference } | undefined;
+  MaintenanceTargetPicker: undefined;
+  MaintenancePlanForm: { planId: string } | PlanTarget;
 
   Account: undefined;
   ChangePassword: undefined;

@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { getPlanBadge } from './labels';
+import { MaintenanceCard } from './MaintenanceCard';
+import { PlanFields } from './PlanFields';
+import { PlanStatusSheet } from './PlanStatusSheet';
+import {
+  buildPlanValues,
+  buildScheduleChanges,
+  PLAN_FIELD_MESSAGES,
+  type PlanValues,
+} from './planValues';
+import { SubmitBar } from '../../components/forms/SubmitBar';
+import { ScrollBody } from '../../components/layout/ScrollBody';
+import { useUpdateMaintenancePlan } from '../../hooks/queries/maintenancePlans';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useToast } from '../../hooks/useToast';
+import type { Schemas } from '../../types/api';
+
+export function EditPlanForm({ plan }: { plan: Schemas['PmPlan'] }): ReactNode {
+  const navigation = useNavigation();
+  const toast = useToast();
+  const updatePlan = useUpdateMaintenancePlan(plan);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [basePlan, setBasePlan] = useState(plan);
+  const initialValues = buildPlanValues(basePlan);
+  const form = useForm<PlanValues>({ values: initialValues });
+  // A refetched plan replaces the cached one in the form, but never typed input.
+  if (!form.formState.isDirty && plan !== basePlan) setBasePlan(plan);
+
+  async function savePlan(values: PlanValues): Promise<void> {
+    await updatePlan.mutateAsync(buildScheduleChanges(initialValues, values));
+    toast.showSuccess('Plan saved.');
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  const { submit, isSubmitting, error } = useFormSubmit(form, savePlan, PLAN_FIELD_MESSAGES);
+
+  return (
+    <ScrollBody
+      footer={
+        <SubmitBar
+          primary={{ label: 'Save plan', onPress: submit, isBusy: isSubmitting }}
+          secondary={{
+            label: plan.active ? 'Pause' : 'Resume',
+            onPress: () => setIsSheetOpen(true),
+          }}
+          error={error}
+        />
+      }
+    >
+      <MaintenanceCard record={plan} badge={getPlanBadge(plan)} details={plan.assetModel} />
+      <PlanFields form={form} dueDateLabel="Next due" />
+      {isSheetOpen && <PlanStatusSheet plan={plan} onClose={() => setIsSheetOpen(false)} />}
+    </ScrollBody>
+  );
+}

@@ -1,0 +1,90 @@
+import { type ReactNode, useState } from 'react';
+import { Controller, type UseFormReturn, useWatch } from 'react-hook-form';
+
+import { AssigneeSheet } from './AssigneeSheet';
+import { ChecklistEditor } from './ChecklistEditor';
+import { UNASSIGNED_LABEL } from './labels';
+import { type PlanValues, validateIntervalDays } from './planValues';
+import { ChipGroup } from '../../components/Chip';
+import { DateField } from '../../components/forms/DateField';
+import { DiscardGuard } from '../../components/forms/DiscardGuard';
+import { SelectField } from '../../components/forms/SelectField';
+import { TextField } from '../../components/forms/TextField';
+
+const INTERVAL_PRESETS = [
+  { value: '30', label: 'Monthly' },
+  { value: '90', label: 'Quarterly' },
+  { value: '180', label: 'Half-yearly' },
+  { value: '365', label: 'Yearly' },
+];
+
+interface Props {
+  form: UseFormReturn<PlanValues>;
+  dueDateLabel: string;
+}
+
+export function PlanFields({ form, dueDateLabel }: Props): ReactNode {
+  const { control, setValue } = form;
+  const [intervalDays, assigneeId, assigneeName] = useWatch({
+    control,
+    name: ['intervalDays', 'assigneeId', 'assigneeName'],
+  });
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const editOptions = { shouldDirty: true, shouldValidate: true };
+
+  return (
+    <>
+      <TextField
+        control={control}
+        name="intervalDays"
+        label="Days between tasks"
+        rules={{ validate: validateIntervalDays }}
+        inputMode="numeric"
+        returnKeyType="done"
+      />
+      <ChipGroup
+        options={INTERVAL_PRESETS}
+        value={intervalDays}
+        onChange={(value) => setValue('intervalDays', value, editOptions)}
+      />
+      <Controller
+        control={control}
+        name="nextDue"
+        render={({ field: { ref, value, onChange }, fieldState: { error } }) => (
+          <DateField
+            ref={ref}
+            label={dueDateLabel}
+            value={value}
+            error={error?.message}
+            onChange={onChange}
+          />
+        )}
+      />
+      <Controller
+        control={control}
+        name="assigneeId"
+        render={({ field: { ref }, fieldState: { error } }) => (
+          <SelectField
+            ref={ref}
+            label="Engineer"
+            text={assigneeName ?? UNASSIGNED_LABEL}
+            error={error?.message}
+            onPress={() => setIsSheetOpen(true)}
+          />
+        )}
+      />
+      <ChecklistEditor control={control} />
+      <DiscardGuard control={control} />
+      {isSheetOpen && (
+        <AssigneeSheet
+          selectedId={assigneeId}
+          onSelect={({ value, label }) => {
+            setValue('assigneeName', value && label);
+            setValue('assigneeId', value, editOptions);
+          }}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}
