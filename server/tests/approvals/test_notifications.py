@@ -4,6 +4,7 @@ import pytest
 from redis import Redis
 
 from tests.support.asset_requests import REQUEST_TYPES, create_request, post_request_action
+from tests.support.client import create_client
 from tests.support.database import list_queued_mails
 from tests.support.factories import UserFactory
 from tests.support.processes import wait_until
@@ -100,6 +101,18 @@ def test_scrap_decision_is_mailed_only_to_the_requester(
     post_request_action(ward_approver, create_request(nurse, "scrap", asset), "approve")
 
     assert list_mailed_users(nurse, other_ward_nurse, engineer) == [nurse]
+
+
+def test_decision_is_not_mailed_to_a_requester_who_has_changed_department(
+    nurse, asset, ward_approver, other_ward_nurse, admin
+):
+    request = create_request(nurse, "scrap", asset)
+    changes = {"departmentId": other_ward_nurse.department_id}
+    create_client(admin).patch(f"/users/{nurse.id}", json=changes)
+
+    post_request_action(ward_approver, request, "reject", note="Still needed.")
+
+    assert list_mailed_users(nurse) == []
 
 
 def test_withdrawal_by_the_requester_sends_no_mail(nurse, asset, other_ward_nurse):

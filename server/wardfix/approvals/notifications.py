@@ -5,6 +5,7 @@ from sqlalchemy import or_, select
 from wardfix.accounts.models import Department, Role, User
 from wardfix.approvals.models import AssetRequest
 from wardfix.approvals.permissions import (
+    can_see_request,
     get_informed_target_id,
     list_approvers,
     list_viewer_department_ids,
@@ -33,7 +34,7 @@ def notify_request_opened(requester: User, request: AssetRequest, asset: Asset) 
 
 def notify_request_resolved(actor: User, request: AssetRequest, asset: Asset) -> None:
     publish_request_change(request)
-    recipients = db.session.scalars(
+    candidates = db.session.scalars(
         select(User).where(
             User.id != actor.id,
             or_(
@@ -42,11 +43,12 @@ def notify_request_resolved(actor: User, request: AssetRequest, asset: Asset) ->
             ),
         )
     )
+    recipients = [user for user in candidates if can_see_request(user, request)]
     outcome = f"{request.status} by {actor.name}" if request.approver_id else request.status
     paragraphs = [f"The request to {describe_request(request, asset)} was {outcome}."]
     if request.decision_note:
         paragraphs.append(f"Comment: {request.decision_note}")
-    enqueue_request_mail(list(recipients), request, asset, request.status, paragraphs)
+    enqueue_request_mail(recipients, request, asset, request.status, paragraphs)
 
 
 def publish_request_change(request: AssetRequest) -> None:
