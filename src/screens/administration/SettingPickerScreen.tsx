@@ -54,6 +54,8 @@ export function SettingPickerScreen({
         {(data) => (
           <View style={styles.list}>
             <FlashList
+              // A new search starts at the top of its results.
+              key={searchText}
               data={searchOptions(buildOptions(data), searchText, selectedValue)}
               keyExtractor={(option) => option.value}
               renderItem={({ item: { value, label, description } }) => (

@@ -3,6 +3,7 @@ import { useForm } from 'react-hook-form';
 
 import { ACCOUNT_NAME_FIELD, NEW_PASSWORD_FIELD, SHORT_PASSWORD_MESSAGE } from './credentialFields';
 import { Card } from '../../components/Card';
+import { DiscardGuard } from '../../components/forms/DiscardGuard';
 import { PasswordField } from '../../components/forms/PasswordField';
 import { SubmitBar } from '../../components/forms/SubmitBar';
 import { TextField } from '../../components/forms/TextField';
@@ -80,6 +81,7 @@ export function SetPasswordScreen({ route }: AuthScreenProps<'SetPassword'>): Re
         />
         <PasswordField control={form.control} {...NEW_PASSWORD_FIELD} onSubmitEditing={submit} />
       </ScrollBody>
+      <DiscardGuard control={form.control} />
     </StackScreen>
   );
 }

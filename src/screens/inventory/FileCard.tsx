@@ -1,14 +1,16 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { QUESTIONS } from './importQuestions';
 import type { EditableStep, StepProps } from './importSteps';
 import { RowGroup } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
+import { Row } from '../../components/layout/Row';
 import { ListRow } from '../../components/ListRow';
 import { OptionSheet } from '../../components/sheets/OptionSheet';
 import { Text } from '../../components/Text';
 import { TextLink } from '../../components/TextLink';
+import { spacing } from '../../constants/theme';
 import {
   isJobFinished,
   useDiscardImportDraft,
@@ -34,13 +36,18 @@ export function FileCard({ draft, job, onEdit }: Props): ReactNode {
 
   return (
     <RowGroup>
-      <ListRow
-        leading={<IconTile icon="document-text-outline" tone="green" />}
-        title={draft.file.name}
-        titleVariant="heading"
-        subtitle={job.totalRowCount === null ? null : formatCount(job.totalRowCount, 'row')}
-        trailing={canDiscard && <TextLink label="Change file" onPress={discardDraft} />}
-      />
+      <Row gap="gap" style={styles.file}>
+        <IconTile icon="document-text-outline" tone="green" />
+        <View style={styles.fileName}>
+          <Text variant="heading" numberOfLines={1} ellipsizeMode="middle">
+            {draft.file.name}
+          </Text>
+          {job.totalRowCount !== null && (
+            <Text variant="caption">{formatCount(job.totalRowCount, 'row')}</Text>
+          )}
+        </View>
+        {canDiscard && <TextLink label="Change" onPress={discardDraft} />}
+      </Row>
       {job.sheetNames.length > 1 && isJobFinished(job) && <WorksheetRow draft={draft} job={job} />}
       {onEdit && job.columns.length > 0 && (
         <OptionRow
@@ -124,4 +131,8 @@ function OptionRow({
   );
 }
 
-const styles = StyleSheet.create({ value: { maxWidth: '55%', textAlign: 'right' } });
+const styles = StyleSheet.create({
+  file: { paddingVertical: spacing.gap },
+  fileName: { flex: 1 },
+  value: { maxWidth: '55%', textAlign: 'right' },
+});

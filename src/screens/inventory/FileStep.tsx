@@ -39,7 +39,7 @@ export function FileStep(): ReactNode {
       <EmptyState
         icon="cloud-upload-outline"
         title="Bring in your inventory"
-        message="An Excel or CSV file with one asset a row, up to 20 MB and 200,000 rows."
+        message="An Excel or CSV file with one asset per row, up to 20 MB and 200,000 rows."
       />
       <RowGroup>
         <ListRow

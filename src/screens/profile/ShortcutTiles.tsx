@@ -4,7 +4,9 @@ import { StyleSheet } from 'react-native';
 
 import { Badge, type BadgeProps } from '../../components/Badge';
 import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
+import { ItemHeading } from '../../components/ItemHeading';
 import { Row } from '../../components/layout/Row';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -54,7 +56,10 @@ export function ShortcutTiles(): ReactNode {
 
   return (
     <Row isWrapping gap="gap" align="stretch">
-      {shortcuts.map(({ route, label, icon, tone, getBadge }) => {
+      {shortcuts.map((shortcut, index) => {
+        const { route, label, getBadge } = shortcut;
+        const isAloneInRow = index % 2 === 0 && index === shortcuts.length - 1;
+        const Tile = isAloneInRow ? FullWidthTile : HalfWidthTile;
         const badge = summary && getBadge?.(summary);
         return (
           <Touchable
@@ -64,17 +69,41 @@ export function ShortcutTiles(): ReactNode {
             onPress={() => navigation.navigate(route)}
             style={styles.tile}
           >
-            <Card style={styles.card}>
-              <Row isWrapping gap="tiny" justify="space-between">
-                <IconTile icon={icon} tone={tone} />
-                {badge && <Badge {...badge} />}
-              </Row>
-              <Text variant="bodyStrong">{label}</Text>
-            </Card>
+            <Tile shortcut={shortcut} badge={badge} />
           </Touchable>
         );
       })}
     </Row>
+  );
+}
+
+interface TileProps {
+  shortcut: Shortcut;
+  badge: BadgeProps | undefined;
+}
+
+function HalfWidthTile({ shortcut: { label, icon, tone }, badge }: TileProps): ReactNode {
+  return (
+    <Card style={styles.card}>
+      <Row isWrapping gap="tiny" justify="space-between">
+        <IconTile icon={icon} tone={tone} />
+        {badge && <Badge {...badge} />}
+      </Row>
+      <Text variant="bodyStrong">{label}</Text>
+    </Card>
+  );
+}
+
+function FullWidthTile({ shortcut: { label, icon, tone }, badge }: TileProps): ReactNode {
+  return (
+    <Card>
+      <ItemHeading
+        leading={<IconTile icon={icon} tone={tone} />}
+        title={label}
+        titleVariant="bodyStrong"
+        trailing={badge ? <Badge {...badge} /> : <Icon name="chevron-forward" size={18} />}
+      />
+    </Card>
   );
 }
 
