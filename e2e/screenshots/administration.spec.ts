@@ -67,6 +67,7 @@ test('hospital setup and settings', async ({ openApp }) => {
   await replaceResponses(page, '/action-summary', buildActionSummary({ setupProgress }));
   await replaceResponses(page, '/tickets', buildPage([]));
   await signIn(page, ADMINISTRATOR);
+  await getText(page, 'Set up your hospital').waitFor();
   await captureScreen(page, 'administration/setup-checklist');
 
   await openFromMe(page, 'Hospital settings');

@@ -32,6 +32,16 @@ test('the list marks people who cannot sign in', async () => {
   expect(screen.getByRole('button', { name: /Daniel Reyes/ })).toHaveTextContent(/Deactivated/);
 });
 
+test('a search without matches offers to add the person', async () => {
+  await renderScreen('People', { 'GET /users': ({ query }) => buildPage(query.q ? [] : [NURSE]) });
+  await screen.findByText('Grace Okafor');
+
+  await fillField(/^Search/, 'nobody');
+
+  expect(await screen.findByText('No matching people')).toBeOnTheScreen();
+  expect(screen.getByText('Add person')).toBeOnTheScreen();
+});
+
 test('a new person needs a department and a role', async () => {
   await renderScreen('PersonForm');
 
