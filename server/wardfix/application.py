@@ -53,6 +53,7 @@ BLUEPRINTS = (
 def create_app(environment: Mapping[str, str] = os.environ) -> Flask:
     app = Flask(__name__, static_folder=None)
     app.config.from_mapping(load_config(environment))
+    app.json.sort_keys = False  # type: ignore[attr-defined]
     proxy_count = app.config["TRUSTED_PROXY_COUNT"]
     app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
 

@@ -6,7 +6,12 @@ from wardfix.assets.codes import trim_code
 from wardfix.assets.models import AssetCategory, AssetStatus
 from wardfix.common.fields import Amount, CalendarDate, OptionalText, Text
 from wardfix.common.pagination import PageQuerySchema, PageSchema
-from wardfix.common.schemas import CamelCaseSchema, IdempotentRequestSchema, ResponseSchema
+from wardfix.common.schemas import (
+    CamelCaseSchema,
+    IdempotentRequestSchema,
+    ResponseSchema,
+    RowSchema,
+)
 from wardfix.tickets.models import RepairOutcome, TicketStatus, Urgency
 
 MANUAL_STATUSES = [AssetStatus.IN_USE.value, AssetStatus.IDLE.value]
@@ -55,7 +60,7 @@ class AssetUpdateSchema(IdempotentRequestSchema, OptionalAssetFieldsSchema):
     name = Text()
 
 
-class AssetSummarySchema(ResponseSchema):
+class AssetSummarySchema(RowSchema):
     id = fields.UUID()
     asset_no = fields.String()
     barcode = fields.String(allow_none=True)

@@ -1,10 +1,13 @@
 """Base schemas. Python names are snake_case and JSON names are camelCase."""
 
+from types import NoneType
 from typing import Any, TypeVar
 
 from marshmallow import Schema, fields
 
 FieldT = TypeVar("FieldT", bound=fields.Field[Any])
+
+JSON_SCALAR_TYPES = (str, int, NoneType)
 
 
 def convert_to_camel_case(name: str) -> str:
@@ -34,6 +37,23 @@ class ResponseSchema(CamelCaseSchema):
     def on_bind_field(self, field_name: str, field_obj: fields.Field[Any]) -> None:
         super().on_bind_field(field_name, field_obj)
         field_obj.required = not field_obj.metadata.get("is_optional", False)
+
+
+class RowSchema(ResponseSchema):
+    """Base of list rows, which are dicts with a key for every field.
+
+    Marshmallow spends five calls on each value, and most of a row's values are already JSON.
+    """
+
+    def dump(self, obj: Any, *, many: bool | None = None) -> Any:
+        if many:
+            return [self.dump(row) for row in obj]
+        return {
+            field.data_key: value
+            if isinstance(value := obj[name], JSON_SCALAR_TYPES)
+            else field.serialize(name, obj, accessor=dict.get)
+            for name, field in self.dump_fields.items()
+        }
 
 
 def create_optional_field(field: FieldT) -> FieldT:

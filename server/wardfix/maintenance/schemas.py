@@ -5,7 +5,12 @@ from marshmallow import ValidationError, fields, validate, validates_schema
 from wardfix.assets.models import AssetCategory
 from wardfix.common.fields import MAX_NOTE_LENGTH, BoundedList, CalendarDate, OptionalText, Text
 from wardfix.common.pagination import PageQuerySchema, PageSchema
-from wardfix.common.schemas import CamelCaseSchema, IdempotentRequestSchema, ResponseSchema
+from wardfix.common.schemas import (
+    CamelCaseSchema,
+    IdempotentRequestSchema,
+    ResponseSchema,
+    RowSchema,
+)
 from wardfix.maintenance.models import PmTaskStatus
 
 MAX_CHECKLIST_ITEM_COUNT = 100
@@ -75,7 +80,7 @@ class PmTaskClosureSchema(IdempotentRequestSchema):
             raise ValidationError("Required when a result is false.", "note")
 
 
-class MaintainedAssetSchema(ResponseSchema):
+class MaintainedAssetSchema(RowSchema):
     asset_id = fields.UUID()
     asset_no = fields.String()
     asset_name = fields.String()

@@ -62,7 +62,7 @@ def build_ticket_state(row: Mapping[Any, Any]) -> TicketState:
         status=row["status"],
         is_on_hold=row["hold_reason"] is not None,
         is_work_started=row["work_started_at"] is not None,
-        actor_parties={party for party, label in PARTY_LABELS.items() if row[label]},
+        actor_parties=frozenset(party for party, label in PARTY_LABELS.items() if row[label]),
     )
 
 

@@ -6,7 +6,7 @@ from wardfix.accounts.models import Role
 from wardfix.assets.models import AssetCategory, AssetStatus
 from wardfix.common.fields import Amount
 from wardfix.common.pagination import PageSchema
-from wardfix.common.schemas import ResponseSchema, create_optional_field
+from wardfix.common.schemas import ResponseSchema, RowSchema, create_optional_field
 from wardfix.media.schemas import PhotoSchema
 from wardfix.tickets.models import (
     FaultCategory,
@@ -21,7 +21,7 @@ from wardfix.tickets.transitions import AWAITED_TRANSITIONS, Action
 REQUIRED_ACTIONS = [transition.action.value for transition in AWAITED_TRANSITIONS.values()]
 
 
-class TicketSummarySchema(ResponseSchema):
+class TicketSummarySchema(RowSchema):
     id = fields.UUID()
     ticket_number = fields.Integer()
     version = fields.Integer()

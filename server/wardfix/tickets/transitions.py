@@ -1,8 +1,9 @@
 """The ticket workflow. This table guards actions and drives `availableActions` and Messages."""
 
-from collections.abc import Callable, Collection
+from collections.abc import Callable, Collection, Mapping
 from dataclasses import dataclass
 from enum import StrEnum
+from functools import cache
 
 from wardfix.accounts.models import Role
 from wardfix.common.errors import ConflictError, ForbiddenError
@@ -35,7 +36,7 @@ class TicketState:
     status: Status
     is_on_hold: bool
     is_work_started: bool
-    actor_parties: set[Party]
+    actor_parties: frozenset[Party]
 
 
 @dataclass(frozen=True)
@@ -122,7 +123,8 @@ def get_required_action(status: Status) -> Action | None:
     return transition.action if transition else None
 
 
-def find_available_transitions(state: TicketState) -> dict[Action, Transition]:
+@cache
+def find_available_transitions(state: TicketState) -> Mapping[Action, Transition]:
     available_transitions: dict[Action, Transition] = {}
     for transition in TRANSITIONS:
         if transition.is_possible(state) and transition.is_permitted(state):
