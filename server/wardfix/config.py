@@ -11,6 +11,9 @@ from wardfix.environment import validate_environment
 
 MAX_JSON_BODY_BYTES = 1024 * 1024
 ACCESS_TOKEN_LIFETIME = timedelta(days=7)
+# The default random_page_cost of 4 assumes a rotating disk, and scans a whole table to avoid a
+# few hundred index lookups. JIT compilation takes longer than any of these queries.
+POSTGRESQL_OPTIONS = "-c timezone=UTC -c random_page_cost=1.1 -c jit=off"
 
 
 def load_config(environment: Mapping[str, str]) -> dict[str, Any]:
@@ -24,7 +27,7 @@ def load_config(environment: Mapping[str, str]) -> dict[str, Any]:
             "pool_size": 10,
             # Keeps password hashes and mailed setup codes out of logged exceptions.
             "hide_parameters": True,
-            "connect_args": {"connect_timeout": 5, "options": "-c timezone=UTC"},
+            "connect_args": {"connect_timeout": 5, "options": POSTGRESQL_OPTIONS},
         },
         "REDIS_URL": environment["REDIS_URL"],
         # Installations that share one Redis must not receive each other's tasks or events.

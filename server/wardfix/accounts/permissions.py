@@ -2,9 +2,9 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, true
+from sqlalchemy import ColumnElement, SQLColumnExpression, any_, func, select, true
 
-from wardfix.accounts.models import Role, User
+from wardfix.accounts.models import Department, Role, User
 from wardfix.common.errors import ForbiddenError
 
 
@@ -27,3 +27,13 @@ def build_department_filter(
 ) -> ColumnElement[bool]:
     """The SQL form of `can_see_department`."""
     return true() if actor.is_equipment_staff else department_column == actor.department_id
+
+
+def build_viewer_filter(
+    user_department_column: SQLColumnExpression[UUID],
+    department_id: UUID | SQLColumnExpression[UUID],
+) -> ColumnElement[bool]:
+    """Match the users who can see `department_id`. Unlike OR, one array is an index condition."""
+    equipment_ids = select(Department.id).where(Department.is_equipment_dept).correlate(None)
+    viewer_ids = func.array_append(func.array(equipment_ids.scalar_subquery()), department_id)
+    return user_department_column == any_(viewer_ids)

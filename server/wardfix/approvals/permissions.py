@@ -2,10 +2,14 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, and_, false, or_, select
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, and_, false, select
 
-from wardfix.accounts.models import Department, Role, User
-from wardfix.accounts.permissions import build_department_filter, can_see_department
+from wardfix.accounts.models import Role, User
+from wardfix.accounts.permissions import (
+    build_department_filter,
+    build_viewer_filter,
+    can_see_department,
+)
 from wardfix.approvals.models import (
     IS_REQUEST_PENDING,
     AssetRequest,
@@ -79,13 +83,9 @@ def list_approvers(request: AssetRequest) -> list[User]:
 def select_approvers(
     department_id: UUID | SQLColumnExpression[UUID], requester_id: UUID | SQLColumnExpression[UUID]
 ) -> Select[User]:
-    return (
-        select(User)
-        .join(User.department)
-        .where(
-            User.active,
-            User.roles.contains([Role.APPROVER]),
-            User.id != requester_id,
-            or_(Department.is_equipment_dept, User.department_id == department_id),
-        )
+    return select(User).where(
+        User.active,
+        User.roles.contains([Role.APPROVER]),
+        User.id != requester_id,
+        build_viewer_filter(User.department_id, department_id),
     )

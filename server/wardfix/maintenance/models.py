@@ -62,12 +62,13 @@ class PmTask(Base):
             postgresql_include=["assignee_id"],
             postgresql_where=OPEN_INDEX_PREDICATE,
         ),
+        Index(None, "asset_id", "due_date", postgresql_include=["done_at"]),
         Index("ix_pm_tasks_done", "done_at", "id", postgresql_where=text("status = 'done'")),
     )
 
     id: Mapped[UuidPrimaryKey]
     plan_id: Mapped[UUID] = mapped_column(ForeignKey("pm_plans.id"), index=True)
-    asset_id: Mapped[UUID] = mapped_column(ForeignKey("assets.id"), index=True)
+    asset_id: Mapped[UUID] = mapped_column(ForeignKey("assets.id"))
     due_date: Mapped[date]
     assignee_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     checklist: Mapped[list[str]] = mapped_column(ARRAY(Text))

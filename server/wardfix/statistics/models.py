@@ -4,9 +4,8 @@ from sqlalchemy import Index, text
 
 from wardfix.assets.models import Asset
 from wardfix.maintenance.models import PmTask
-from wardfix.tickets.models import Ticket
+from wardfix.tickets.models import CLOSED_INDEX_PREDICATE, Ticket
 
-CLOSED_INDEX_PREDICATE = text("status = 'closed'")
 AGGREGATED_TICKET_COLUMNS = [
     "asset_id",
     "assignee_id",

@@ -14,7 +14,6 @@ from sqlalchemy import (
     literal,
     or_,
     select,
-    text,
     union_all,
 )
 
@@ -22,6 +21,7 @@ from wardfix.accounts.models import Department, Role, User
 from wardfix.accounts.permissions import build_department_filter, require_role
 from wardfix.assets.models import Asset
 from wardfix.common.database import db
+from wardfix.common.planner import disable_hash_aggregation
 from wardfix.maintenance.models import PmTask
 from wardfix.settings.queries import get_day_start, get_next_day_start, get_settings, get_today
 from wardfix.statistics.date_range import DateRange, split_by_month
@@ -29,8 +29,6 @@ from wardfix.statistics.models import ACCEPT_DURATION, REPAIR_DURATION
 from wardfix.tickets.models import IS_TICKET_CLOSED, Ticket
 
 COSTLIEST_ASSET_COUNT = 10
-# The sums of 100,000 assets take about 45 MB, and spill to disk at PostgreSQL's default of 4 MB.
-ASSET_AGGREGATION_MEMORY = "64MB"
 
 TICKET_COUNT = func.count().label("ticket_count")
 TOTAL_COST = func.coalesce(func.sum(Ticket.total_cost), 0).label("total_cost")
@@ -121,7 +119,6 @@ def count_faults_by_category(ticket_filter: ColumnElement[bool]) -> Rows:
 
 
 def list_costliest_assets(actor: User, ticket_filter: ColumnElement[bool]) -> Rows:
-    db.session.execute(text(f"SET LOCAL work_mem = '{ASSET_AGGREGATION_MEMORY}'"))
     totals = (
         select(Ticket.asset_id, TICKET_COUNT, TOTAL_COST)
         .where(ticket_filter)
@@ -130,7 +127,7 @@ def list_costliest_assets(actor: User, ticket_filter: ColumnElement[bool]) -> Ro
         .limit(COSTLIEST_ASSET_COUNT)
         .subquery()
     )
-    return fetch_rows(
+    statement = (
         select(
             totals,
             Asset.asset_no,
@@ -142,6 +139,9 @@ def list_costliest_assets(actor: User, ticket_filter: ColumnElement[bool]) -> Ro
         .where(totals.c.total_cost > 0)
         .order_by(totals.c.total_cost.desc(), Asset.id)
     )
+    # A hash table of 100,000 sums takes about 45 MB. Reading in index order needs one sum.
+    with disable_hash_aggregation():
+        return fetch_rows(statement)
 
 
 def find_median_seconds(
@@ -165,33 +165,32 @@ def find_median_seconds(
 
 def count_on_time_tasks(actor: User, date_range: DateRange) -> dict[str, dict[str, int]]:
     done_date = cast(func.timezone(get_settings().time_zone, PmTask.done_at), Date)
-    is_on_time = done_date <= PmTask.due_date
-    is_high_risk = Asset.id.is_not(None)
+    is_high_risk = Asset.id.is_not(None).label("is_high_risk")
     statement = (
         select(
-            func.count(),
-            func.count().filter(is_on_time),
-            func.count().filter(is_high_risk),
-            func.count().filter(is_high_risk, is_on_time),
+            is_high_risk,
+            func.count().label("task_count"),
+            func.count().filter(done_date <= PmTask.due_date).label("on_time_count"),
         )
         .outerjoin_from(PmTask, Asset, and_(Asset.id == PmTask.asset_id, Asset.is_high_risk))
         .where(
             PmTask.due_date.between(date_range.start_date, date_range.end_date),
             or_(PmTask.due_date < get_today(), PmTask.done_at.is_not(None)),
         )
+        .group_by(is_high_risk)
     )
     if not actor.is_equipment_staff:
         own_asset_ids = select(Asset.id).where(Asset.department_id == actor.department_id)
         statement = statement.where(PmTask.asset_id.in_(own_asset_ids))
-    counts = db.session.execute(statement).one()
-    task_count, on_time_count, high_risk_task_count, high_risk_on_time_count = counts
+    groups = fetch_rows(statement)
     return {
-        "maintenance": {"task_count": task_count, "on_time_count": on_time_count},
-        "high_risk_maintenance": {
-            "task_count": high_risk_task_count,
-            "on_time_count": high_risk_on_time_count,
-        },
+        "maintenance": sum_task_counts(groups),
+        "high_risk_maintenance": sum_task_counts([row for row in groups if row["is_high_risk"]]),
     }
+
+
+def sum_task_counts(groups: Rows) -> dict[str, int]:
+    return {key: sum(row[key] for row in groups) for key in ("task_count", "on_time_count")}
 
 
 def fetch_rows(statement: Executable) -> Rows:

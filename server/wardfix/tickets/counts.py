@@ -71,10 +71,9 @@ def list_action_items(actor: User) -> list[ActionItem]:
             Ticket.status,
             Ticket.status_changed_at,
             Ticket.urgency,
-            Asset.name.label("asset_name"),
+            select(Asset.name).where(Asset.id == Ticket.asset_id).label("asset_name"),
             func.coalesce(Ticket.status_changed_by, Ticket.reporter_id).label("actor_id"),
         )
-        .join(Ticket.asset)
         .where(build_messages_filter(actor))
         .order_by(Ticket.status_changed_at.desc())
         .limit(MAX_ACTION_ITEM_COUNT)

@@ -9,7 +9,13 @@ from wardfix.accounts.permissions import require_equipment_staff
 from wardfix.common.pagination import Page, fetch_page
 from wardfix.tickets.access import get_visible_ticket
 from wardfix.tickets.assignment import IS_ACTIVE_ENGINEER
-from wardfix.tickets.models import ASSIGNED_STATUSES, IS_TICKET_CLOSED, Ticket, Urgency
+from wardfix.tickets.models import (
+    ASSIGNED_STATUSES,
+    IS_TICKET_CLOSED,
+    IS_TICKET_OPEN,
+    Ticket,
+    Urgency,
+)
 
 
 def list_engineers(
@@ -23,7 +29,7 @@ def list_engineers(
             func.count().label("open_count"),
             func.count().filter(Ticket.urgency == Urgency.URGENT).label("urgent_count"),
         )
-        .where(Ticket.status.in_(ASSIGNED_STATUSES))
+        .where(IS_TICKET_OPEN, Ticket.status.in_(ASSIGNED_STATUSES))
         .group_by(Ticket.assignee_id)
         .subquery()
     )

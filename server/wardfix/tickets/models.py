@@ -83,6 +83,7 @@ PENDING_STATUSES = (TicketStatus.ACCEPTED, TicketStatus.IN_REPAIR)
 ASSIGNED_STATUSES = (TicketStatus.DISPATCHED, *PENDING_STATUSES)
 
 OPEN_INDEX_PREDICATE = text("status NOT IN ('closed', 'cancelled')")
+CLOSED_INDEX_PREDICATE = text("status = 'closed'")
 
 
 class Ticket(Base):
@@ -102,12 +103,32 @@ class Ticket(Base):
         Index(
             "uq_tickets_open_asset", "asset_id", unique=True, postgresql_where=OPEN_INDEX_PREDICATE
         ),
-        Index("ix_tickets_open_assignee", "assignee_id", postgresql_where=OPEN_INDEX_PREDICATE),
+        Index(
+            "ix_tickets_open_assignee",
+            "assignee_id",
+            postgresql_include=["status", "urgency"],
+            postgresql_where=OPEN_INDEX_PREDICATE,
+        ),
         Index(
             "ix_tickets_open_created_at",
             "created_at",
             "ticket_number",
             postgresql_where=OPEN_INDEX_PREDICATE,
+        ),
+        Index(
+            "ix_tickets_open_priority",
+            "status",
+            text("(urgency <> 'urgent')"),
+            "created_at",
+            "ticket_number",
+            postgresql_where=OPEN_INDEX_PREDICATE,
+        ),
+        Index(
+            "ix_tickets_asset_repairs",
+            "asset_id",
+            "closed_at",
+            postgresql_include=["id", "total_cost"],
+            postgresql_where=CLOSED_INDEX_PREDICATE,
         ),
         Index(None, "asset_id", "created_at"),
         Index(None, "created_at", "ticket_number"),

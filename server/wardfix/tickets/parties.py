@@ -7,11 +7,11 @@ from collections.abc import Callable
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, false, or_, select, true
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, false, true
 from sqlalchemy.orm import aliased
 
-from wardfix.accounts.models import Department, Role, User
-from wardfix.accounts.permissions import build_department_filter
+from wardfix.accounts.models import Role, User
+from wardfix.accounts.permissions import build_department_filter, build_viewer_filter
 from wardfix.tickets.models import Ticket
 
 
@@ -63,11 +63,6 @@ Candidate = aliased(User, name="candidate")
 CANDIDATE_PARTY_FILTERS = build_party_filters(
     Candidate.id,
     Candidate.department_id,
-    or_(
-        Candidate.department_id == Ticket.department_id,
-        Candidate.department_id.in_(
-            select(Department.id).where(Department.is_equipment_dept).correlate(None)
-        ),
-    ),
+    build_viewer_filter(Candidate.department_id, Ticket.department_id),
     lambda role: Candidate.roles.contains([role.value]),
 )

@@ -53,7 +53,7 @@ def list_part_suggestions(asset: Asset) -> list[Part]:
     parts = db.session.scalars(
         select(Part)
         .join(recent_tickets, recent_tickets.c.id == Part.ticket_id)
-        .order_by(recent_tickets.c.repaired_at.desc(), Part.position)
+        .order_by(recent_tickets.c.closed_at.desc(), Part.position)
     )
     latest_parts: dict[str, Part] = {}
     for part in parts:
@@ -70,16 +70,16 @@ def select_recent_model_repairs(asset: Asset) -> Subquery:
         .subquery()
     )
     asset_repairs = (
-        select(Ticket.id, Ticket.repaired_at)
+        select(Ticket.id, Ticket.closed_at)
         .where(Ticket.asset_id == model_assets.c.id, IS_TICKET_CLOSED)
-        .order_by(Ticket.created_at.desc())
+        .order_by(Ticket.closed_at.desc())
         .limit(MAX_EARLIER_REPAIR_COUNT)
         .lateral()
     )
     return (
         select(asset_repairs)
         .join_from(model_assets, asset_repairs, true())
-        .order_by(asset_repairs.c.repaired_at.desc())
+        .order_by(asset_repairs.c.closed_at.desc())
         .limit(SUGGESTION_TICKET_COUNT)
         .subquery()
     )

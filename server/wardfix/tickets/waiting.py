@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import ColumnElement, and_, case, exists, or_, select
+from sqlalchemy import ColumnElement, and_, case, or_, select
 
 from wardfix.accounts.models import Role, User
 from wardfix.common.database import db
@@ -26,14 +26,17 @@ def build_candidate_filter(status: TicketStatus) -> ColumnElement[bool]:
     return and_(Candidate.active, build_awaited_party_filter(status, CANDIDATE_PARTY_FILTERS))
 
 
+def build_no_candidate_filter(status: TicketStatus) -> ColumnElement[bool]:
+    # For NOT EXISTS, the planner hashes every user instead of looking up the few that it needs.
+    candidate_id = select(Candidate.id).where(build_candidate_filter(status)).limit(1)
+    return candidate_id.correlate(Ticket).scalar_subquery().is_(None)
+
+
 # The role that a waiting ticket needs if no user can act on it, otherwise NULL.
 MISSING_ROLE = case(
     *(
         (
-            and_(
-                Ticket.status == status,
-                ~exists().where(build_candidate_filter(status)).correlate(Ticket),
-            ),
+            and_(Ticket.status == status, build_no_candidate_filter(status)),
             str(transition.awaited_role),
         )
         for status, transition in AWAITED_TRANSITIONS.items()
