@@ -14,3 +14,8 @@ def upgrade() -> None:
         LANGUAGE sql IMMUTABLE PARALLEL SAFE
         RETURN CASE WHEN code ~ '^[0-9]{12,14}$' THEN lpad(code, 14, '0') ELSE lower(code) END
     """)
+    op.execute("""
+        CREATE FUNCTION extract_bigrams(value text) RETURNS text[]
+        LANGUAGE sql IMMUTABLE PARALLEL SAFE
+        RETURN ARRAY(SELECT substr(value, generate_series(1, length(value) - 1), 2))
+    """)

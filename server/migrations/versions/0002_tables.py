@@ -75,6 +75,14 @@ def upgrade() -> None:
         sa.Column("extension", sa.Text(), nullable=True),
         sa.Column("password_hash", sa.Text(), nullable=True),
         sa.Column("created_by_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed(
+                "lower(name || ' ' || account_name || ' ' || coalesce(email, ''))", persisted=True
+            ),
+            nullable=False,
+        ),
         sa.CheckConstraint(
             "roles <@ ARRAY['dept_user', 'admin', 'engineer', 'approver']",
             name=op.f("ck_users_known_roles"),
@@ -87,9 +95,26 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
     )
-    op.create_index(op.f("ix_users_department_id"), "users", ["department_id"], unique=False)
+    op.create_index(
+        op.f("ix_users_department_id"),
+        "users",
+        ["department_id"],
+        unique=False,
+        postgresql_include=["id", "roles", "active"],
+    )
     op.create_index(
         "ix_users_name", "users", [sa.literal_column("lower(name)"), "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_users_roles"), "users", ["roles"], unique=False, postgresql_using="gin"
+    )
+    op.create_index(
+        op.f("ix_users_search_text"),
+        "users",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
     )
     op.create_index(
         "uq_users_account_name", "users", [sa.literal_column("lower(account_name)")], unique=True
@@ -184,9 +209,22 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_assets_asset_no"), "assets", ["asset_no"], unique=False)
     op.create_index(
+        "ix_assets_bigrams",
+        "assets",
+        [sa.literal_column("extract_bigrams(search_text)")],
+        unique=False,
+        postgresql_using="gin",
+    )
+    op.create_index(
         op.f("ix_assets_department_id_name_asset_no"),
         "assets",
         ["department_id", "name", "asset_no"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_assets_department_id_status_name_asset_no"),
+        "assets",
+        ["department_id", "status", "name", "asset_no"],
         unique=False,
     )
     op.create_index(
@@ -196,7 +234,13 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("is_high_risk"),
     )
-    op.create_index(op.f("ix_assets_model"), "assets", ["model"], unique=False)
+    op.create_index(
+        op.f("ix_assets_model"),
+        "assets",
+        ["model"],
+        unique=False,
+        postgresql_include=["id", "name", "asset_category", "status"],
+    )
     op.create_index(op.f("ix_assets_name_asset_no"), "assets", ["name", "asset_no"], unique=False)
     op.create_index(
         op.f("ix_assets_search_text"),
@@ -468,6 +512,14 @@ def upgrade() -> None:
         op.f("ix_tickets_asset_id_created_at"), "tickets", ["asset_id", "created_at"], unique=False
     )
     op.create_index(
+        "ix_tickets_asset_repairs",
+        "tickets",
+        ["asset_id", "closed_at"],
+        unique=False,
+        postgresql_include=["id", "total_cost"],
+        postgresql_where=sa.text("status = 'closed'"),
+    )
+    op.create_index(
         op.f("ix_tickets_created_at_ticket_number"),
         "tickets",
         ["created_at", "ticket_number"],
@@ -507,12 +559,20 @@ def upgrade() -> None:
         "tickets",
         ["assignee_id"],
         unique=False,
+        postgresql_include=["status", "urgency"],
         postgresql_where=sa.text("status NOT IN ('closed', 'cancelled')"),
     )
     op.create_index(
         "ix_tickets_open_created_at",
         "tickets",
         ["created_at", "ticket_number"],
+        unique=False,
+        postgresql_where=sa.text("status NOT IN ('closed', 'cancelled')"),
+    )
+    op.create_index(
+        "ix_tickets_open_priority",
+        "tickets",
+        ["status", sa.literal_column("(urgency <> 'urgent')"), "created_at", "ticket_number"],
         unique=False,
         postgresql_where=sa.text("status NOT IN ('closed', 'cancelled')"),
     )
@@ -680,7 +740,13 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["ticket_id"], ["tickets.id"], name=op.f("fk_pm_tasks_ticket_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_pm_tasks")),
     )
-    op.create_index(op.f("ix_pm_tasks_asset_id"), "pm_tasks", ["asset_id"], unique=False)
+    op.create_index(
+        op.f("ix_pm_tasks_asset_id_due_date"),
+        "pm_tasks",
+        ["asset_id", "due_date"],
+        unique=False,
+        postgresql_include=["done_at"],
+    )
     op.create_index(
         "ix_pm_tasks_done",
         "pm_tasks",

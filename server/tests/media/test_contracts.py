@@ -85,6 +85,15 @@ def test_paging_never_splits_a_contract(engineer):
     assert remaining_contracts == [("SC-200", ["EQ-2"], 1), (None, ["EQ-1"], 2)]
 
 
+def test_search_continues_after_its_cursor(admin):
+    upload_document(create_client(admin), AssetFactory(), docType="contract", contractNo="SC-300")
+    first_page = create_client(admin).get("/contracts?q=sc-&limit=2").json
+
+    contracts = summarize_contracts(admin, q="sc-", limit=1, cursor=first_page["nextCursor"])
+
+    assert [contract_no for contract_no, _, _ in contracts] == ["SC-300"]
+
+
 def test_list_costs_three_statements(engineer):
     client = create_client(engineer)
 

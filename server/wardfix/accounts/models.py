@@ -2,11 +2,12 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, text
+from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, Text, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from wardfix.common.database import Base, UuidPrimaryKey
+from wardfix.common.search import create_search_index
 
 
 class Role(StrEnum):
@@ -35,6 +36,9 @@ class User(Base):
     __table_args__ = (
         Index("uq_users_account_name", text("lower(account_name)"), unique=True),
         Index("ix_users_name", text("lower(name)"), "id"),
+        Index(None, "department_id", postgresql_include=["id", "roles", "active"]),
+        Index(None, "roles", postgresql_using="gin"),
+        create_search_index(),
         CheckConstraint(
             "roles <@ ARRAY['dept_user', 'admin', 'engineer', 'approver']", name="known_roles"
         ),
@@ -43,13 +47,19 @@ class User(Base):
     id: Mapped[UuidPrimaryKey]
     account_name: Mapped[str]
     name: Mapped[str]
-    department_id: Mapped[UUID] = mapped_column(ForeignKey("departments.id"), index=True)
+    department_id: Mapped[UUID] = mapped_column(ForeignKey("departments.id"))
     roles: Mapped[list[str]] = mapped_column(ARRAY(Text))
     active: Mapped[bool] = mapped_column(default=True)
     email: Mapped[str | None]
     extension: Mapped[str | None]
     password_hash: Mapped[str | None]
     created_by_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    search_text: Mapped[str] = mapped_column(
+        Computed(
+            "lower(name || ' ' || account_name || ' ' || coalesce(email, ''))", persisted=True
+        ),
+        deferred=True,
+    )
 
     department: Mapped[Department] = relationship(
         foreign_keys=[department_id], lazy="joined", innerjoin=True

@@ -53,8 +53,7 @@ def list_users(
     **page_arguments: Any,
 ) -> Page:
     require_role(actor, Role.ADMIN)
-    search_text = func.lower(func.concat_ws(" ", User.name, User.account_name, User.email))
-    statement = USER_ROWS.where(build_search_filter(search_text, query))
+    statement = USER_ROWS.where(build_search_filter(User.search_text, query))
     if department_id is not None:
         statement = statement.where(User.department_id == department_id)
     if active is not None:

@@ -10,6 +10,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from wardfix.accounts.models import Department
 from wardfix.common.database import Base, CreationTime, UuidPrimaryKey
+from wardfix.common.search import create_search_index
 
 
 class AssetStatus(StrEnum):
@@ -47,16 +48,13 @@ class Asset(Base):
         CheckConstraint("price >= 0", name="price"),
         Index(None, "name", "asset_no"),
         Index(None, "department_id", "name", "asset_no"),
+        Index(None, "department_id", "status", "name", "asset_no"),
         Index(None, "status", "name", "asset_no"),
         Index(None, "asset_no"),
-        Index(None, "model"),
+        Index(None, "model", postgresql_include=["id", "name", "asset_category", "status"]),
         Index("ix_assets_serial_no", text("lower(serial_no)")),
-        Index(
-            None,
-            "search_text",
-            postgresql_using="gin",
-            postgresql_ops={"search_text": "gin_trgm_ops"},
-        ),
+        create_search_index(),
+        Index("ix_assets_bigrams", text("extract_bigrams(search_text)"), postgresql_using="gin"),
     )
 
     id: Mapped[UuidPrimaryKey]

@@ -8,9 +8,9 @@ from sqlalchemy import ColumnElement, ScalarSelect, SQLColumnExpression, and_, s
 from wardfix.accounts.models import Department, User
 from wardfix.accounts.permissions import build_department_filter
 from wardfix.assets.models import Asset, AssetStatus
+from wardfix.assets.search import build_asset_search_filter, get_asset_sort_key
 from wardfix.common.database import db
 from wardfix.common.pagination import Page, fetch_page
-from wardfix.common.search import build_search_filter
 from wardfix.tickets.models import IS_TICKET_OPEN, Ticket
 
 
@@ -68,7 +68,7 @@ def build_asset_filter(
     """Match the assets that `actor` can see, narrowed by the fields of `AssetFilterSchema`."""
     conditions = [build_department_filter(actor, Asset.department_id)]
     if q:
-        conditions.append(build_search_filter(Asset.search_text, q))
+        conditions.append(build_asset_search_filter(q))
     if status:
         conditions.append(Asset.status == status)
     if department_id:
@@ -78,9 +78,7 @@ def build_asset_filter(
 
 def list_assets(actor: User, limit: int, cursor: str | None = None, **filters: Any) -> Page:
     statement = ASSET_SUMMARY_STATEMENT.where(build_asset_filter(actor, **filters))
-    # In name order, a search for "ventilator" would scan every alphabetically earlier asset first.
-    sort_key = [Asset.asset_no] if filters.get("q") else [Asset.name, Asset.asset_no]
-    return fetch_page(statement, sort_key, cursor=cursor, limit=limit)
+    return fetch_page(statement, get_asset_sort_key(filters.get("q")), cursor=cursor, limit=limit)
 
 
 def get_asset_with_open_ticket(asset_id: UUID) -> dict[str, Any]:

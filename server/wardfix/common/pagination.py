@@ -7,7 +7,7 @@ from typing import Any
 from flask import current_app
 from itsdangerous import BadData, URLSafeSerializer
 from marshmallow import fields, validate
-from sqlalchemy import Label, Select, SQLColumnExpression, Text, cast, literal, tuple_
+from sqlalchemy import Label, Select, SQLColumnExpression, Text, Tuple, cast, literal, tuple_
 
 from wardfix.common.database import db
 from wardfix.common.errors import InvalidInputError
@@ -50,36 +50,48 @@ def fetch_page(
 
     `sort_key` must be unique and free of NULL, so end it with the primary key.
     """
+    page_statement = select_page(
+        statement, sort_key, cursor=cursor, limit=limit, is_descending=is_descending
+    )
     sort_columns: list[Label[Any]] = [
         column.label(f"sort_{index}") for index, column in enumerate(sort_key)
     ]
-    # The signature rejects a cursor whose values would not cast to these column types.
-    serializer = URLSafeSerializer(
-        current_app.config["SECRET_KEY"], salt=repr([column.type for column in sort_columns])
-    )
-
-    if cursor:
-        try:
-            cursor_values = serializer.loads(cursor)
-        except BadData as error:
-            raise InvalidInputError({"cursor": ["Not a cursor of this list."]}) from error
-        position = tuple_(
-            *(
-                cast(literal(value, Text), column.type)
-                for value, column in zip(cursor_values, sort_columns, strict=True)
-            )
-        )
-        row_key = tuple_(*sort_key)
-        statement = statement.where(row_key < position if is_descending else row_key > position)
-
-    ordering = [column.desc() if is_descending else column.asc() for column in sort_columns]
-    statement = statement.add_columns(*sort_columns).order_by(*ordering).limit(limit + 1)
-    result = db.session.execute(statement)
+    result = db.session.execute(page_statement.add_columns(*sort_columns))
     labels = list(result.keys())
     rows = [dict(zip(labels, row, strict=True)) for row in result]
 
     if len(rows) <= limit:
         return Page(rows, None)
-    last_row = rows[limit - 1]
-    next_cursor = serializer.dumps([str(last_row[column.name]) for column in sort_columns])
-    return Page(rows[:limit], next_cursor)
+    cursor_values = [str(rows[limit - 1][column.name]) for column in sort_columns]
+    return Page(rows[:limit], create_cursor_serializer(sort_key).dumps(cursor_values))
+
+
+def select_page(
+    statement: Select[*tuple[Any, ...]],
+    sort_key: SortKey,
+    *,
+    cursor: str | None = None,
+    limit: int,
+    is_descending: bool = False,
+) -> Select[*tuple[Any, ...]]:
+    """Select the page after `cursor`, and one more row that shows whether another page follows."""
+    if cursor:
+        row_key, position = tuple_(*sort_key), parse_cursor(cursor, sort_key)
+        statement = statement.where(row_key < position if is_descending else row_key > position)
+    ordering = [column.desc() if is_descending else column.asc() for column in sort_key]
+    return statement.order_by(*ordering).limit(limit + 1)
+
+
+def parse_cursor(cursor: str, sort_key: SortKey) -> Tuple:
+    try:
+        cursor_values = create_cursor_serializer(sort_key).loads(cursor)
+    except BadData as error:
+        raise InvalidInputError({"cursor": ["Not a cursor of this list."]}) from error
+    typed_values = zip(cursor_values, tuple_(*sort_key).type.types, strict=True)
+    return tuple_(*(cast(literal(value, Text), sql_type) for value, sql_type in typed_values))
+
+
+def create_cursor_serializer(sort_key: SortKey) -> URLSafeSerializer:
+    """The signature rejects a cursor whose values would not cast to the types of `sort_key`."""
+    salt = repr(tuple_(*sort_key).type.types)
+    return URLSafeSerializer(current_app.config["SECRET_KEY"], salt=salt)

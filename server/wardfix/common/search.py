@@ -1,4 +1,10 @@
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, func, true
+from sqlalchemy import ColumnElement, Index, SQLColumnExpression, and_, func, true
+
+
+def create_search_index() -> Index:
+    """Return a trigram index on a table's `search_text`, which serves `build_search_filter`."""
+    operator_classes = {"search_text": "gin_trgm_ops"}
+    return Index(None, "search_text", postgresql_using="gin", postgresql_ops=operator_classes)
 
 
 def build_search_filter(lowered_text: SQLColumnExpression[str], query: str) -> ColumnElement[bool]:

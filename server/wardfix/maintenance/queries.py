@@ -4,7 +4,6 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import Select, SQLColumnExpression, and_, case, func, not_, select
-from sqlalchemy.orm import aliased
 
 from wardfix.accounts.models import Department, Role, User
 from wardfix.accounts.permissions import (
@@ -13,10 +12,11 @@ from wardfix.accounts.permissions import (
     require_role,
 )
 from wardfix.assets.models import Asset, AssetStatus
+from wardfix.assets.search import build_asset_search_filter, get_asset_sort_key
 from wardfix.common.database import db
 from wardfix.common.errors import NotFoundError
 from wardfix.common.pagination import Page, fetch_page
-from wardfix.common.search import build_search_filter
+from wardfix.common.planner import build_lookup_filter
 from wardfix.maintenance.models import IS_TASK_DONE, IS_TASK_OPEN, PmPlan, PmTask, PmTaskStatus
 from wardfix.maintenance.permissions import build_closable_filter, build_visibility_filter
 from wardfix.settings.queries import get_today
@@ -39,14 +39,12 @@ def list_plans(
     actor: User, query: str, asset_id: UUID | None = None, active: bool | None = None, **paging: Any
 ) -> Page:
     require_equipment_staff(actor)
-    statement = select_plans().where(
-        IS_ASSET_MAINTAINABLE, build_search_filter(Asset.search_text, query)
-    )
+    statement = select_plans().where(IS_ASSET_MAINTAINABLE, build_asset_search_filter(query))
     if asset_id is not None:
         statement = statement.where(PmPlan.asset_id == asset_id)
     if active is not None:
         statement = statement.where(PmPlan.active == active)
-    return fetch_page(statement, [Asset.name, Asset.id, PmPlan.id], **paging)
+    return fetch_page(statement, [*get_asset_sort_key(query), PmPlan.id], **paging)
 
 
 def get_plan(actor: User, plan_id: UUID) -> dict[str, Any]:
@@ -74,24 +72,19 @@ def select_user_name(user_id: SQLColumnExpression[UUID | None]) -> Select[str]:
 def list_asset_models(actor: User, query: str, **paging: Any) -> Page:
     """List the models of which at least one asset matches `query`, counting all their assets."""
     require_role(actor, Role.ADMIN)
-    counted_asset = aliased(Asset)
-    asset_count = select(func.count(counted_asset.id)).where(
-        counted_asset.model == Asset.model, counted_asset.status != AssetStatus.SCRAPPED
-    )
     statement = (
         select(
             Asset.model,
             func.mode().within_group(Asset.name).label("asset_name"),
             func.mode().within_group(Asset.asset_category).label("asset_category"),
-            asset_count.label("asset_count"),
+            func.count().label("asset_count"),
         )
-        .where(
-            Asset.model.is_not(None),
-            IS_ASSET_MAINTAINABLE,
-            build_search_filter(Asset.search_text, query),
-        )
+        .where(Asset.model.is_not(None), IS_ASSET_MAINTAINABLE)
         .group_by(Asset.model)
     )
+    if query:
+        models = select(Asset.model).where(IS_ASSET_MAINTAINABLE, build_asset_search_filter(query))
+        statement = statement.where(build_lookup_filter(Asset.model, models.distinct()))
     return fetch_page(statement, [Asset.model], **paging)
 
 

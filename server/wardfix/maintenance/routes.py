@@ -16,7 +16,7 @@ blueprint = Blueprint("maintenance", __name__)
 @blueprint.arguments(schemas.PmPlanQuerySchema, location="query")
 @blueprint.response(200, schemas.PmPlanPageSchema)
 def list_plans(parameters: dict[str, Any]) -> Page:
-    """List maintenance plans by asset name, without those of scrapped assets."""
+    """List the plans of assets that are not scrapped, by asset name, or by number with `q`."""
     return queries.list_plans(get_actor(), **parameters)
 
 

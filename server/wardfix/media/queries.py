@@ -11,9 +11,10 @@ from wardfix.accounts.models import Department, User
 from wardfix.accounts.permissions import build_department_filter
 from wardfix.approvals.models import AssetRequest
 from wardfix.assets.models import Asset
+from wardfix.assets.search import build_asset_search_filter
 from wardfix.common.database import db
 from wardfix.common.errors import NotFoundError
-from wardfix.common.pagination import Page, fetch_page
+from wardfix.common.pagination import Page, fetch_page, select_page
 from wardfix.common.search import build_search_filter
 from wardfix.media.models import Photo
 from wardfix.tickets.models import Ticket
@@ -81,14 +82,17 @@ def fetch_contract_keys(is_visible: ColumnElement[bool], q: str, **page_query: A
         select(Photo.contract_key)
         .join_from(Photo, Asset)
         .where(Photo.contract_key.is_not(None), is_visible)
+        .distinct()
     )
     if not q:
-        return fetch_page(visible_keys.distinct(), [Photo.contract_key], **page_query)
+        return fetch_page(visible_keys, [Photo.contract_key], **page_query)
     # Each side of the UNION uses its own trigram index, which an OR across two tables cannot.
-    matching_keys = union(
-        visible_keys.where(build_search_filter(func.lower(Photo.contract_no), q)),
-        visible_keys.where(build_search_filter(Asset.search_text, q)),
-    ).subquery()
+    filters = [build_search_filter(func.lower(Photo.contract_no), q), build_asset_search_filter(q)]
+    pages = [
+        select_page(visible_keys.where(search_filter), [Photo.contract_key], **page_query)
+        for search_filter in filters
+    ]
+    matching_keys = union(*pages).subquery()
     return fetch_page(select(matching_keys), [matching_keys.c.contract_key], **page_query)
 
 

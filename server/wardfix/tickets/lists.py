@@ -11,9 +11,9 @@ from sqlalchemy import ColumnElement, or_, select
 
 from wardfix.accounts.models import User
 from wardfix.assets.models import Asset
+from wardfix.assets.search import build_asset_search_filter
 from wardfix.common.database import db
 from wardfix.common.pagination import Page, SortKey, fetch_page
-from wardfix.common.search import build_search_filter
 from wardfix.settings.queries import get_day_start, get_next_day_start
 from wardfix.tickets.counts import count_required_actions
 from wardfix.tickets.models import IS_TICKET_OPEN, Ticket, TicketParticipant, TicketStatus, Urgency
@@ -111,7 +111,7 @@ def build_query_filters(query: TicketQuery) -> list[ColumnElement[bool]]:
 
 
 def build_ticket_search_filter(query: TicketQuery) -> ColumnElement[bool]:
-    matches_asset = build_search_filter(Asset.search_text, query.search_query)
+    matches_asset = build_asset_search_filter(query.search_query)
     if query.view in HISTORY_VIEWS:
         # The planner overestimates a rare combination of common words, and then scans every ticket.
         statement = select(Asset.id).where(matches_asset).limit(MAX_SEARCH_ASSET_ID_COUNT + 1)
