@@ -10,6 +10,7 @@ import { useRequiredActionCounts, useTickets } from '../../hooks/queries/tickets
 import type { Schemas } from '../../types/api';
 import { joinDetails } from '../../utils/text';
 import { SetupChecklist } from '../administration/SetupChecklist';
+import { NotificationPrompt } from '../shared/NotificationPrompt';
 
 const GROUP_LABELS = {
   dispatch: 'To dispatch',
@@ -54,7 +55,12 @@ export function ActionList({ renderTicket, onViewPending }: Props): ReactNode {
       getSectionTitle={(row) => row.sectionTitle}
       renderItem={(row) => row.card}
       skeleton="cards"
-      header={<SetupChecklist />}
+      header={
+        <>
+          <SetupChecklist />
+          <NotificationPrompt />
+        </>
+      }
       emptyState={{
         icon: 'checkmark-done',
         tone: 'green',

@@ -7,15 +7,11 @@ import { Badge } from '../../components/Badge';
 import { ItemHeading } from '../../components/ItemHeading';
 import { Text } from '../../components/Text';
 import { MissingRoleNotice } from '../../components/tickets/MissingRoleNotice';
+import { APPROVAL_TYPES, ASSET_REQUEST_TYPES } from '../../constants/assetRequests';
 import { useNow } from '../../hooks/useNow';
 import type { Schemas } from '../../types/api';
 import { formatTimeAgo } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
-
-const REQUEST_TYPES = {
-  transfer: { label: 'Transfer', tone: 'teal', routeName: 'TransferRequestDetail' },
-  scrap: { label: 'Scrap', tone: 'red', routeName: 'ScrapRequestDetail' },
-} as const;
 
 export const AssetRequestCard = memo(function AssetRequestCard({
   request,
@@ -24,11 +20,10 @@ export const AssetRequestCard = memo(function AssetRequestCard({
 }): ReactNode {
   const navigation = useNavigation();
   const now = useNow();
-  const { label, tone, routeName } = REQUEST_TYPES[request.type];
   const { fromDeptName, toDeptName, missingRole } = request;
 
   function openRequest(): void {
-    navigation.navigate(routeName, { requestId: request.id });
+    navigation.navigate(ASSET_REQUEST_TYPES[request.type].detailRoute, { requestId: request.id });
   }
 
   return (
@@ -49,7 +44,7 @@ export const AssetRequestCard = memo(function AssetRequestCard({
             ? `${fromDeptName} to ${toDeptName}`
             : joinDetails(fromDeptName, request.assetNo)
         }
-        trailing={<Badge label={label} tone={tone} />}
+        trailing={<Badge {...APPROVAL_TYPES[request.type]} />}
       />
       <Text numberOfLines={2}>{request.reason}</Text>
       <MissingRoleNotice missingRole={missingRole} />

@@ -5,19 +5,19 @@ import { type ActionSheetProps, useSheetAction } from './useSheetAction';
 import { SubmitBar } from '../../../components/forms/SubmitBar';
 import { Sheet } from '../../../components/sheets/Sheet';
 import { useEngineers } from '../../../hooks/queries/engineers';
-import type { Schemas } from '../../../types/api';
 import { joinDetails } from '../../../utils/text';
 import { suggestEngineer } from '../../../utils/ticketActions';
 
 export function DispatchSheet({ ticket, onClose }: ActionSheetProps): ReactNode {
   const query = useEngineers(ticket.id);
   const { sendAction, isPending, error } = useSheetAction({ ticket, onClose });
-  const [chosenEngineer, setChosenEngineer] = useState<Schemas['Engineer']>();
-  const engineer = chosenEngineer ?? suggestEngineer(query.data ?? []);
+  const [chosenId, setChosenId] = useState<string>();
+  const engineers = query.data ?? [];
+  const engineer = engineers.find(({ id }) => id === chosenId) ?? suggestEngineer(engineers);
 
   function dispatchTicket(): void {
     // The dispatch changes the loads, and a retry must not follow the new suggestion.
-    setChosenEngineer(engineer);
+    setChosenId(engineer?.id);
     sendAction({ type: 'dispatch', assigneeId: engineer?.id });
   }
 
@@ -39,7 +39,11 @@ export function DispatchSheet({ ticket, onClose }: ActionSheetProps): ReactNode 
         )
       }
     >
-      <EngineerChoices query={query} selectedId={engineer?.id} onSelect={setChosenEngineer} />
+      <EngineerChoices
+        query={query}
+        selectedId={engineer?.id}
+        onSelect={({ id }) => setChosenId(id)}
+      />
     </Sheet>
   );
 }
