@@ -1,0 +1,211 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { createErrorResponse } from '../../dev/stand-ins/apiServer';
+import { TicketHeading } from '../../src/components/tickets/TicketHeading';
+import { navigationRef } from '../../src/navigation/NavigationRoot';
+import { ADMINISTRATOR, buildActionSummary, buildPage, ENGINEER } from '../support/builders';
+import { fillField, pressControl } from '../support/controls';
+import { listRequests, renderApp } from '../support/renderApp';
+import {
+  ACTIONS_ROUTE,
+  buildTicket,
+  CONFLICT_MESSAGE,
+  DETAIL_ROUTE,
+  emitTicketChange,
+  listActions,
+  pressButton,
+  RECORD,
+} from '../support/tickets';
+
+// Counts the renders of each card.
+jest.mock('../../src/components/tickets/TicketHeading', () => ({
+  TicketHeading: jest.fn(
+    jest.requireActual('../../src/components/tickets/TicketHeading').TicketHeading,
+  ),
+}));
+
+const SUBMITTED_TICKET = buildTicket({
+  status: 'submitted',
+  requiredAction: 'dispatch',
+  availableActions: ['dispatch'],
+});
+const ENGINEERS = [
+  { id: 'priya-id', name: 'Priya Nair', openTicketCount: 1, urgentTicketCount: 0 },
+  { id: 'tom-id', name: 'Tom Becker', openTicketCount: 1, urgentTicketCount: 1 },
+];
+
+function renderMessages(tickets, { summary = {}, routes = {} } = {}) {
+  const requiredActionCounts = { dispatch: 45, accept: 0, approve: 1, signoff: 1 };
+  return renderApp({
+    user: ADMINISTRATOR,
+    routes: {
+      'GET /tickets': () => ({ ...buildPage(tickets), requiredActionCounts }),
+      'GET /action-summary': () => buildActionSummary(summary),
+      'GET /engineers': () => buildPage(ENGINEERS),
+      ...routes,
+    },
+  });
+}
+
+/** The server answers from `tickets`, so a test changes a ticket by replacing its element. */
+async function renderPending(tickets) {
+  const app = await renderApp({
+    user: ENGINEER,
+    routes: {
+      'GET /tickets': ({ query }) => buildPage(query.view === 'pending' ? tickets : []),
+      'GET /action-summary': () => buildActionSummary({ pendingCount: tickets.length }),
+      ...Object.fromEntries(
+        tickets.map(({ id }, index) => [`GET /tickets/${id}`, () => tickets[index]]),
+      ),
+    },
+  });
+  await pressControl('tab', `Pending ${tickets.length}`);
+  await screen.findByText(tickets[0].assetName);
+  return app;
+}
+
+test('a group title counts the tickets of every page', async () => {
+  await renderMessages([SUBMITTED_TICKET]);
+
+  expect(await screen.findByText('To dispatch · 45')).toBeOnTheScreen();
+});
+
+test.each([
+  ['Urgent', { urgency: 'urgent' }],
+  ['Overdue', { isOverdue: true }],
+  ['Sent back', { returnType: 'sent_back' }],
+  ['Rejected', { returnType: 'rejected' }],
+  ['On hold', { holdReason: 'Waiting for parts' }],
+])('a card is marked %s', async (label, overrides) => {
+  await renderPending([buildTicket(overrides)]);
+
+  expect(screen.getByText(label)).toBeOnTheScreen();
+});
+
+test('an item that nobody can act on names the missing role', async () => {
+  await renderMessages([
+    buildTicket({
+      status: 'awaiting_approval',
+      requiredAction: 'approve',
+      missingRole: 'approver',
+    }),
+  ]);
+
+  expect(await screen.findByText(/needs the “Approver” role/)).toBeOnTheScreen();
+});
+
+test('a sign-off item beyond repair warns against use and never reads Repaired', async () => {
+  await renderMessages([
+    buildTicket({
+      ...RECORD,
+      status: 'repaired',
+      requiredAction: 'signoff',
+      repairOutcome: 'beyond_repair',
+    }),
+  ]);
+
+  expect(await screen.findByText('Cannot be repaired. Do not use.')).toBeOnTheScreen();
+  expect(screen.queryByText('Repaired')).toBeNull();
+});
+
+test.each([
+  ['transfer', 'TransferRequestDetail'],
+  ['scrap', 'ScrapRequestDetail'],
+])('a %s request opens %s', async (type, name) => {
+  const request = {
+    id: 'request-id',
+    type,
+    assetName: 'Bed',
+    assetCategory: 'furniture',
+    missingRole: null,
+  };
+  await renderMessages([], { summary: { assetRequests: [request], assetRequestCount: 1 } });
+
+  await pressButton('Review');
+
+  await waitFor(() =>
+    expect(navigationRef.getCurrentRoute()).toMatchObject({
+      name,
+      params: { requestId: request.id },
+    }),
+  );
+});
+
+test('due maintenance opens Maintenance', async () => {
+  await renderMessages([], { summary: { maintenanceCounts: { overdue: 2, today: 1 } } });
+
+  await pressButton(/2 overdue · 1 due today/);
+
+  await waitFor(() => expect(navigationRef.getCurrentRoute().name).toBe('Maintenance'));
+});
+
+test('Completed lists the tickets of the chosen dates', async () => {
+  const closedTicket = buildTicket({ ...RECORD, status: 'closed', availableActions: [] });
+  const routes = {
+    'GET /tickets': ({ query: { startDate, endDate } }) =>
+      buildPage(startDate === '2026-03-01' && endDate === '2026-03-05' ? [closedTicket] : []),
+  };
+  await renderMessages([], { routes });
+  await pressControl('tab', 'Completed');
+
+  await pressControl('radio', 'Dates…');
+  await fillField('From', '2026-03-01');
+  await fillField('To', '2026-03-05');
+  await pressButton('Apply');
+
+  expect(await screen.findByText(RECORD.workDone)).toBeOnTheScreen();
+});
+
+test('a retried dispatch keeps its engineer although the loads have changed', async () => {
+  const routes = { [ACTIONS_ROUTE]: () => createErrorResponse(504, 'http_error') };
+  const { server } = await renderMessages([SUBMITTED_TICKET], { routes });
+  await pressButton('Dispatch');
+  await screen.findByText('1 open · 1 urgent');
+  server.routes['GET /engineers'] = () =>
+    buildPage([ENGINEERS[1], { ...ENGINEERS[0], openTicketCount: 2 }]);
+  await pressButton('Dispatch to Priya Nair');
+  await screen.findByText('2 open');
+
+  await pressButton('Retry');
+
+  await waitFor(() => expect(listActions(server)).toHaveLength(2));
+  expect(listActions(server)[1]).toEqual(listActions(server)[0]);
+});
+
+test('a conflict closes the dispatch sheet with its message', async () => {
+  const routes = {
+    [ACTIONS_ROUTE]: () => createErrorResponse(409, 'version_conflict'),
+    [DETAIL_ROUTE]: () => buildTicket({ version: 5 }),
+  };
+  await renderMessages([SUBMITTED_TICKET], { routes });
+
+  await pressButton('Dispatch');
+  await pressButton('Dispatch to Priya Nair');
+
+  expect(await screen.findByText(CONFLICT_MESSAGE)).toBeOnTheScreen();
+  expect(screen.queryByText('Dispatch #1042')).toBeNull();
+});
+
+test('an update of one ticket renders only its card', async () => {
+  const tickets = [buildTicket(), buildTicket({ id: 'other-id', assetName: 'Ventilator' })];
+  await renderPending(tickets);
+  TicketHeading.mockClear();
+
+  tickets[1] = { ...tickets[1], version: 5, holdReason: 'Waiting for parts' };
+  await emitTicketChange();
+
+  await screen.findByText('On hold');
+  expect(TicketHeading.mock.calls.map(([{ ticket }]) => ticket.id)).toEqual(['other-id']);
+});
+
+test('a prefetched ticket is fetched again only when its version changes', async () => {
+  const tickets = [buildTicket(), buildTicket({ id: 'other-id', assetName: 'Ventilator' })];
+  const { server } = await renderPending(tickets);
+  await waitFor(() => expect(listRequests(server, 'GET /tickets/other-id')).toHaveLength(1));
+
+  tickets[1] = { ...tickets[1], version: 5 };
+  await emitTicketChange();
+
+  await waitFor(() => expect(listRequests(server, 'GET /tickets/other-id')).toHaveLength(2));
+  expect(listRequests(server, DETAIL_ROUTE)).toHaveLength(1);
+});

@@ -1,0 +1,200 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { createErrorResponse } from '../../dev/stand-ins/apiServer';
+import { readDraft } from '../../src/services/drafts';
+import { ENGINEER } from '../support/builders';
+import { fillField, pressControl } from '../support/controls';
+import {
+  ACTIONS_ROUTE,
+  buildTicket,
+  CONFLICT_MESSAGE,
+  DETAIL_ROUTE,
+  emitTicketChange,
+  listActions,
+  pressButton,
+  RECORD,
+  renderTicketDetail,
+} from '../support/tickets';
+
+async function renderRepairForm(overrides = {}, routes = {}) {
+  const app = await renderTicketDetail(buildTicket(overrides), { routes });
+  await pressButton('Record repair');
+  await screen.findByLabelText('Work done');
+  return app;
+}
+
+async function finishWithFailedPhoto() {
+  const { server } = await renderRepairForm(RECORD);
+  const storeUpload = server.routes['POST /media'];
+  server.routes['POST /media'] = () => createErrorResponse(500, 'internal_server_error');
+  await pressButton('Add from gallery');
+  await screen.findByLabelText('Remove photo 1');
+  await pressButton('Finish repair');
+  await screen.findByText(/1 photo didn’t upload/);
+  server.routes['POST /media'] = storeUpload;
+  return server;
+}
+
+function readLocalDraft() {
+  return readDraft(ENGINEER.id, 'repair:ticket-id');
+}
+
+test('an empty record names each missing field', async () => {
+  await renderRepairForm();
+
+  await pressButton('Finish repair');
+
+  expect(await screen.findByText('Choose a fault category.')).toBeOnTheScreen();
+  expect(screen.getByText('Describe the work you did.')).toBeOnTheScreen();
+  expect(screen.getByText('Enter the hours you worked.')).toBeOnTheScreen();
+});
+
+test('a draft may be incomplete', async () => {
+  const { server } = await renderRepairForm();
+
+  await fillField('Labour hours', '1,5');
+  await pressButton('Save draft');
+
+  await screen.findByText('Your draft is saved');
+  expect(listActions(server)).toMatchObject([
+    { type: 'save_draft', repair: { faultCategory: null, workDone: null, laborHours: '1.50' } },
+  ]);
+});
+
+test('the form starts from the previous record', async () => {
+  const { server } = await renderRepairForm(RECORD);
+
+  await pressControl('radio', 'Cannot be repaired');
+  await pressButton('Finish repair');
+
+  await screen.findByText('Sent for sign-off');
+  expect(listActions(server)[0].repair).toEqual({
+    faultCategory: 'mechanical',
+    workDone: RECORD.workDone,
+    laborHours: '1.50',
+    repairOutcome: 'beyond_repair',
+    parts: [{ name: 'Door latch', qty: 2, unitCost: '86.00' }],
+  });
+});
+
+test('a suggested part is added at its last price', async () => {
+  await renderRepairForm({ partSuggestions: [{ name: 'Main board', unitCost: '5000.01' }] });
+
+  await pressButton('Main board · $5,000.01');
+
+  expect(await screen.findByText('1 × $5,000.01')).toBeOnTheScreen();
+  expect(screen.getByText('Over the $5,000.00 limit')).toBeOnTheScreen();
+});
+
+test('a suggestion completes a partly typed name', async () => {
+  await renderRepairForm({ partSuggestions: [{ name: 'Main board', unitCost: '900.00' }] });
+  await pressButton('Add part');
+
+  await fillField('Part name', 'boa');
+  fireEvent.press((await screen.findAllByText('Main board · $900.00'))[0]);
+
+  expect(await screen.findByDisplayValue('Main board')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Unit cost')).toHaveDisplayValue('900.00');
+});
+
+test.each([
+  ['Quantity', '0', 'Enter a whole number, 1 or more.'],
+  ['Unit cost', '1,500', 'Enter a number such as 1500 or 12.50.'],
+  ['Part name', ' ', 'Enter the part’s name.'],
+  ['Unit cost', '999999999', 'The total is too large. Check the quantities and costs.'],
+  ['Labour hours', '10000', 'Enter fewer than 10,000 hours.'],
+])('%s refuses "%s"', async (label, text, expectedMessage) => {
+  const { server } = await renderRepairForm(RECORD);
+  await pressButton(/Door latch/);
+
+  await fillField(label, text);
+  await pressButton('Save draft');
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  expect(listActions(server)).toEqual([]);
+});
+
+test('a removed part stays removed after leaving the screen', async () => {
+  await renderRepairForm(RECORD);
+  await pressButton(/Door latch/);
+  await pressButton('Remove part');
+
+  await pressButton('Back');
+  await pressButton('Record repair');
+
+  expect(await screen.findByTestId('repair-total')).toHaveTextContent('$0.00');
+});
+
+test('an incomplete part is still refused after the part above it is removed', async () => {
+  await renderRepairForm(RECORD);
+  await pressButton('Add part');
+  await pressButton(/Door latch/);
+  fireEvent.press(screen.getAllByText('Remove part')[0]);
+
+  await pressButton('Finish repair');
+
+  expect(await screen.findByText('Enter the part’s name.')).toBeOnTheScreen();
+});
+
+test('an untouched form leaves no local draft', async () => {
+  await renderRepairForm(RECORD);
+
+  await pressButton('Back');
+
+  await screen.findByText('Timeline');
+  expect(await readLocalDraft()).toBeNull();
+});
+
+test('a finished repair leaves no local draft', async () => {
+  await renderRepairForm({ ...RECORD, partSuggestions: [{ name: 'Hinge', unitCost: '9.00' }] });
+  await pressButton('Hinge · $9.00');
+
+  await pressButton('Finish repair');
+
+  await screen.findByText('Timeline');
+  expect(await readLocalDraft()).toBeNull();
+});
+
+test('a transfer by someone else ends the form and keeps its text', async () => {
+  const { server } = await renderRepairForm();
+  await fillField('Work done', 'Opened the case.');
+
+  server.routes[DETAIL_ROUTE] = () =>
+    buildTicket({ version: 5, status: 'dispatched', availableActions: [] });
+  await emitTicketChange();
+
+  expect(await screen.findByText(CONFLICT_MESSAGE)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Work done')).toHaveDisplayValue('Opened the case.');
+});
+
+test('a retry after a server error repeats Save draft with the same id', async () => {
+  const routes = { [ACTIONS_ROUTE]: () => createErrorResponse(500, 'internal_server_error') };
+  const { server } = await renderRepairForm(RECORD, routes);
+  await pressButton('Save draft');
+  await screen.findByText('Retry');
+  server.routes[ACTIONS_ROUTE] = () => buildTicket(RECORD);
+
+  await pressButton('Retry');
+
+  await screen.findByText('Your draft is saved');
+  expect(listActions(server)[1]).toEqual(listActions(server)[0]);
+});
+
+test('retrying a failed photo does not send the record again', async () => {
+  const server = await finishWithFailedPhoto();
+
+  await pressButton('Retry');
+
+  await screen.findByText('Sent for sign-off');
+  expect(server.uploadedFiles.size).toBe(1);
+  expect(listActions(server)).toHaveLength(1);
+});
+
+test('a failed photo can be left out', async () => {
+  const server = await finishWithFailedPhoto();
+
+  await pressButton('Continue without it');
+
+  expect(await screen.findByText('Timeline')).toBeOnTheScreen();
+  expect(server.uploadedFiles.size).toBe(0);
+});
