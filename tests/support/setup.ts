@@ -29,6 +29,13 @@ jest.mock('socket.io-client', () => jest.requireActual('./fakeSocket'));
 jest.mock('@shopify/flash-list', () => ({
   FlashList: jest.requireActual('react-native').FlatList,
 }));
+// A throttled write would store one test's cache during the next test.
+jest.mock('@tanstack/query-async-storage-persister', () => ({
+  createAsyncStoragePersister: (options) =>
+    jest
+      .requireActual('@tanstack/query-async-storage-persister')
+      .createAsyncStoragePersister({ ...options, throttleTime: 0 }),
+}));
 
 configure({ asyncUtilTimeout: 10_000 });
 
