@@ -1,7 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildAsset, ENGINEER, NURSE } from './builders';
-import { pressControl } from './controls';
 import { getLastSocket } from './fakeSocket';
 import { listRequests, renderApp } from './renderApp';
 import type { Schemas } from '../../src/types/api';
@@ -101,8 +100,9 @@ export async function renderTicketDetail(ticket, { user = ENGINEER, routes = {} 
   return app;
 }
 
-export function pressButton(name) {
-  return pressControl('button', name);
+/** Uses no async `act`, which would defer the render that tells `DiscardGuard` about a submit. */
+export async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 export function listActions(server) {

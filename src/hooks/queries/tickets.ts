@@ -1,5 +1,11 @@
-import { type InfiniteData, noop, type QueryClient, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import {
+  type InfiniteData,
+  noop,
+  notifyManager,
+  type QueryClient,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
 
 import { useActionSummary } from './actionSummary';
 import { api, unwrapResponse } from '../../services/apiClient';
@@ -32,7 +38,13 @@ export function useTickets(
 /** The group sizes that arrived with the first page of the messages view. Sends no request. */
 export function useRequiredActionCounts(): Schemas['RequiredActionCounts'] | undefined {
   const queryClient = useQueryClient();
-  return useSyncExternalStore(queryClient.getQueryCache().subscribe, () => {
+  // The cache also notifies while other components render, and `batchCalls` defers those calls.
+  const subscribe = useCallback(
+    (onChange: () => void) =>
+      queryClient.getQueryCache().subscribe(notifyManager.batchCalls(onChange)),
+    [queryClient],
+  );
+  return useSyncExternalStore(subscribe, () => {
     const queryKey = ['tickets', { view: 'messages' }];
     const data = queryClient.getQueryData<InfiniteData<Schemas['TicketPage']>>(queryKey);
     return data?.pages[0]?.requiredActionCounts;
