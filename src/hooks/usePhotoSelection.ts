@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
 import { useAdapters } from './useAdapters';
+import { setIsPreparingPhotos, useIsPreparingPhotos } from './useIsPreparingPhotos';
 import { MAX_PHOTO_BYTES, MAX_PHOTO_EDGE_PIXELS } from '../constants/limits';
 import type { LocalPhoto } from '../types/photos';
 import { formatCount } from '../utils/text';
@@ -20,7 +21,7 @@ export function usePhotoSelection(
   onAdd: (photos: LocalPhoto[]) => void,
 ): PhotoSelection {
   const { images } = useAdapters();
-  const [isPreparing, setIsPreparing] = useState(false);
+  const isPreparing = useIsPreparingPhotos();
   const [errorMessage, setErrorMessage] = useState<string>();
 
   async function addPhotos(uris: string[]): Promise<void> {
@@ -30,7 +31,7 @@ export function usePhotoSelection(
         ? `There was room for only ${formatCount(remainingCount, 'more photo')}.`
         : undefined,
     );
-    setIsPreparing(true);
+    setIsPreparingPhotos(true);
     const photos: LocalPhoto[] = [];
     for (const sourceUri of uris.slice(0, remainingCount)) {
       try {
@@ -41,7 +42,7 @@ export function usePhotoSelection(
         setErrorMessage('A photo was left out because it couldn’t be read.');
       }
     }
-    setIsPreparing(false);
+    setIsPreparingPhotos(false);
     if (photos.length > 0) onAdd(photos);
   }
 

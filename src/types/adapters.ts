@@ -34,6 +34,8 @@ export interface CameraPreviewProps {
   ref?: Ref<CameraHandle>;
   isTorchOn: boolean;
   onReady?: () => void;
+  /** The camera could not start, for example because another app holds it. */
+  onError?: () => void;
   /** Fires repeatedly while a code is in view. Omit it to stop scanning. */
   onCodeScanned?: (code: string) => void;
 }

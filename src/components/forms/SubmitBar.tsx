@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useIsPreparingPhotos } from '../../hooks/useIsPreparingPhotos';
 import { isRetryableError } from '../../services/apiError';
 import { describeError } from '../../utils/errors';
 import { ActionBar, type ActionBarProps } from '../layout/ActionBar';
@@ -22,6 +23,7 @@ export function SubmitBar({
   onRetry = primary.onPress,
 }: Props): ReactNode {
   const isOnline = useIsOnline();
+  const isDisabled = useIsPreparingPhotos() || primary.isDisabled;
   return (
     <>
       {primary.needsConnection !== false && <OfflineNotice />}
@@ -32,7 +34,7 @@ export function SubmitBar({
           action={isRetryableError(error) ? { label: 'Retry', onPress: onRetry } : undefined}
         />
       )}
-      <ActionBar primary={primary} secondary={secondary} />
+      <ActionBar primary={{ ...primary, isDisabled }} secondary={secondary} />
     </>
   );
 }

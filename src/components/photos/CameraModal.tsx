@@ -1,7 +1,7 @@
 import { type ReactNode, useRef, useState } from 'react';
 import { View } from 'react-native';
 
-import { CameraPermissionPrompt } from './CameraPermissionPrompt';
+import { CameraFailurePrompt, CameraPermissionPrompt } from './CameraPrompts';
 import { MediaModal } from './MediaFrame';
 import { TorchButton } from './TorchButton';
 import { radii } from '../../constants/theme';
@@ -12,6 +12,8 @@ import type { CameraHandle } from '../../types/adapters';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
 import { Touchable } from '../Touchable';
+
+type CameraStatus = 'starting' | 'unavailable' | 'ready' | 'capturing' | 'failed';
 
 interface Props {
   onCapture: (uri: string) => void;
@@ -24,7 +26,7 @@ export function CameraModal({ onCapture, onChooseGallery, onClose }: Props): Rea
   const { camera } = useAdapters();
   const permission = useCameraPermission();
   const cameraRef = useRef<CameraHandle>(null);
-  const [status, setStatus] = useState<'starting' | 'ready' | 'capturing' | 'failed'>('starting');
+  const [status, setStatus] = useState<CameraStatus>('starting');
   const [isTorchOn, setIsTorchOn] = useState(false);
 
   async function capturePhoto(): Promise<void> {
@@ -37,7 +39,7 @@ export function CameraModal({ onCapture, onChooseGallery, onClose }: Props): Rea
     }
   }
 
-  if (permission.status !== 'granted') {
+  if (permission.status !== 'granted' || status === 'unavailable') {
     return (
       <MediaModal
         title="Take a photo"
@@ -51,6 +53,7 @@ export function CameraModal({ onCapture, onChooseGallery, onClose }: Props): Rea
           />
         }
       >
+        {status === 'unavailable' && <CameraFailurePrompt onRetry={() => setStatus('starting')} />}
         <CameraPermissionPrompt
           permission={permission}
           message="Wardfix needs the camera to take photos. You can also choose them from your gallery."
@@ -79,7 +82,12 @@ export function CameraModal({ onCapture, onChooseGallery, onClose }: Props): Rea
         </>
       }
     >
-      <camera.Preview ref={cameraRef} isTorchOn={isTorchOn} onReady={() => setStatus('ready')} />
+      <camera.Preview
+        ref={cameraRef}
+        isTorchOn={isTorchOn}
+        onReady={() => setStatus('ready')}
+        onError={() => setStatus('unavailable')}
+      />
     </MediaModal>
   );
 }

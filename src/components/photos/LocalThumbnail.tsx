@@ -20,7 +20,7 @@ interface Props {
   name: string;
   uri: string;
   status: UploadStatus | undefined;
-  onRemove: () => void;
+  onRemove?: () => void;
 }
 
 /** A photo in a form, with its upload status. It can be removed unless it is on its way. */
@@ -43,7 +43,7 @@ export function LocalThumbnail({ name, uri, status, onRemove }: Props): ReactNod
           )}
         </View>
       )}
-      {(status === undefined || status === 'failed') && (
+      {onRemove && (status === undefined || status === 'failed') && (
         <Touchable aria-label={`Remove ${name}`} onPress={onRemove} style={styles.removeButton}>
           <View style={styles.removeIcon}>
             <Icon name="close" size={16} color="onFill" />

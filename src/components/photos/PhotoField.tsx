@@ -42,6 +42,10 @@ export function PhotoField({
   );
   const isUploading = Object.values(statusById).includes('uploading');
 
+  function removePhoto(photo: LocalPhoto): void {
+    onChange(photos.filter(({ id }) => id !== photo.id));
+  }
+
   function openCamera(): void {
     Keyboard.dismiss();
     setIsCameraOpen(true);
@@ -60,7 +64,7 @@ export function PhotoField({
             name={`photo ${earlierPhotos.length + index + 1}`}
             uri={photo.uri}
             status={statusById[photo.id]}
-            onRemove={() => onChange(photos.filter(({ id }) => id !== photo.id))}
+            onRemove={selection.isPreparing ? undefined : () => removePhoto(photo)}
           />
         ))}
         {selection.isPreparing && (

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { Viewfinder } from './Viewfinder';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useCameraPermission } from '../../hooks/useCameraPermission';
-import { CameraPermissionPrompt } from '../photos/CameraPermissionPrompt';
+import { CameraFailurePrompt, CameraPermissionPrompt } from '../photos/CameraPrompts';
 import { MediaFrame } from '../photos/MediaFrame';
 import { TorchButton } from '../photos/TorchButton';
 
@@ -29,7 +29,8 @@ export function ScannerView({
   const { camera } = useAdapters();
   const permission = useCameraPermission();
   const [isTorchOn, setIsTorchOn] = useState(false);
-  const isCameraOn = isActive && permission.status === 'granted';
+  const [hasFailed, setHasFailed] = useState(false);
+  const isCameraOn = isActive && !hasFailed && permission.status === 'granted';
 
   return (
     <MediaFrame
@@ -38,7 +39,11 @@ export function ScannerView({
     >
       {isCameraOn && (
         <>
-          <camera.Preview isTorchOn={isTorchOn} onCodeScanned={onCodeScanned} />
+          <camera.Preview
+            isTorchOn={isTorchOn}
+            onCodeScanned={onCodeScanned}
+            onError={() => setHasFailed(true)}
+          />
           <Viewfinder isBusy={isBusy} />
         </>
       )}
@@ -48,6 +53,7 @@ export function ScannerView({
           message="Wardfix needs the camera to scan labels. You can also type the code."
         />
       )}
+      {isActive && hasFailed && <CameraFailurePrompt onRetry={() => setHasFailed(false)} />}
     </MediaFrame>
   );
 }

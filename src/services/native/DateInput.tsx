@@ -18,8 +18,13 @@ export function DateInput({
   const pickerProps = {
     mode: 'date',
     value: moment(value).toDate(),
-    minimumDate: minDate ? moment(minDate).toDate() : undefined,
-    maximumDate: maxDate ? moment(maxDate).endOf('day').toDate() : undefined,
+    // The range always includes `value`: iOS would show another day, and a reversed range throws.
+    minimumDate: minDate ? moment(value < minDate ? value : minDate).toDate() : undefined,
+    maximumDate: maxDate
+      ? moment(value > maxDate ? value : maxDate)
+          .endOf('day')
+          .toDate()
+      : undefined,
     onValueChange: (_event: unknown, date: Date): void => onChange(formatApiDate(date)),
   } as const;
 

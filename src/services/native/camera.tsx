@@ -33,7 +33,13 @@ export const camera: Camera = {
   Preview: CameraPreview,
 };
 
-function CameraPreview({ ref, isTorchOn, onReady, onCodeScanned }: CameraPreviewProps): ReactNode {
+function CameraPreview({
+  ref,
+  isTorchOn,
+  onReady,
+  onError,
+  onCodeScanned,
+}: CameraPreviewProps): ReactNode {
   const cameraRef = useRef<CameraView>(null);
 
   useImperativeHandle(ref, () => ({
@@ -50,7 +56,10 @@ function CameraPreview({ ref, isTorchOn, onReady, onCodeScanned }: CameraPreview
       style={StyleSheet.absoluteFill}
       enableTorch={isTorchOn}
       barcodeScannerSettings={BARCODE_SETTINGS}
+      // The app is locked to portrait, so iOS would otherwise save a landscape photo rotated.
+      responsiveOrientationWhenOrientationLocked
       onCameraReady={onReady}
+      onMountError={onError}
       onBarcodeScanned={onCodeScanned && ((result) => onCodeScanned(getScannedText(result)))}
     />
   );

@@ -27,13 +27,14 @@ export const files: Files = {
 
 export function openReadableFile(uri: string): File {
   const file = new File(uri);
-  // expo-file-system reports size 0 for a file that is missing or unreadable.
-  if (file.size === 0) throw new Error(`File ${uri} is empty or unreadable.`);
+  // Despite its type, `size` is null for a missing file.
+  if (!file.size) throw new Error(`File ${uri} is missing, empty or unreadable.`);
   return file;
 }
 
 function writeCacheFile({ name, content }: DownloadedFile): string {
-  const file = new File(Paths.cache, name);
+  // `name` can contain an asset number such as ICU/0042, and `File` parses it as a URL path.
+  const file = new File(Paths.cache, name.replace(/[/\\:?#%]/g, '-'));
   file.create({ overwrite: true });
   file.write(new Uint8Array(content));
   return file.uri;
