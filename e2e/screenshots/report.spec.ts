@@ -1,0 +1,138 @@
+import type { Page } from '@playwright/test';
+
+import { CAMERA_PERMISSION_KEY } from '../../dev/stand-ins/controls';
+import { ADMINISTRATOR, NURSE, OTHER_WARD_NURSE, WARD_APPROVER } from '../support/accounts';
+import { getButton, getField, getText, openTab, scanCode, takePhoto } from '../support/app';
+import { captureScreen } from '../support/capture';
+import { expect, test } from '../support/fixtures';
+import { failRequests, goOffline, holdRequests, replaceResponses } from '../support/network';
+import {
+  findAsset,
+  getPump,
+  openPumpReport,
+  openScanner,
+  PUMP_BARCODE,
+  reportPump,
+  scrapPump,
+} from '../support/report';
+
+async function captureState(page: Page, name: string, expectedText: string | RegExp) {
+  await expect(getText(page, expectedText).first()).toBeVisible();
+  await captureScreen(page, `report/${name}`);
+}
+
+test('Report tab and picker', async ({ openApp }) => {
+  const page = await openApp(NURSE);
+  await openTab(page, 'Report');
+  await captureState(page, 'tab', 'Waiting for dispatch');
+  await getButton(page, /Pick from list/).click();
+  await captureState(page, 'picker', 'In use');
+  await page.getByRole('searchbox').fill('gramophone');
+  await captureState(page, 'picker-no-matches', 'No matching assets');
+  await getButton(page, 'Back').click();
+  const reconnect = await goOffline(page);
+  await captureState(page, 'tab-offline', 'Last updated');
+  await replaceResponses(page, '/tickets', { items: [], nextCursor: null });
+  await reconnect();
+  await captureState(page, 'tab-empty', 'No open repairs');
+});
+
+test('Repair progress', async ({ openApp }) => {
+  const page = await openApp(ADMINISTRATOR);
+  await openTab(page, 'Report');
+  const releaseRequests = await holdRequests(page, '/tickets');
+  await getButton(page, 'See all').click();
+  await captureScreen(page, 'report/progress-loading');
+  await releaseRequests();
+  await captureState(page, 'progress', 'Waiting for dispatch');
+  await page.getByRole('searchbox').fill('surgical light');
+  await captureState(page, 'progress-search', 'Signed off');
+  await page.getByRole('searchbox').fill('');
+  await page.getByRole('radio', { name: 'In repair' }).click();
+  await captureState(page, 'progress-on-hold', 'On hold');
+  await failRequests(page, '/tickets');
+  await page.getByRole('radio', { name: 'Closed' }).click();
+  await captureState(page, 'progress-error', 'Couldn’t load this');
+});
+
+test('Scanner and its results', async ({ openApp, connectApi }) => {
+  const nurse = await connectApi(NURSE);
+  const { serialNo, departmentId } = await getPump(nurse);
+  const reportedAsset = await findAsset(nurse, 'under_repair');
+  const otherAsset = await findAsset(await connectApi(OTHER_WARD_NURSE), 'in_use');
+  const page = await openApp(NURSE);
+
+  async function captureResult(name: string, code: string, title: string) {
+    await scanCode(page, code);
+    await captureState(page, `scan-${name}`, title);
+    await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+    await expect(page.getByRole('dialog')).toBeHidden();
+  }
+
+  await openScanner(page);
+  await captureState(page, 'scanner', 'Point at the QR code');
+  await captureResult('already-reported', reportedAsset.barcode, 'Already reported');
+  await captureResult('inferred', serialNo, 'Is this the asset?');
+  await captureResult('not-found', '5012345678900', 'No asset found');
+  await captureResult('other-department', otherAsset.barcode, "Not your department's asset");
+  await scrapPump(nurse, await connectApi(WARD_APPROVER));
+  await captureResult('scrapped', PUMP_BARCODE, 'This asset is scrapped');
+  const administrator = await connectApi(ADMINISTRATOR);
+  await administrator.post('/assets', {
+    assetNo: 'EQ-09000',
+    name: 'Monitor',
+    serialNo,
+    departmentId,
+  });
+  await captureResult('ambiguous', serialNo.toLowerCase(), 'Several assets match');
+  await failRequests(page, /by-code/);
+  await captureResult('failed', 'EQ-00872', 'Couldn’t check this code');
+  await page.context().setOffline(true);
+  await captureResult('offline', 'EQ-09000', 'You’re offline');
+  await getButton(page, 'Type code').click();
+  await captureState(page, 'scanner-typed-code', 'Find asset');
+});
+
+test('Scanner without camera permission', async ({ openApp }) => {
+  const page = await openApp(NURSE);
+  await page.evaluate((key) => localStorage.setItem(key, 'blocked'), CAMERA_PERMISSION_KEY);
+  await openScanner(page);
+  await captureState(page, 'scanner-permission', 'Camera access is off');
+});
+
+test('Report form', async ({ openApp, connectApi }) => {
+  const administrator = await connectApi(ADMINISTRATOR);
+  const page = await openApp(NURSE);
+  await openPumpReport(page, '');
+  await getButton(page, 'Submit report').click();
+  await captureState(page, 'form-invalid', 'Say what is wrong');
+  await getField(page, 'What is wrong?').fill(
+    'Door latch does not close, so the pump will not start.',
+  );
+  await takePhoto(page);
+  await takePhoto(page);
+  await captureState(page, 'form', '2 of 6');
+
+  const { id, version } = await reportPump(administrator, 'Found damaged on the morning round.');
+  await getButton(page, 'Submit report').click();
+  await captureState(page, 'form-conflict', 'morning round');
+  await getButton(page, 'Close').click();
+  await administrator.post(`/tickets/${id}/actions`, {
+    type: 'cancel',
+    version,
+    note: 'Wrong pump.',
+  });
+
+  await failRequests(page, '/media');
+  const releaseUploads = await holdRequests(page, '/media');
+  await getButton(page, 'Submit report').click();
+  await captureState(page, 'form-submitting', 'Adding photos');
+  await releaseUploads();
+  await captureState(page, 'form-photo-failed', 'Continue without them');
+
+  await getButton(page, 'Back').click();
+  await captureState(page, 'tab-draft', 'Finish your report');
+  await getButton(page, /Finish your report/).click();
+  await goOffline(page);
+  await captureState(page, 'form-offline', 'was kept');
+});
