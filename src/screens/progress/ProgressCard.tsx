@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { describeProgress } from './describeProgress';
 import { HoldNotice } from './HoldNotice';
@@ -32,12 +33,16 @@ export const ProgressCard = memo(function ProgressCard({
       isUrgent={isUrgent}
       onPress={() => navigation.navigate('TicketDetail', { ticketId: ticket.id })}
     >
-      <ItemHeading
-        leading={<AssetIcon category={ticket.assetCategory} isUrgent={isUrgent} />}
-        title={ticket.assetName}
-        subtitle={describeProgress(ticket, user)}
-        trailing={<TicketStatusBadge ticket={ticket} />}
-      />
+      <Row isWrapping>
+        <View style={styles.heading}>
+          <ItemHeading
+            leading={<AssetIcon category={ticket.assetCategory} isUrgent={isUrgent} />}
+            title={ticket.assetName}
+            subtitle={describeProgress(ticket, user)}
+          />
+        </View>
+        <TicketStatusBadge ticket={ticket} />
+      </Row>
       {isOpen && <TicketProgress status={ticket.status} />}
       <HoldNotice reason={ticket.holdReason} />
       {isOpen && isBeyondRepair(ticket) && (
@@ -56,4 +61,9 @@ export const ProgressCard = memo(function ProgressCard({
       </Text>
     </Card>
   );
+});
+
+const styles = StyleSheet.create({
+  // The badge moves to its own line rather than leave the name less than this width.
+  heading: { flexGrow: 1, flexBasis: 165 },
 });
