@@ -26,18 +26,6 @@ export function useCreateReport(): UseMutationResult<TicketSummary, Error, Repor
   });
 }
 
-export function useAddComment(ticketId: string): UseMutationResult<TicketSummary, Error, string> {
-  return useIdempotentMutation({
-    sendRequest: (note: string, id) =>
-      unwrapResponse(
-        api.POST('/tickets/{ticket_id}/comments', {
-          params: { path: { ticket_id: ticketId } },
-          body: { note, id },
-        }),
-      ),
-  });
-}
-
 /** The open ticket of an asset, once it has loaded. */
 export function useOpenTicket(assetId: string, isEnabled: boolean): TicketSummary | undefined {
   const { data } = useScreenQuery({

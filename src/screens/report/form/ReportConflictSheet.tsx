@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 
 import { SubmitBar } from '../../../components/forms/SubmitBar';
 import { Text } from '../../../components/Text';
-import { useAddComment, useOpenTicket } from '../../../hooks/queries/reports';
+import { useOpenTicket } from '../../../hooks/queries/reports';
+import { useTicketComment } from '../../../hooks/queries/ticketActions';
 import type { ReportDraft } from '../../../services/reportDrafts';
 import type { Schemas } from '../../../types/api';
 import { AlreadyReportedSheet } from '../AlreadyReportedSheet';
@@ -24,7 +25,7 @@ export function ReportConflictSheet({
 }: Props): ReactNode {
   const navigation = useNavigation();
   const ticket = useOpenTicket(report.asset.id, true);
-  const addComment = useAddComment(ticketId);
+  const addComment = useTicketComment(ticketId);
 
   function sendComment(): void {
     addComment.mutate(formatComment(report), {
