@@ -3,11 +3,13 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { describeProgress } from './describeProgress';
-import { HoldNotice } from './HoldNotice';
 import { AssetIcon } from '../../components/AssetIcon';
 import { Card } from '../../components/Card';
 import { ItemHeading } from '../../components/ItemHeading';
+import { Row } from '../../components/layout/Row';
 import { Text } from '../../components/Text';
+import { BeyondRepairNotice } from '../../components/tickets/BeyondRepairNotice';
+import { HoldNotice } from '../../components/tickets/HoldNotice';
 import { TicketProgress } from '../../components/tickets/TicketProgress';
 import { TicketStatusBadge } from '../../components/tickets/TicketStatusBadge';
 import { useNow } from '../../hooks/useNow';
@@ -15,7 +17,7 @@ import { useCurrentUser } from '../../hooks/useSession';
 import type { Schemas } from '../../types/api';
 import { formatInstant } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
-import { isBeyondRepair } from '../../utils/ticketStatus';
+import { isOpenAndUrgent, isTicketOpen } from '../../utils/ticketStatus';
 
 export const ProgressCard = memo(function ProgressCard({
   ticket,
@@ -25,8 +27,8 @@ export const ProgressCard = memo(function ProgressCard({
   const navigation = useNavigation();
   const user = useCurrentUser();
   const now = useNow();
-  const isOpen = ticket.status !== 'closed' && ticket.status !== 'cancelled';
-  const isUrgent = isOpen && ticket.urgency === 'urgent';
+  const isOpen = isTicketOpen(ticket);
+  const isUrgent = isOpenAndUrgent(ticket);
 
   return (
     <Card
@@ -45,11 +47,7 @@ export const ProgressCard = memo(function ProgressCard({
       </Row>
       {isOpen && <TicketProgress status={ticket.status} />}
       <HoldNotice reason={ticket.holdReason} />
-      {isOpen && isBeyondRepair(ticket) && (
-        <Text variant="label" color="red">
-          Cannot be repaired. Do not use.
-        </Text>
-      )}
+      {isOpen && <BeyondRepairNotice ticket={ticket} />}
       <Text variant="caption">
         {joinDetails(
           isUrgent && 'Urgent',

@@ -10,7 +10,7 @@ export function describeProgress(
     case 'submitted':
       return 'Waiting for dispatch';
     case 'dispatched':
-      return `Sent to ${assignee}`;
+      return `Given to ${assignee}`;
     case 'accepted':
     case 'in_repair':
       return `With ${assignee}`;

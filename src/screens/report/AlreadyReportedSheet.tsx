@@ -5,13 +5,13 @@ import { Button } from '../../components/Button';
 import { Row } from '../../components/layout/Row';
 import { Sheet } from '../../components/sheets/Sheet';
 import { Text } from '../../components/Text';
+import { HoldNotice } from '../../components/tickets/HoldNotice';
 import { TicketProgress } from '../../components/tickets/TicketProgress';
 import { TicketStatusBadge } from '../../components/tickets/TicketStatusBadge';
 import { useNow } from '../../hooks/useNow';
 import type { Schemas } from '../../types/api';
 import type { AssetReference } from '../../types/assets';
 import { formatTimeAgo } from '../../utils/dates';
-import { HoldNotice } from '../progress/HoldNotice';
 
 interface Props extends PropsWithChildren {
   asset: AssetReference;

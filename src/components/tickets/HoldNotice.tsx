@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Notice } from '../../components/Notice';
+import { Notice } from '../Notice';
 
 /** Why a repair is paused. Renders nothing if `reason` is null. */
 export function HoldNotice({ reason }: { reason: string | null }): ReactNode {
