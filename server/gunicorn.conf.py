@@ -1,10 +1,12 @@
 """The production server. Override a value with GUNICORN_CMD_ARGS or a command-line flag."""
 
+import ctypes
 import os
+import platform
 import runpy
 from pathlib import Path
 
-wsgi_app = "wardfix:create_app()"
+wsgi_app = "wardfix.application:create_api_app()"
 bind = "127.0.0.1:8000"
 workers = int(os.environ.get("WEB_CONCURRENCY", "2"))
 # Do not enable preload_app: psycopg must be imported after gevent patches the worker, or its
@@ -22,3 +24,13 @@ def on_starting(_server: object) -> None:
     # Importing the module by name would import the whole application, like preload_app.
     module = runpy.run_path(str(Path(__file__).parent / "wardfix" / "environment.py"))
     module["validate_environment"](os.environ)
+
+
+def post_fork(_server: object, _worker: object) -> None:
+    """Return large freed blocks to the system.
+
+    glibc otherwise raises this threshold by itself, and a worker keeps a decoded photo's memory.
+    """
+    if platform.libc_ver()[0] == "glibc":
+        mmap_threshold_parameter = -3  # M_MMAP_THRESHOLD in mallopt(3)
+        ctypes.CDLL(None).mallopt(mmap_threshold_parameter, 1024 * 1024)

@@ -6,7 +6,6 @@ from pathlib import Path
 
 from flask import Flask
 from flask_jwt_extended import JWTManager
-from flask_migrate import Migrate
 from flask_smorest import Api
 from werkzeug.middleware.proxy_fix import ProxyFix
 
@@ -51,6 +50,16 @@ BLUEPRINTS = (
 
 
 def create_app(environment: Mapping[str, str] = os.environ) -> Flask:
+    # Imported here, because Alembic would add 10 MB to every gunicorn worker.
+    from flask_migrate import Migrate
+
+    app = create_api_app(environment)
+    Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY), render_as_batch=False)
+    return app
+
+
+def create_api_app(environment: Mapping[str, str] = os.environ) -> Flask:
+    """Create the application without support for migrations."""
     app = Flask(__name__, static_folder=None)
     app.config.from_mapping(load_config(environment))
     app.json.sort_keys = False  # type: ignore[attr-defined]
@@ -58,7 +67,6 @@ def create_app(environment: Mapping[str, str] = os.environ) -> Flask:
     app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
 
     db.init_app(app)
-    Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY), render_as_batch=False)
     JWTManager(app)
     configure_rate_limits(app)
     configure_task_queue(app)
