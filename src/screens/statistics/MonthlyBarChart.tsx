@@ -29,7 +29,6 @@ export const MonthlyBarChart = memo(function MonthlyBarChart({ months, width }: 
   // Half a column at the edge shows that the chart scrolls.
   const columnWidth = width / (isScrollable ? maxColumnCount + 0.5 : months.length);
   const barWidth = Math.min(columnWidth * BAR_WIDTH_FRACTION, MAX_BAR_WIDTH);
-  const barSpacing = columnWidth - barWidth;
 
   const bars = months.map(({ month, totalCost }, index): barDataItem => ({
     value: Number(totalCost),
@@ -50,14 +49,12 @@ export const MonthlyBarChart = memo(function MonthlyBarChart({ months, width }: 
       // A maximum of 0 would make every bar's height NaN.
       maxValue={Math.max(1, ...months.map(({ totalCost }) => Number(totalCost)))}
       minHeight={MIN_BAR_HEIGHT}
-      barWidth={barWidth}
+      // Each item fills its column, so that its labels can, and draws a narrower bar in the middle.
+      barWidth={columnWidth}
+      barStyle={{ width: barWidth, left: (columnWidth - barWidth) / 2 }}
       barBorderTopLeftRadius={BAR_RADIUS}
       barBorderTopRightRadius={BAR_RADIUS}
-      spacing={barSpacing}
-      initialSpacing={barSpacing / 2}
-      // The library adds `endSpacing` twice.
-      endSpacing={barSpacing / 4}
-      topLabelContainerStyle={{ width: columnWidth, left: -barSpacing / 2 }}
+      spacing={0}
       yAxisExtraHeight={typography.caption.lineHeight}
       xAxisTextNumberOfLines={isScrollable ? 2 : 1}
       yAxisLabelWidth={0}
