@@ -10,7 +10,8 @@ function renderStatistics(statistics = buildStatistics(), routes = {}) {
   return renderApp({
     user: ADMINISTRATOR,
     routes: { 'GET /stats': () => statistics, ...routes },
-    screenName: 'Statistics',
+    screenName: 'Tabs',
+    params: { screen: 'Statistics' },
   });
 }
 
@@ -81,7 +82,7 @@ test('a costliest asset that left the department is not a link', async () => {
 
   await renderStatistics(buildStatistics({ costliestAssets: [{ ...asset, isVisible: false }] }));
 
-  expect(await screen.findByText('Ventilator')).toBeOnTheScreen();
+  expect(await screen.findByText('EQ-00214 · 1 repair · Transferred')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Ventilator/ })).toBeNull();
 });
 
