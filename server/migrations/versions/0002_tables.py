@@ -370,6 +370,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_asset_requests")),
     )
     op.create_index(
+        "ix_asset_requests_pending",
+        "asset_requests",
+        ["at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_index(
         op.f("ix_asset_requests_requester_id_at_id"),
         "asset_requests",
         ["requester_id", "at", "id"],
@@ -560,6 +567,13 @@ def upgrade() -> None:
         ["assignee_id"],
         unique=False,
         postgresql_include=["status", "urgency"],
+        postgresql_where=sa.text("status NOT IN ('closed', 'cancelled')"),
+    )
+    op.create_index(
+        "ix_tickets_open_changed_at",
+        "tickets",
+        ["status_changed_at"],
+        unique=False,
         postgresql_where=sa.text("status NOT IN ('closed', 'cancelled')"),
     )
     op.create_index(

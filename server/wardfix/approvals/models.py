@@ -32,6 +32,9 @@ class ApprovalType(StrEnum):
     SCRAP = "scrap"
 
 
+PENDING_INDEX_PREDICATE = text("status = 'pending'")
+
+
 class AssetRequest(Base):
     """A transfer or scrap request. One table lets one index allow a single pending request."""
 
@@ -43,8 +46,9 @@ class AssetRequest(Base):
             "uq_asset_requests_pending_asset",
             "asset_id",
             unique=True,
-            postgresql_where=text("status = 'pending'"),
+            postgresql_where=PENDING_INDEX_PREDICATE,
         ),
+        Index("ix_asset_requests_pending", "at", "id", postgresql_where=PENDING_INDEX_PREDICATE),
         Index(None, "requester_id", "at", "id"),
     )
 

@@ -4,7 +4,7 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from typing import Any
 
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, any_, func, text
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, any_, false, func, text
 
 from wardfix.common.database import db
 
@@ -18,6 +18,11 @@ def build_lookup_filter(
     full, which reads most of it when the matches are rare or sort late.
     """
     return column == any_(func.array(values.correlate(None).scalar_subquery()))
+
+
+def mark_unselective(condition: ColumnElement[bool]) -> ColumnElement[bool]:
+    """The planner assumes that half of all rows pass a COALESCE, so it scans in sort order."""
+    return func.coalesce(condition, false())
 
 
 @contextmanager

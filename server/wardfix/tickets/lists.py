@@ -7,13 +7,14 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, or_, select
+from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, literal, or_, select
 
 from wardfix.accounts.models import User
 from wardfix.assets.models import Asset
 from wardfix.assets.search import build_asset_search_filter
 from wardfix.common.database import db
 from wardfix.common.pagination import Page, SortKey, fetch_page
+from wardfix.common.planner import mark_unselective
 from wardfix.settings.queries import get_day_start, get_next_day_start
 from wardfix.tickets.counts import count_required_actions
 from wardfix.tickets.models import IS_TICKET_OPEN, Ticket, TicketParticipant, TicketStatus, Urgency
@@ -113,11 +114,13 @@ def build_query_filters(query: TicketQuery) -> list[ColumnElement[bool]]:
 def build_ticket_search_filter(query: TicketQuery) -> ColumnElement[bool]:
     matches_asset = build_asset_search_filter(query.search_query)
     if query.view in HISTORY_VIEWS:
-        # The planner overestimates a rare combination of common words, and then scans every ticket.
+        # The planner misjudges how often words occur together, so the matches are counted first.
         statement = select(Asset.id).where(matches_asset).limit(MAX_SEARCH_ASSET_ID_COUNT + 1)
         asset_ids = db.session.scalars(statement).all()
         if len(asset_ids) <= MAX_SEARCH_ASSET_ID_COUNT:
-            matches_asset = Ticket.asset_id.in_(asset_ids)
+            matches_asset = Ticket.asset_id == any_(literal(asset_ids, ARRAY(Uuid)))
+        else:
+            matches_asset = mark_unselective(matches_asset)
     if number_match := TICKET_NUMBER_PATTERN.fullmatch(query.search_query):
         return or_(matches_asset, Ticket.ticket_number == int(number_match[1]))
     return matches_asset

@@ -116,6 +116,9 @@ class Ticket(Base):
             postgresql_where=OPEN_INDEX_PREDICATE,
         ),
         Index(
+            "ix_tickets_open_changed_at", "status_changed_at", postgresql_where=OPEN_INDEX_PREDICATE
+        ),
+        Index(
             "ix_tickets_open_priority",
             "status",
             text("(urgency <> 'urgent')"),
