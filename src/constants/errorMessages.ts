@@ -33,6 +33,8 @@ export const MESSAGES_BY_ERROR_CODE: Record<string, string> = {
   too_many_tickets: 'A workbook holds up to 100,000 tickets. Choose a shorter range.',
 
   photo_not_found: 'This photo has been removed.',
+  photo_limit_reached: 'No more photos can be added.',
+  invalid_image: 'The photo couldn’t be read. Remove it and take another.',
 
   request_not_found: 'This request doesn’t exist, or belongs to another department.',
 };

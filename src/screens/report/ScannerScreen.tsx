@@ -33,7 +33,7 @@ export function ScannerScreen(props: ScreenProps<'Scanner'>): ReactNode {
     <>
       {isFocused && <StatusBar style="light" />}
       <ScannerView
-        title="Scan asset label"
+        title={isTyping ? 'Type the code' : 'Scan asset label'}
         isActive={isFocused && !isTyping}
         isBusy={resolution.isResolving}
         onCodeScanned={resolution.handleScan}

@@ -32,6 +32,7 @@ export function CodeEntryPanel({ isBusy, onSubmit, onClose }: Props): ReactNode 
         control={control}
         name="code"
         label="Asset number, barcode or serial number"
+        placeholder="As printed on the label"
         rules={requireText('Type the code on the label.')}
         maxLength={MAX_NAME_LENGTH}
         autoFocus
