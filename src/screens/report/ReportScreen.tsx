@@ -54,7 +54,7 @@ export function ReportScreen({ navigation }: TabScreenProps<'Report'>): ReactNod
           icon: 'checkmark-done',
           tone: 'green',
           title: 'No open repairs',
-          message: 'A reported fault stays here until it is signed off.',
+          message: 'Report a fault, and follow it here.',
         }}
       />
     </TabScreen>
