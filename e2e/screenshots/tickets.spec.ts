@@ -58,8 +58,8 @@ test('an engineer’s ticket', async ({ openApp }) => {
   await captureScreen(page, 'tickets/form-hold');
   await getButton(page, 'Back').click();
 
-  await scrollToText(page, 'You started work.*');
   await goOffline(page);
+  await getText(page, /Last updated/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'tickets/detail-offline');
 });
 

@@ -9,6 +9,7 @@ import { useNow } from '../../hooks/useNow';
 import type { Schemas } from '../../types/api';
 import { formatDate, formatTimeAgo } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
+import { isBeyondRepair } from '../../utils/ticketStatus';
 
 interface Props {
   ticket: Schemas['TicketSummary'];
@@ -16,7 +17,10 @@ interface Props {
 
 export function TicketCardStatus({ ticket }: Props): ReactNode {
   // A group title gives the status of a waiting ticket, but not the outcome to sign off.
-  const hasStatusBadge = ticket.requiredAction === null || ticket.requiredAction === 'signoff';
+  // The outcome `beyond_repair` has its own notice on the card.
+  const hasStatusBadge =
+    ticket.requiredAction === null ||
+    (ticket.requiredAction === 'signoff' && !isBeyondRepair(ticket));
   return (
     <>
       {hasStatusBadge && <TicketStatusBadge ticket={ticket} />}

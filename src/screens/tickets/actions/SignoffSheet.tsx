@@ -12,7 +12,7 @@ export function SignoffSheet({ ticket, onClose }: ActionSheetProps): ReactNode {
   return (
     <ConfirmSheet
       title={`Sign off #${ticket.ticketNumber}?`}
-      message={`This closes the ticket. ${ticket.assetName} ${ticket.assetNo} ${consequence}.`}
+      message={`${ticket.assetName} ${ticket.assetNo} ${consequence}. This closes the ticket.`}
       confirm={{
         label: 'Sign off and close',
         isBusy: isPending,

@@ -77,7 +77,7 @@ function ReporterRow({ ticket }: Props): ReactNode {
       title={reporterName}
       subtitle={joinDetails(
         `Reported ${formatInstant(ticket.createdAt, now)}`,
-        contactExtension && `Ext. ${contactExtension}`,
+        contactExtension && `Ext.\u00a0${contactExtension}`,
       )}
       trailing={
         contactExtension !== null && (
