@@ -27,7 +27,7 @@ def seed_demo_hospital() -> None:
     seed_documents(Random(RANDOM_SEED))
     seed_tickets(Random(RANDOM_SEED))
     seed_fault_photos()
-    seed_asset_requests()
+    seed_asset_requests(Random(RANDOM_SEED))
     seed_maintenance(Random(RANDOM_SEED))
     db.session.commit()
     print("Seeded the demo hospital.")

@@ -1,13 +1,18 @@
 """The demo hospital's transfer and scrap requests, made by the server's own operations."""
 
+from collections.abc import Callable
 from datetime import datetime, timedelta
 from decimal import Decimal
+from random import Random
 from typing import Any, NamedTuple
 
 import time_machine
+from PIL import Image
 from sqlalchemy import delete, exists, func, select
 
 from demo_hospital.assets import WALKTHROUGH_BARCODE
+from demo_hospital.documents import add_photo
+from demo_hospital.documents_drawing import draw_rusted_frame_photo
 from demo_hospital.people import get_department, get_user
 from wardfix.accounts.models import User
 from wardfix.approvals.models import AssetRequestAction, AssetRequestType
@@ -16,6 +21,7 @@ from wardfix.assets.history import change_asset_status
 from wardfix.assets.models import Asset, AssetEvent, AssetStatus
 from wardfix.common.clock import get_current_time
 from wardfix.common.database import db
+from wardfix.media.models import OwnerType
 from wardfix.notifications.models import OutboxMail
 from wardfix.tickets.actions import ActionRequest, apply_ticket_action
 from wardfix.tickets.models import FaultCategory, RepairOutcome, Ticket, Urgency
@@ -37,13 +43,18 @@ class DemoRequest(NamedTuple):
     # None for a scrap request.
     target_name: str | None = None
     resolution: Resolution | None = None
+    draw_photo: Callable[[Random], Image.Image] | None = None
 
 
 RESOLUTION_DELAY = timedelta(hours=3, minutes=20)
 
 DEMO_REQUESTS = (
     DemoRequest(
-        "f.rahman", "Electric bed", timedelta(hours=5), "Extra bay opens on Monday.", "Emergency"
+        "f.rahman",
+        "Electric bed",
+        timedelta(hours=5),
+        "Extra bay opens on Monday.",
+        "Emergency",
     ),
     DemoRequest(
         "g.okafor",
@@ -74,13 +85,18 @@ DEMO_REQUESTS = (
         timedelta(days=8),
         "To cover the resuscitation room over the winter.",
         "Emergency",
-        Resolution("s.ortiz", AssetRequestAction.WITHDRAW, "We are full again and need it here."),
+        Resolution(
+            "s.ortiz",
+            AssetRequestAction.WITHDRAW,
+            "We are full again and need it here.",
+        ),
     ),
     DemoRequest(
         "g.okafor",
         "Electric bed",
         timedelta(hours=8),
         "The frame has rusted through at the head end and can no longer be cleaned properly.",
+        draw_photo=draw_rusted_frame_photo,
     ),
     DemoRequest(
         "j.weber",
@@ -115,14 +131,14 @@ BEYOND_REPAIR_RECORD = {
 }
 
 
-def seed_asset_requests() -> None:
+def seed_asset_requests(random: Random) -> None:
     seed_asset_beyond_repair()
     for demo_request in DEMO_REQUESTS:
-        seed_request(demo_request)
+        seed_request(random, demo_request)
     db.session.execute(delete(OutboxMail))
 
 
-def seed_request(demo_request: DemoRequest) -> None:
+def seed_request(random: Random, demo_request: DemoRequest) -> None:
     requester = get_user(demo_request.account_name)
     requested_at = get_current_time() - demo_request.age
     asset = find_unchanged_asset(requester, demo_request.device_name, requested_at)
@@ -138,6 +154,14 @@ def seed_request(demo_request: DemoRequest) -> None:
             reason=demo_request.reason,
             to_dept_id=to_dept_id,
         )
+        if demo_request.draw_photo:
+            add_photo(
+                demo_request.draw_photo(random),
+                owner_type=OwnerType.SCRAP,
+                scrap_request_id=request.id,
+                uploaded_by=requester.id,
+                at=requested_at,
+            )
         if demo_request.resolution:
             account_name, action, note = demo_request.resolution
             clock.shift(RESOLUTION_DELAY)
@@ -174,5 +198,9 @@ def find_unchanged_asset(owner: User, device_name: str, start_time: datetime) ->
         Asset.status.in_([AssetStatus.IN_USE, AssetStatus.IDLE]),
         ~exists().where(AssetEvent.asset_id == Asset.id, AssetEvent.at >= start_time),
     )
-    ordering = (Asset.warranty_end > start_time.date(), ticket_count.desc(), Asset.asset_no)
+    ordering = (
+        Asset.warranty_end > start_time.date(),
+        ticket_count.desc(),
+        Asset.asset_no,
+    )
     return db.session.scalars(statement.order_by(*ordering).limit(1)).one()

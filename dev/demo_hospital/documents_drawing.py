@@ -1,4 +1,4 @@
-"""Draws the demo's images: scanned forms, and photos of a device that shows an alarm."""
+"""Draws the demo's images: scanned forms, a device that shows an alarm, and a rusted frame."""
 
 import math
 from collections.abc import Mapping
@@ -16,6 +16,7 @@ PEN_COLOR, STAMP_COLOR = "#24409a", "#b8433c"
 PHOTO_SIZE = (1280, 960)
 SCREEN_BOX = (230, 190, 890, 680)
 WAVEFORM_COLORS = ("#5fe08b", "#f3d35b", "#62c8f2")
+RUST_COLORS = ("#b8743a", "#9a5226", "#7a3b1c", "#5c2c17")
 
 get_font = cache(ImageFont.load_default)
 
@@ -117,6 +118,29 @@ def draw_alarm_screen(draw: ImageDraw.ImageDraw, alarm_text: str) -> None:
         ]
         draw.line((left + 36, baseline + 22, right - 36, baseline + 22), "#26303a", 2)
         draw.line(points, color, 4)
+
+
+def draw_rusted_frame_photo(random: Random) -> Image.Image:
+    image = ImageOps.colorize(Image.linear_gradient("L").resize(PHOTO_SIZE), "#b9c8c9", "#6f8085")
+    draw = ImageDraw.Draw(image)
+    draw.rounded_rectangle((450, 250, 1400, 480), 70, "#3f6f9f", "#345c85", 6)
+    draw.rounded_rectangle((480, 140, 900, 260), 60, "#f4f5f3", "#d5d9d9", 4)
+    for tube_box in [(380, 480, 1400, 600), (310, 60, 440, 790)]:
+        draw.rounded_rectangle(tube_box, 34, "#e6e5dc", "#b9bab2", 6)
+    draw.ellipse((300, 770, 450, 920), "#9aa1a6", "#2f3439", 34)
+    for _ in range(900):
+        along, across = abs(random.gauss(0, 130)), random.triangular(-52, 52)
+        on_rail = (400 + along * 1.4, 540 + across)
+        on_post = (375 + across, 540 + random.choice([-1, 0.5]) * along)
+        center = random.choice([on_rail, on_post])
+        draw.circle(
+            center,
+            random.uniform(2, max(4, 20 - along / 16)),
+            random.choice(RUST_COLORS),
+        )
+    crack = [(462, 484), (444, 516), (470, 540), (448, 568), (466, 598)]
+    draw.line(crack, "#1d120c", 16, "curve")
+    return tilt_photo(image.filter(ImageFilter.BoxBlur(1)), 3, (40, 40, 1240, 920))
 
 
 def tilt_photo(
