@@ -1,4 +1,4 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 
 import { createTestAdapters } from './adapters';
 import { buildActionSummary, buildPage, NURSE } from './builders';
@@ -32,6 +32,7 @@ export async function renderApp({
 
   render(<App adapters={adapters} />);
   await screen.findAllByRole('heading');
+  await waitFor(() => expect(navigationRef.isReady()).toBe(true));
   if (screenName) await act(async () => navigationRef.navigate(screenName, params));
   return { server, adapters };
 }
