@@ -56,16 +56,6 @@ export function parseAssetFields(values: AssetFormValues): AssetFields {
   };
 }
 
-/** The entries of `fields` whose values differ from those of `original`. */
-export function pickChangedFields(
-  fields: AssetFields,
-  original: AssetFields,
-): Partial<AssetFields> {
-  return Object.fromEntries(
-    Object.entries(fields).filter(([name, value]) => value !== original[name as keyof AssetFields]),
-  );
-}
-
 /** The fields in which `changes` would overwrite a value that was saved after `original`. */
 export function listConflictingFields(
   changes: Partial<AssetFields>,

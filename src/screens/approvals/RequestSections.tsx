@@ -11,10 +11,10 @@ import { DetailRow } from '../../components/DetailRow';
 import { IconTile } from '../../components/IconTile';
 import { ItemHeading } from '../../components/ItemHeading';
 import { ListRow } from '../../components/ListRow';
-import { Notice } from '../../components/Notice';
 import { PhotoGrid } from '../../components/photos/PhotoGrid';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
+import { MissingRoleNotice } from '../../components/tickets/MissingRoleNotice';
 import { ASSET_REQUEST_STATUSES } from '../../constants/assetRequests';
 import { ASSET_STATUSES } from '../../constants/assets';
 import { useNow } from '../../hooks/useNow';
@@ -56,17 +56,17 @@ export function RequestSummaryCard({ request }: Props): ReactNode {
   );
 }
 
-/** Who ended the request, when and why. Renders nothing while it is pending. */
+/** How the request ended, when and why. Renders nothing while it is pending. */
 export function DecisionCard({ request }: Props): ReactNode {
   const now = useNow();
-  const { status, decidedAt, decisionNote } = request;
+  const { status, approverName, decidedAt, decisionNote } = request;
   if (status === 'pending') return null;
   const { label, tone } = ASSET_REQUEST_STATUSES[status];
   return (
     <Card>
       <ItemHeading
         leading={<IconTile icon={DECISION_ICONS[status]} tone={tone} isRound />}
-        title={`${label} by ${request.approverName ?? request.requesterName}`}
+        title={approverName ? `${label} by ${approverName}` : label}
         subtitle={decidedAt && formatInstant(decidedAt, now)}
       />
       {decisionNote !== null && <Text>{decisionNote}</Text>}
@@ -75,11 +75,7 @@ export function DecisionCard({ request }: Props): ReactNode {
 }
 
 export function ApproverSection({ request: { approvers } }: Props): ReactNode {
-  if (approvers.length === 0) {
-    return (
-      <Notice message="Nobody can approve this yet. A repair administrator needs to give another person the Approver role." />
-    );
-  }
+  if (approvers.length === 0) return <MissingRoleNotice missingRole="approver" />;
   return (
     <>
       <SectionHeader title="Who can decide" />

@@ -9,6 +9,7 @@ import { DetailBody } from '../../components/layout/DetailBody';
 import { StackScreen } from '../../components/layout/Screen';
 import { Notice } from '../../components/Notice';
 import { QueryBoundary } from '../../components/states/QueryBoundary';
+import { BeyondRepairNotice } from '../../components/tickets/BeyondRepairNotice';
 import { useAsset } from '../../hooks/queries/assets';
 import type { ScreenProps } from '../../navigation/routes';
 import { isAccessError } from '../../services/apiError';
@@ -25,8 +26,9 @@ export function AssetDetailScreen({ route }: ScreenProps<'AssetDetail'>): ReactN
         {(asset) => (
           <DetailBody query={query} footer={<ReportBar asset={asset} />}>
             {asset.status === 'out_of_service' && (
-              <Notice tone="red" message="Cannot be repaired. Do not use." />
+              <Notice tone="red" icon="ban" message="Cannot be repaired. Do not use." />
             )}
+            {asset.openTicket && <BeyondRepairNotice ticket={asset.openTicket} />}
             <AssetSummaryCard asset={asset} />
             {asset.openTicket && <OpenTicketCard ticket={asset.openTicket} />}
             {asset.pendingRequest && <PendingRequestCard request={asset.pendingRequest} />}

@@ -20,8 +20,8 @@ import {
   buildAssetFormValues,
   listConflictingFields,
   parseAssetFields,
-  pickChangedFields,
 } from '../../utils/assetForm';
+import { getChangedValues } from '../../utils/changes';
 
 type Asset = Schemas['AssetDetail'];
 
@@ -50,7 +50,7 @@ function EditAssetForm({ asset, refetchAsset }: Props): ReactNode {
   const submission = useFormSubmit(form, saveChanges, REFUSED_FIELD_MESSAGES);
 
   async function saveChanges(values: AssetFormValues): Promise<void> {
-    const changes = pickChangedFields(parseAssetFields(values), original);
+    const changes = getChangedValues(parseAssetFields(values), original);
     try {
       await updateAsset.mutateAsync({ ...changes, version: original.version });
     } catch (error) {
