@@ -7,12 +7,11 @@ import {
   DocumentSummary,
   DocumentTypeFields,
 } from './DocumentFields';
+import { DocumentUploadBar } from './DocumentUploadBar';
 import { DiscardGuard } from '../../components/forms/DiscardGuard';
-import { SubmitBar } from '../../components/forms/SubmitBar';
 import { StackScreen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { PhotoField } from '../../components/photos/PhotoField';
-import { UploadFailureBar } from '../../components/photos/UploadFailureBar';
 import { MAX_DOCUMENT_IMAGE_COUNT } from '../../constants/documents';
 import { usePhotoUploads } from '../../hooks/queries/media';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
@@ -36,8 +35,7 @@ export function DocumentUploadScreen({
   });
   const { control, setValue } = form;
   const photos = useWatch({ control, name: 'photos' });
-  const uploadedPhotos = photos.filter(({ id }) => uploads.statusById[id] === 'uploaded');
-  const failedPhotos = photos.filter(({ id }) => uploads.statusById[id] === 'failed');
+  const hasUploadedPhoto = Object.values(uploads.statusById).includes('uploaded');
 
   // The asset picker returns its choice as a route parameter.
   useEffect(() => {
@@ -57,45 +55,26 @@ export function DocumentUploadScreen({
   });
 
   function skipFailedPhotos(): void {
-    setValue(
-      'photos',
-      photos.filter((photo) => !failedPhotos.includes(photo)),
-    );
+    const remainingPhotos = photos.filter(({ id }) => uploads.statusById[id] !== 'failed');
+    setValue('photos', remainingPhotos);
     void submit();
   }
 
-  const currentPhotoNumber = Math.min(
-    uploadedPhotos.length + failedPhotos.length + 1,
-    photos.length,
+  const footer = (
+    <DocumentUploadBar
+      photos={photos}
+      uploads={uploads}
+      isSubmitting={isSubmitting}
+      onSubmit={submit}
+      onSkipFailed={skipFailedPhotos}
+    />
   );
-  const hasFailures = failedPhotos.length > 0 && !isSubmitting;
-  const footer =
-    hasFailures && uploadedPhotos.length > 0 ? (
-      <UploadFailureBar
-        savedMessage={`${uploadedPhotos.length} of ${photos.length} uploaded.`}
-        failedCount={failedPhotos.length}
-        error={uploads.error}
-        onRetry={submit}
-        onContinue={skipFailedPhotos}
-      />
-    ) : (
-      <SubmitBar
-        primary={{
-          label: uploads.isUploading
-            ? `Uploading ${currentPhotoNumber} of ${photos.length}`
-            : 'Upload',
-          onPress: submit,
-          isBusy: isSubmitting,
-        }}
-        error={hasFailures ? uploads.error : null}
-      />
-    );
 
   return (
     <StackScreen title="Upload document">
       <ScrollBody footer={footer}>
         {/* The images of one document must all get the same asset, type and number. */}
-        {uploadedPhotos.length > 0 || uploads.isUploading ? (
+        {hasUploadedPhoto || uploads.isUploading ? (
           <DocumentSummary values={form.getValues()} />
         ) : (
           <>
