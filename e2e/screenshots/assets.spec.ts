@@ -1,0 +1,94 @@
+import { ADMINISTRATOR, NURSE } from '../support/accounts';
+import { getButton, getField, getText, openTab } from '../support/app';
+import { getPump, openAsset, searchAssets, selectMenuItem } from '../support/assets';
+import { captureScreen } from '../support/capture';
+import { expect, test } from '../support/fixtures';
+import { captureListStates } from '../support/listStates';
+import { failRequests, goOffline, holdRequests } from '../support/network';
+
+const ASSET_PATH = /^\/assets\/[^/]+$/;
+
+test('assets and the new asset form', async ({ openApp }) => {
+  const page = await openApp(ADMINISTRATOR);
+  await captureListStates(page, { name: 'assets/list', path: '/assets', rowName: /EQ-/ }, () =>
+    openTab(page, 'Assets'),
+  );
+  await getButton(page, 'More actions').click();
+  await captureScreen(page, 'assets/list-menu');
+  await getButton(page, 'Close').click();
+  await searchAssets(page, 'Lithotripter');
+  await expect(getText(page, 'No matching assets')).toBeVisible();
+  await captureScreen(page, 'assets/list-no-matches');
+
+  await getButton(page, 'Add asset').click();
+  await captureScreen(page, 'assets/form');
+  await getButton(page, 'Add asset').click();
+  await captureScreen(page, 'assets/form-invalid');
+});
+
+test('asset detail in each status', async ({ openApp, connectApi }) => {
+  const api = await connectApi(ADMINISTRATOR);
+  const page = await openApp(ADMINISTRATOR);
+  for (const status of ['under_repair', 'out_of_service', 'scrapped']) {
+    const { items } = await api.get(`/assets?status=${status}`);
+    await openAsset(page, items[0].assetNo);
+    await captureScreen(page, `assets/detail-${status.replaceAll('_', '-')}`);
+    await getButton(page, 'Back').click();
+  }
+
+  await openAsset(page);
+  await captureScreen(page, 'assets/detail');
+  await getText(page, 'Show all changes').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'assets/detail-histories');
+  await page.getByRole('tab', { name: /Documents/ }).click();
+  await getButton(page, 'Contract 1 of 1').evaluate((button) =>
+    button.scrollIntoView({ block: 'center' }),
+  );
+  await captureScreen(page, 'assets/detail-documents');
+  await getButton(page, 'More actions').click();
+  await captureScreen(page, 'assets/detail-menu');
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Show all changes').click();
+  await expect(getText(page, 'Added to the inventory')).toBeVisible();
+  await captureScreen(page, 'assets/history');
+});
+
+test('asset detail when loading, gone and offline', async ({ openApp }) => {
+  const page = await openApp(NURSE);
+  await openTab(page, 'Assets');
+  const stopFailing = await failRequests(page, ASSET_PATH, 404, 'asset_not_found');
+  const releaseRequests = await holdRequests(page, ASSET_PATH);
+  await getButton(page, /EQ-/).first().click();
+  await captureScreen(page, 'assets/detail-loading');
+  await releaseRequests();
+  await expect(getButton(page, 'Go back')).toBeVisible();
+  await captureScreen(page, 'assets/detail-gone');
+  await stopFailing();
+  await getButton(page, 'Go back').click();
+
+  await openAsset(page);
+  await goOffline(page);
+  await captureScreen(page, 'assets/detail-offline');
+});
+
+test('an edit conflict and extreme values', async ({ openApp, connectApi }) => {
+  const api = await connectApi('y.demir');
+  const page = await openApp(ADMINISTRATOR);
+  await openAsset(page);
+  await selectMenuItem(page, 'Edit');
+  await getField(page, 'Name').fill(
+    'Magnetic resonance conditional volumetric infusion workstation',
+  );
+  await getField(page, 'Location').fill('Electrophysiology laboratory, preparation room 2');
+  await getText(page, 'High risk').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'assets/form-edit');
+
+  const { id, version } = await getPump(api);
+  await api.patch(`/assets/${id}`, { version, location: 'Cath lab', price: '128400000.00' });
+  await getButton(page, 'Save changes').click();
+  await expect(getButton(page, 'Save my changes')).toBeVisible();
+  await captureScreen(page, 'assets/form-conflict');
+  await getButton(page, 'Save my changes').click();
+  await expect(getButton(page, 'Report a repair')).toBeVisible();
+  await captureScreen(page, 'assets/detail-extremes');
+});

@@ -1,0 +1,39 @@
+import { ADMINISTRATOR } from '../support/accounts';
+import { getButton, getText, takePhoto } from '../support/app';
+import { openShortcut, PUMP_ASSET_NO } from '../support/assets';
+import { captureScreen } from '../support/capture';
+import { expect, test } from '../support/fixtures';
+import { captureListStates } from '../support/listStates';
+import { failRequests, goOffline, holdRequests } from '../support/network';
+
+test('contracts and document upload', async ({ openApp }) => {
+  const page = await openApp(ADMINISTRATOR);
+  const list = { name: 'documents/contracts', path: '/contracts', rowName: /SC-/ };
+  await captureListStates(page, list, () => openShortcut(page, 'Contracts'));
+  await getButton(page, 'SC-0412 1 of 3').click();
+  await captureScreen(page, 'documents/viewer');
+  await getButton(page, 'Remove').click();
+  await captureScreen(page, 'documents/removal');
+  await getButton(page, 'Cancel').click();
+
+  await getButton(page, 'Add attachment: SC-0412').click();
+  await getButton(page, 'Upload').click();
+  await captureScreen(page, 'documents/upload-invalid');
+  await getButton(page, 'Asset: Choose').click();
+  await expect(getText(page, 'In use').first()).toBeVisible();
+  await captureScreen(page, 'documents/asset-picker');
+  await getButton(page, new RegExp(PUMP_ASSET_NO)).click();
+  await takePhoto(page);
+  await takePhoto(page);
+  await captureScreen(page, 'documents/upload');
+
+  await failRequests(page, '/media');
+  const releaseRequests = await holdRequests(page, '/media');
+  await getButton(page, 'Upload').click();
+  await captureScreen(page, 'documents/upload-submitting');
+  await releaseRequests();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'documents/upload-failed');
+  await goOffline(page);
+  await captureScreen(page, 'documents/upload-offline');
+});

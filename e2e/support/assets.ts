@@ -1,0 +1,33 @@
+import { expect, type Page } from '@playwright/test';
+
+import type { ApiClient } from './api';
+import { getButton, openTab } from './app';
+
+/** Cardiology's infusion pump: in use, with documents, and with no open ticket or request. */
+export const PUMP_ASSET_NO = 'EQ-00872';
+
+export function getPump(api: ApiClient) {
+  return api.get(`/assets/by-code/${PUMP_ASSET_NO}`);
+}
+
+export async function searchAssets(page: Page, text: string) {
+  await openTab(page, 'Assets');
+  await page.getByRole('searchbox').fill(text);
+}
+
+export async function openAsset(page: Page, assetNo = PUMP_ASSET_NO) {
+  await searchAssets(page, assetNo);
+  await expect(getButton(page, /EQ-\d+/)).toHaveCount(1);
+  await getButton(page, new RegExp(assetNo)).click();
+  await expect(page.getByRole('heading', { name: assetNo })).toBeVisible();
+}
+
+export async function selectMenuItem(page: Page, label: string) {
+  await getButton(page, 'More actions').click();
+  await getButton(page, label).click();
+}
+
+export async function openShortcut(page: Page, label: string) {
+  await openTab(page, 'Me');
+  await getButton(page, label).click();
+}
