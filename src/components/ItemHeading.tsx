@@ -12,6 +12,7 @@ export interface ItemHeadingProps {
   /** A `Badge`, value or control. */
   trailing?: ReactNode;
   titleVariant?: TextVariant;
+  maxTitleLineCount?: number;
 }
 
 /** The first line of most cards: a picture, a name with its details, and a status. */
@@ -21,12 +22,15 @@ export function ItemHeading({
   leading,
   trailing,
   titleVariant = 'heading',
+  maxTitleLineCount,
 }: ItemHeadingProps): ReactNode {
   return (
     <View style={styles.row}>
       {leading}
       <View style={styles.text}>
-        <Text variant={titleVariant}>{title}</Text>
+        <Text variant={titleVariant} numberOfLines={maxTitleLineCount}>
+          {title}
+        </Text>
         {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
       </View>
       {trailing}

@@ -12,7 +12,7 @@ import type { Schemas } from '../types/api';
 
 type AmountFormatter = (amount: string) => string;
 
-/** One line for each changed field, such as "Status: In use → Idle", or one for a document. */
+/** One line for each changed field, such as "Location: Bay 1 → Bay 2", or one for a document. */
 export function describeAssetChanges(
   { type, changes }: Pick<Schemas['AssetEvent'], 'type' | 'changes'>,
   formatAmount: AmountFormatter,
@@ -28,7 +28,8 @@ export function describeAssetChanges(
     const values = [oldValue, newValue].map((value) =>
       formatFieldValue(field, value, formatAmount),
     );
-    return `${label}: ${values.join(' → ')}`;
+    const transition = values.join(' → ');
+    return type === 'status_changed' ? transition : `${label}: ${transition}`;
   });
 }
 

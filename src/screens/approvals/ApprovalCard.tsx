@@ -89,7 +89,7 @@ function DecisionContext({ approval }: Props): ReactNode {
   const priceFraction = totalCost === null ? null : getPriceFraction(totalCost, approval.price);
 
   const requestLine = joinDetails(
-    priceFraction !== null && `${formatPercent(priceFraction)} of purchase price`,
+    priceFraction !== null && `${formatPercent(priceFraction)} of price`,
     approval.requesterName,
     formatTimeAgo(approval.at, now),
   );

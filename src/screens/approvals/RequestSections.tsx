@@ -3,9 +3,7 @@ import moment from 'moment';
 import type { ReactNode } from 'react';
 
 import { TransferDirection } from './TransferDirection';
-import { AssetIcon } from '../../components/AssetIcon';
 import { Avatar } from '../../components/Avatar';
-import { Badge } from '../../components/Badge';
 import { Card, Divider, RowGroup } from '../../components/Card';
 import { DetailRow } from '../../components/DetailRow';
 import { IconTile } from '../../components/IconTile';
@@ -21,6 +19,7 @@ import { useNow } from '../../hooks/useNow';
 import type { Schemas } from '../../types/api';
 import { formatInstant } from '../../utils/dates';
 import { formatCount, joinDetails } from '../../utils/text';
+import { AssetHeading } from '../shared/AssetHeading';
 import { PurchaseRows } from '../shared/PurchaseRows';
 import { RepairTotals } from '../shared/RepairTotals';
 
@@ -38,12 +37,11 @@ export function RequestSummaryCard({ request }: Props): ReactNode {
   const now = useNow();
   return (
     <Card>
-      <ItemHeading
-        leading={<AssetIcon category={request.assetCategory} />}
-        title={request.assetName}
-        titleVariant="title"
+      <AssetHeading
+        name={request.assetName}
+        category={request.assetCategory}
         subtitle={joinDetails(request.assetNo, request.type === 'scrap' && request.fromDeptName)}
-        trailing={<Badge {...ASSET_REQUEST_STATUSES[request.status]} />}
+        badge={ASSET_REQUEST_STATUSES[request.status]}
       />
       <Divider />
       <TransferDirection request={request} />

@@ -1,26 +1,23 @@
 import type { ReactNode } from 'react';
 
-import { AssetIcon } from '../../components/AssetIcon';
-import { Badge } from '../../components/Badge';
 import { Card, Divider } from '../../components/Card';
 import { DetailRow } from '../../components/DetailRow';
-import { ItemHeading } from '../../components/ItemHeading';
 import { ASSET_STATUSES } from '../../constants/assets';
 import type { Schemas } from '../../types/api';
 import { formatDate } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
+import { AssetHeading } from '../shared/AssetHeading';
 import { PurchaseRows } from '../shared/PurchaseRows';
 
 export function AssetSummaryCard({ asset }: { asset: Schemas['AssetDetail'] }): ReactNode {
   const [nextTask] = asset.openMaintenanceTasks;
   return (
     <Card>
-      <ItemHeading
-        leading={<AssetIcon category={asset.assetCategory} />}
-        title={asset.name}
-        titleVariant="title"
+      <AssetHeading
+        name={asset.name}
+        category={asset.assetCategory}
         subtitle={joinDetails(asset.manufacturer, asset.model, asset.isHighRisk && 'High risk')}
-        trailing={<Badge {...ASSET_STATUSES[asset.status]} />}
+        badge={ASSET_STATUSES[asset.status]}
       />
       <Divider />
       <DetailRow label="Department" value={joinDetails(asset.departmentName, asset.location)} />

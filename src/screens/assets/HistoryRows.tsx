@@ -34,6 +34,8 @@ export const RepairRow = memo(function RepairRow({
   return (
     <ListRow
       title={repair.workDone}
+      // Without a ticket to open, this row is the only place to read the text.
+      maxTitleLineCount={ticketId ? 2 : undefined}
       titleVariant="bodyStrong"
       subtitle={joinDetails(
         formatDate(repair.closedAt),

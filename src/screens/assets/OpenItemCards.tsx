@@ -6,6 +6,7 @@ import { Card } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { ItemHeading } from '../../components/ItemHeading';
 import { Text } from '../../components/Text';
+import { HoldNotice } from '../../components/tickets/HoldNotice';
 import { TicketProgress } from '../../components/tickets/TicketProgress';
 import { TicketStatusBadge } from '../../components/tickets/TicketStatusBadge';
 import {
@@ -37,11 +38,7 @@ export function OpenTicketCard({ ticket }: { ticket: Schemas['AssetOpenTicket'] 
         trailing={<TicketStatusBadge ticket={ticket} />}
       />
       <Text numberOfLines={3}>{ticket.description}</Text>
-      {ticket.holdReason !== null && (
-        <Text variant="notice" color="amber">
-          On hold: {ticket.holdReason}
-        </Text>
-      )}
+      <HoldNotice reason={ticket.holdReason} />
       <TicketProgress status={ticket.status} />
     </Card>
   );
