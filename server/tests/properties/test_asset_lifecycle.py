@@ -141,6 +141,12 @@ class AssetLifecycle(RuleBasedStateMachine):
             user_name, action = data.draw(st.sampled_from(choices))
             self.send_ticket_action(user_name, ticket, action, repair)
 
+    @rule(step_count=st.integers(2, 4), repair=REPAIRS, data=st.data())
+    def interrupt_repair(self, step_count, repair, data):
+        self.advance_repair(step_count, repair)
+        if self.ticket_paths:
+            self.apply_available_ticket_action(repair, data)
+
     @precondition(lambda self: self.ticket_paths)
     @rule(user_name=USER_NAMES, action=st.sampled_from(Action), repair=REPAIRS)
     def attempt_ticket_action(self, user_name, action, repair):
@@ -164,6 +170,12 @@ class AssetLifecycle(RuleBasedStateMachine):
     def attempt_request_action(self, user_names, action):
         for user_name in user_names:
             self.send_action(user_name, self.request_paths[-1], action)
+
+    @rule(request_type=st.sampled_from(REQUEST_TYPES))
+    def create_and_approve_request(self, request_type):
+        self.create_request("admin", request_type)
+        if self.request_paths:
+            self.attempt_request_action(["ward_head", "other_ward_head"], "approve")
 
     @rule(user_name=USER_NAMES, status=st.sampled_from(["idle", "in_use"]))
     def set_asset_status(self, user_name, status):
