@@ -4,6 +4,13 @@ import { Platform, Text } from 'react-native';
 
 import { DateInput } from '../../src/services/native/DateInput';
 
+// On Android the library requires its native dialog modules when it loads.
+jest.mock('react-native/Libraries/TurboModule/TurboModuleRegistry', () => {
+  const registry = jest.requireActual('react-native/Libraries/TurboModule/TurboModuleRegistry');
+  const getEnforcing = (name) => (/^RNC.*Picker$/.test(name) ? {} : registry.getEnforcing(name));
+  return { ...registry, getEnforcing };
+});
+
 /** Picks `date` in the platform's own control. Resolves to the values that `onChange` received. */
 async function pickDate(date, props = {}) {
   const values = [];
