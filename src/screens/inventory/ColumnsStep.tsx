@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
 import { FileCard } from './FileCard';
-import { FIELD_LABELS } from './importMessages';
 import { buildDryRun, type StepProps } from './importSteps';
 import { UploadBar } from './UploadBar';
 import { Badge } from '../../components/Badge';
@@ -11,6 +10,7 @@ import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { SectionHeader } from '../../components/SectionHeader';
 import { OptionSheet } from '../../components/sheets/OptionSheet';
+import { ASSET_FIELD_LABELS } from '../../constants/assets';
 import type { ImportField } from '../../hooks/queries/assetImports';
 import type { Schemas } from '../../types/api';
 import { listOptions } from '../../utils/options';
@@ -20,7 +20,7 @@ type Column = Schemas['ImportColumn'];
 
 const REQUIRED_FIELDS: ImportField[] = ['assetNo', 'name', 'department'];
 const IGNORED_LABEL = 'Not used';
-const FIELD_OPTIONS = [{ value: null, label: IGNORED_LABEL }, ...listOptions(FIELD_LABELS)];
+const FIELD_OPTIONS = [{ value: null, label: IGNORED_LABEL }, ...listOptions(ASSET_FIELD_LABELS)];
 
 export function ColumnsStep({ draft, job }: StepProps): ReactNode {
   const [columns, setColumns] = useState(job.columns);
@@ -28,7 +28,7 @@ export function ColumnsStep({ draft, job }: StepProps): ReactNode {
   const columnMapping = Object.fromEntries(columns.map(({ name, field }) => [name, field]));
   const missingLabels = REQUIRED_FIELDS.filter(
     (field) => !columns.some((column) => column.field === field),
-  ).map((field) => FIELD_LABELS[field]);
+  ).map((field) => ASSET_FIELD_LABELS[field]);
 
   return (
     <ScrollBody
@@ -55,7 +55,7 @@ export function ColumnsStep({ draft, job }: StepProps): ReactNode {
             subtitle={joinDetails(...column.sampleValues) || 'Empty'}
             trailing={
               column.field ? (
-                <Badge label={FIELD_LABELS[column.field]} tone="blue" />
+                <Badge label={ASSET_FIELD_LABELS[column.field]} tone="blue" />
               ) : (
                 <Badge label={IGNORED_LABEL} tone="grey" />
               )

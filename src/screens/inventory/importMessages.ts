@@ -1,27 +1,10 @@
-// Users' words for an import's fields and error codes. The types require an entry for every code.
+// Users' words for an import's error codes. The types require an entry for every code.
 import { MAX_IMPORT_BYTES, MAX_NAME_LENGTH } from '../../constants/limits';
-import type { ImportField, ImportJob } from '../../hooks/queries/assetImports';
+import type { ImportJob } from '../../hooks/queries/assetImports';
 import type { PickedFile } from '../../types/adapters';
 import type { Schemas } from '../../types/api';
 
 type RowError = Schemas['ImportRowError'];
-
-export const FIELD_LABELS: Record<ImportField, string> = {
-  assetNo: 'Asset number',
-  name: 'Name',
-  department: 'Department',
-  status: 'Status',
-  assetCategory: 'Category',
-  manufacturer: 'Manufacturer',
-  model: 'Model',
-  serialNo: 'Serial number',
-  barcode: 'Barcode',
-  location: 'Location',
-  purchaseDate: 'Purchase date',
-  price: 'Price',
-  warrantyEnd: 'Warranty end',
-  isHighRisk: 'High risk',
-};
 
 const JOB_ERROR_MESSAGES: Record<NonNullable<ImportJob['errorCode']>, string> = {
   file_too_large: 'This file is larger than 20 MB. Split it and import each part.',
