@@ -33,11 +33,9 @@ STYLES_PATH = "xl/styles.xml"
 ZERO_PADDING_PATTERN = re.compile(rb'formatCode="(00+)"')
 CSV_DELIMITERS = [",", ";", "\t", "|"]
 DIALECT_SAMPLE_LENGTH = 8192
-# What spreadsheets save. With every encoding allowed, a short file often matches a rare one.
-CSV_ENCODINGS = [
-    *("utf-8", "utf-8-sig", "utf-16"),
-    *("cp1252", "cp1251", "gb18030", "big5", "cp932", "cp949"),
-]
+# What spreadsheets save. With every encoding allowed, a short file often matches a rare one, and
+# with a second single-byte encoding, an occasional "é" can be read as another alphabet's letter.
+CSV_ENCODINGS = ["utf-8", "utf-8-sig", "utf-16", "cp1252", "gb18030", "big5", "cp932", "cp949"]
 
 ERROR_MESSAGES = {
     ImportErrorCode.FILE_TOO_LARGE: f"File exceeds {limits.MAX_FILE_BYTES} bytes.",
