@@ -122,7 +122,7 @@ test('one form creates a plan for every asset of a model', async ({ openApp, con
   await page.keyboard.type('Alarm sounds');
   await getButton(page, 'Create 3 plans').click();
 
-  await expect(getText(page, '3 plans created.')).toBeVisible();
+  await expect(getText(page, '3 plans created')).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Maintenance', exact: true })).toBeVisible();
   const expectedPlan = { intervalDays: 90, checklist: CHECKLIST, assigneeName: 'Priya Nair' };
   expect((await admin.get('/pm-plans?q=TI-500')).items).toMatchObject(Array(3).fill(expectedPlan));
@@ -138,7 +138,7 @@ test('reordering a plan’s checklist reorders its open task', async ({ openApp,
   await getButton(page, 'Move check 2 up').click();
   await getButton(page, 'Save plan').click();
 
-  await expect(getText(page, 'Plan saved.')).toBeVisible();
+  await expect(getText(page, 'Plan saved')).toBeVisible();
   const task = await admin.get(`/pm-tasks/${plan.openTaskId}`);
   expect(task.checklist).toEqual(['Alarm sounds', 'Seals intact']);
 });
@@ -151,11 +151,11 @@ test('a paused plan has no open task until it is resumed', async ({ openApp, con
 
   await getButton(page, 'Pause').click();
   await getButton(page, 'Pause plan').click();
-  await expect(getText(page, 'Plan paused.')).toBeVisible();
+  await expect(getText(page, 'Plan paused')).toBeVisible();
   expect((await admin.get(`/pm-tasks?planId=${plan.id}`)).items).toHaveLength(0);
 
   await getButton(page, 'Resume').click();
   await getButton(page, 'Resume plan').click();
-  await expect(getText(page, 'Plan resumed.')).toBeVisible();
+  await expect(getText(page, 'Plan resumed')).toBeVisible();
   expect((await admin.get(`/pm-tasks?planId=${plan.id}`)).items).toHaveLength(1);
 });

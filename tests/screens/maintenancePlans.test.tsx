@@ -52,7 +52,7 @@ test('a plan for one asset is created without its blank checks', async () => {
 
   await pressControl('button', 'Create plan');
 
-  await screen.findByText('Plan created.');
+  await screen.findByText('Plan created');
   expect(listRequests(server, 'POST /pm-plans')[0].body).toEqual({
     id: expect.any(String),
     assetId: 'asset-id',
@@ -93,6 +93,22 @@ test('a plan for a model reports the assets that already had it', async () => {
   ).toBeOnTheScreen();
 });
 
+test('an engineer on a later page can be chosen', async () => {
+  const routes = {
+    'GET /engineers': ({ query }) =>
+      query.cursor
+        ? buildPage([{ id: 'tom-id', name: 'Tom Becker', openTicketCount: 2 }])
+        : buildPage([{ id: 'priya-id', name: 'Priya Nair', openTicketCount: 1 }], 'cursor'),
+  };
+  await renderPlanForm({ asset: buildAsset() }, routes);
+  await pressControl('button', 'Engineer: Any engineer');
+
+  await pressControl('button', 'More engineers');
+  await pressControl('radio', /Tom Becker/);
+
+  expect(screen.getByRole('button', { name: 'Engineer: Tom Becker' })).toBeOnTheScreen();
+});
+
 test('a refused engineer is reported under the field', async () => {
   const fieldErrors = { assigneeId: ['Must be the id of an active engineer.'] };
   await renderPlanForm(
@@ -112,7 +128,7 @@ test('an edit sends only the changed fields', async () => {
   await pressControl('button', 'Remove check 2');
   await pressControl('button', 'Save plan');
 
-  await screen.findByText('Plan saved.');
+  await screen.findByText('Plan saved');
   expect(listRequests(server, UPDATE_ROUTE)[0].body).toEqual({
     checklist: ['Alarms sound'],
     version: 1,
@@ -134,7 +150,7 @@ test('after a version conflict, saving again applies the edit to the reloaded pl
 
   await pressControl('button', 'Save plan');
 
-  await screen.findByText('Plan saved.');
+  await screen.findByText('Plan saved');
   expect(listRequests(server, UPDATE_ROUTE)[1].body).toEqual({ intervalDays: 90, version: 2 });
 });
 

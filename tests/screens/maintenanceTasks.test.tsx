@@ -81,12 +81,29 @@ test('an engineer is not offered plans', async () => {
   expect(screen.queryByRole('button', { name: 'New plan' })).toBeNull();
 });
 
+test('a listed task opens although its own request fails', async () => {
+  const { server } = await renderTaskList(() => [buildTask()]);
+  server.routes[TASK_ROUTE] = () => createErrorResponse(500, 'internal_server_error');
+
+  await pressControl('button', /Patient monitor/);
+
+  expect(await screen.findByRole('radio', { name: 'Pass: Alarms sound' })).toBeOnTheScreen();
+});
+
 test('a task cannot be closed while a check is unmarked', async () => {
   await renderTask();
 
   await pressControl('radio', 'Pass: Alarms sound');
 
   expect(screen.getByRole('button', { name: '1 check left' })).toBeDisabled();
+});
+
+test('a failed check warns that closing reports a repair', async () => {
+  await renderTask();
+
+  await pressControl('radio', 'Fail: Alarms sound');
+
+  expect(screen.getByText('Closing this task reports a repair.')).toBeOnTheScreen();
 });
 
 test('a failed check needs a note', async () => {

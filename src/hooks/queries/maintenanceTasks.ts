@@ -1,7 +1,13 @@
-import { type UseMutationResult, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import {
+  type InfiniteData,
+  type QueryClient,
+  type UseMutationResult,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import { api, unwrapResponse } from '../../services/apiClient';
-import type { QueryFilter, Schemas } from '../../types/api';
+import type { Page, QueryFilter, Schemas } from '../../types/api';
 import { useIdempotentMutation } from '../useIdempotentMutation';
 import { type PagedQuery, usePagedQuery } from '../usePagedQuery';
 import { useScreenQuery } from '../useScreenQuery';
@@ -16,11 +22,16 @@ export function useMaintenanceTasks(filter: QueryFilter<'/pm-tasks'>): PagedQuer
   });
 }
 
+/** A list row holds the whole task, so a listed task opens at once, also offline. */
 export function useMaintenanceTask(taskId: string): UseQueryResult<Task> {
+  const listedTask = findListedTask(useQueryClient(), taskId);
   return useScreenQuery({
     queryKey: ['pm-task', taskId],
     queryFn: () =>
       unwrapResponse(api.GET('/pm-tasks/{task_id}', { params: { path: { task_id: taskId } } })),
+    initialData: listedTask?.task,
+    initialDataUpdatedAt: listedTask?.updatedAt,
+    staleTime: 0,
   });
 }
 
@@ -38,4 +49,16 @@ export function useCloseMaintenanceTask(
       ),
     onSuccess: (task) => queryClient.setQueryData(['pm-task', taskId], task),
   });
+}
+
+function findListedTask(
+  queryClient: QueryClient,
+  taskId: string,
+): { task: Task; updatedAt: number | undefined } | undefined {
+  const lists = queryClient.getQueriesData<InfiniteData<Page<Task>>>({ queryKey: ['pm-tasks'] });
+  for (const [queryKey, list] of lists) {
+    const task = list?.pages.flatMap((page) => page.items).find(({ id }) => id === taskId);
+    if (task) return { task, updatedAt: queryClient.getQueryState(queryKey)?.dataUpdatedAt };
+  }
+  return undefined;
 }

@@ -1,29 +1,45 @@
 import type { ReactNode } from 'react';
 
 import { UNASSIGNED_LABEL } from './labels';
-import { OptionSheet } from '../../components/sheets/OptionSheet';
-import { QueryFallback } from '../../components/states/QueryFallback';
+import { DividedRows } from '../../components/Card';
+import { IconTile } from '../../components/IconTile';
+import { ChoiceRow } from '../../components/ListRow';
+import { Sheet } from '../../components/sheets/Sheet';
 import { useEngineers } from '../../hooks/queries/engineers';
-import type { Option } from '../../utils/options';
+import type { Schemas } from '../../types/api';
+import { EngineerChoices } from '../tickets/actions/EngineerChoices';
 
 interface Props {
   selectedId: string | null;
-  onSelect: (option: Option<string | null>) => void;
+  /** Null leaves the plan unassigned. */
+  onSelect: (engineer: Schemas['Engineer'] | null) => void;
   onClose: () => void;
 }
 
 export function AssigneeSheet({ selectedId, onSelect, onClose }: Props): ReactNode {
   const query = useEngineers();
-  const engineerOptions = query.data?.map(({ id, name }) => ({ value: id, label: name })) ?? [];
+
+  function selectEngineer(engineer: Schemas['Engineer'] | null): void {
+    onClose();
+    onSelect(engineer);
+  }
+
   return (
-    <OptionSheet<string | null>
-      title="Engineer"
-      options={[{ value: null, label: UNASSIGNED_LABEL }, ...engineerOptions]}
-      value={selectedId}
-      onSelect={onSelect}
-      onClose={onClose}
-    >
-      {!query.data && <QueryFallback query={query} skeleton="sheet" />}
-    </OptionSheet>
+    <Sheet title="Engineer" onClose={onClose}>
+      <DividedRows>
+        <ChoiceRow
+          leading={<IconTile icon="people-outline" tone="grey" isRound />}
+          title={UNASSIGNED_LABEL}
+          subtitle="Every engineer sees the task"
+          isChecked={selectedId === null}
+          onPress={() => selectEngineer(null)}
+        />
+        <EngineerChoices
+          query={query}
+          selectedId={selectedId ?? undefined}
+          onSelect={selectEngineer}
+        />
+      </DividedRows>
+    </Sheet>
   );
 }

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -6,22 +5,17 @@ import { getPlanBadge } from './labels';
 import { MaintenanceCard } from './MaintenanceCard';
 import { PlanFields } from './PlanFields';
 import { PlanStatusSheet } from './PlanStatusSheet';
-import {
-  buildPlanValues,
-  buildScheduleChanges,
-  PLAN_FIELD_MESSAGES,
-  type PlanValues,
-} from './planValues';
+import { buildPlanValues, buildSchedule, PLAN_FIELD_MESSAGES, type PlanValues } from './planValues';
 import { SubmitBar } from '../../components/forms/SubmitBar';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { useUpdateMaintenancePlan } from '../../hooks/queries/maintenancePlans';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useToast } from '../../hooks/useToast';
 import type { Schemas } from '../../types/api';
+import { getChangedValues } from '../../utils/changes';
+import { useFormExit } from '../tickets/actions/useFormExit';
 
 export function EditPlanForm({ plan }: { plan: Schemas['PmPlan'] }): ReactNode {
-  const navigation = useNavigation();
-  const toast = useToast();
+  const exitForm = useFormExit();
   const updatePlan = useUpdateMaintenancePlan(plan);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [basePlan, setBasePlan] = useState(plan);
@@ -31,9 +25,10 @@ export function EditPlanForm({ plan }: { plan: Schemas['PmPlan'] }): ReactNode {
   if (!form.formState.isDirty && plan !== basePlan) setBasePlan(plan);
 
   async function savePlan(values: PlanValues): Promise<void> {
-    await updatePlan.mutateAsync(buildScheduleChanges(initialValues, values));
-    toast.showSuccess('Plan saved.');
-    if (navigation.isFocused()) navigation.goBack();
+    // Sending an unedited `nextDue` would restore a date that a closed task has since advanced.
+    const changes = getChangedValues(buildSchedule(values), buildSchedule(initialValues));
+    await updatePlan.mutateAsync(changes);
+    exitForm('Plan saved');
   }
 
   const { submit, isSubmitting, error } = useFormSubmit(form, savePlan, PLAN_FIELD_MESSAGES);
@@ -45,6 +40,7 @@ export function EditPlanForm({ plan }: { plan: Schemas['PmPlan'] }): ReactNode {
           primary={{ label: 'Save plan', onPress: submit, isBusy: isSubmitting }}
           secondary={{
             label: plan.active ? 'Pause' : 'Resume',
+            isDisabled: isSubmitting,
             onPress: () => setIsSheetOpen(true),
           }}
           error={error}

@@ -89,6 +89,7 @@ export function MaintenanceScreen({ navigation }: ScreenProps<'Maintenance'>): R
     >
       {segment === 'due' && (
         <TaskList
+          key={String(canClose)}
           filter={{ status: 'due', canClose }}
           emptyState={{ ...NO_OPEN_TASKS, action: isAdmin ? createAction : undefined }}
         />
@@ -97,7 +98,11 @@ export function MaintenanceScreen({ navigation }: ScreenProps<'Maintenance'>): R
         <TaskList filter={{ status: 'done' }} emptyState={NO_FINISHED_TASKS} />
       )}
       {segment === 'plans' && (
-        <PlanList filter={{ q: search.q, active }} createAction={createAction} />
+        <PlanList
+          key={String(active)}
+          filter={{ q: search.q, active }}
+          createAction={createAction}
+        />
       )}
     </StackScreen>
   );

@@ -15,14 +15,14 @@ import {
 } from '../../hooks/queries/maintenancePlans';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useToday } from '../../hooks/useHospital';
-import { useToast } from '../../hooks/useToast';
 import type { Schemas } from '../../types/api';
 import type { PlanTarget } from '../../types/maintenance';
 import { formatCount } from '../../utils/text';
+import { useFormExit } from '../tickets/actions/useFormExit';
 
 export function NewPlanForm({ target }: { target: PlanTarget }): ReactNode {
   const navigation = useNavigation();
-  const toast = useToast();
+  const exitForm = useFormExit();
   const today = useToday();
   const createPlan = useCreateMaintenancePlan();
   const createBatch = useCreateMaintenancePlanBatch();
@@ -40,12 +40,11 @@ export function NewPlanForm({ target }: { target: PlanTarget }): ReactNode {
     const schedule = buildSchedule(values);
     if ('asset' in target) {
       await createPlan.mutateAsync({ ...schedule, assetId: target.asset.id });
-      toast.showSuccess('Plan created.');
+      exitForm('Plan created');
     } else {
       const batch = await createBatch.mutateAsync({ ...schedule, model: target.assetModel.model });
-      toast.showSuccess(describeBatch(batch));
+      exitForm(describeBatch(batch));
     }
-    if (navigation.isFocused()) navigation.goBack();
   }
 
   const { submit, isSubmitting, error } = useFormSubmit(form, createPlans, PLAN_FIELD_MESSAGES);
@@ -74,8 +73,8 @@ export function NewPlanForm({ target }: { target: PlanTarget }): ReactNode {
 }
 
 function describeBatch({ createdCount, skippedCount }: Schemas['PmPlanBatch']): string {
-  const summary = `${formatCount(createdCount, 'plan')} created.`;
+  const summary = `${formatCount(createdCount, 'plan')} created`;
   return skippedCount > 0
-    ? `${summary} ${formatCount(skippedCount, 'asset')} already had this plan.`
+    ? `${summary}. ${formatCount(skippedCount, 'asset')} already had this plan.`
     : summary;
 }

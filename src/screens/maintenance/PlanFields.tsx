@@ -78,9 +78,9 @@ export function PlanFields({ form, dueDateLabel }: Props): ReactNode {
       {isSheetOpen && (
         <AssigneeSheet
           selectedId={assigneeId}
-          onSelect={({ value, label }) => {
-            setValue('assigneeName', value && label);
-            setValue('assigneeId', value, editOptions);
+          onSelect={(engineer) => {
+            setValue('assigneeName', engineer?.name ?? null);
+            setValue('assigneeId', engineer?.id ?? null, editOptions);
           }}
           onClose={() => setIsSheetOpen(false)}
         />

@@ -19,7 +19,7 @@ export function PlanStatusSheet({ plan, onClose }: Props): ReactNode {
   const [isPausing] = useState(plan.active);
 
   function confirmChange(): void {
-    toast.showSuccess(isPausing ? 'Plan paused.' : 'Plan resumed.');
+    toast.showSuccess(isPausing ? 'Plan paused' : 'Plan resumed');
     onClose();
   }
 

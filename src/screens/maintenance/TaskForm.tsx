@@ -81,16 +81,21 @@ function RestoredTaskForm({ task, form, discardDraft }: RestoredProps): ReactNod
   return (
     <ScrollBody
       footer={
-        <SubmitBar
-          primary={{
-            label:
-              remainingCount > 0 ? `${formatCount(remainingCount, 'check')} left` : 'Close task',
-            isDisabled: remainingCount > 0,
-            isBusy: isSubmitting,
-            onPress: submit,
-          }}
-          error={error}
-        />
+        <>
+          {hasFailure && (
+            <Notice icon="construct-outline" message="Closing this task reports a repair." />
+          )}
+          <SubmitBar
+            primary={{
+              label:
+                remainingCount > 0 ? `${formatCount(remainingCount, 'check')} left` : 'Close task',
+              isDisabled: remainingCount > 0,
+              isBusy: isSubmitting,
+              onPress: submit,
+            }}
+            error={error}
+          />
+        </>
       }
     >
       <TaskHeading task={task} />
@@ -115,12 +120,6 @@ function RestoredTaskForm({ task, form, discardDraft }: RestoredProps): ReactNod
         multiline
         maxLength={MAX_NOTE_LENGTH}
       />
-      {hasFailure && (
-        <Notice
-          icon="construct-outline"
-          message="A check failed. Closing this task will report a repair."
-        />
-      )}
     </ScrollBody>
   );
 }

@@ -21,8 +21,9 @@ export function getTaskBadge({ daysUntilDue, results }: Task): BadgeProps {
       ? { label: `${failedCount} failed`, tone: 'red' }
       : { label: 'Passed', tone: 'green' };
   }
-  if (daysUntilDue < 0)
+  if (daysUntilDue < 0) {
     return { label: `${formatCount(-daysUntilDue, 'day')} late`, tone: 'amber' };
+  }
   if (daysUntilDue === 0) return { label: 'Due today', tone: 'blue' };
   return {
     label: daysUntilDue === 1 ? 'Tomorrow' : `In ${formatCount(daysUntilDue, 'day')}`,

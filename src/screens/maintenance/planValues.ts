@@ -11,10 +11,7 @@ export interface PlanValues {
   checklist: string[];
 }
 
-export type Schedule = Pick<
-  Schemas['PmPlan'],
-  'intervalDays' | 'nextDue' | 'assigneeId' | 'checklist'
->;
+type Schedule = Pick<Schemas['PmPlan'], 'intervalDays' | 'nextDue' | 'assigneeId' | 'checklist'>;
 
 export const PLAN_FIELD_MESSAGES = {
   assigneeId: 'This person is no longer an engineer. Choose another.',
@@ -49,17 +46,4 @@ export function buildSchedule({
     assigneeId,
     checklist: checklist.map((label) => label.trim()).filter(Boolean),
   };
-}
-
-/** Omits unedited fields, so that saving never restores a `nextDue` that a closed task has advanced. */
-export function buildScheduleChanges(
-  initialValues: PlanValues,
-  values: PlanValues,
-): Partial<Schedule> {
-  const initialSchedule = buildSchedule(initialValues);
-  const changedEntries = Object.entries(buildSchedule(values)).filter(
-    ([name, value]) =>
-      JSON.stringify(value) !== JSON.stringify(initialSchedule[name as keyof Schedule]),
-  );
-  return Object.fromEntries(changedEntries);
 }
