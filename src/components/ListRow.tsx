@@ -12,20 +12,14 @@ interface ListRowProps extends ItemHeadingProps {
 }
 
 /** A row of a `RowGroup` or a sheet. */
-export function ListRow({ onPress, trailing, ...heading }: ListRowProps): ReactNode {
+export function ListRow({ onPress, ...heading }: ListRowProps): ReactNode {
   const Container = onPress ? Touchable : View;
   return (
     <Container onPress={onPress} style={styles.row}>
-      <ItemHeading
-        titleVariant={heading.subtitle ? 'heading' : 'body'}
-        {...heading}
-        trailing={
-          <>
-            {trailing}
-            {onPress && <Icon name="chevron-forward" size={18} />}
-          </>
-        }
-      />
+      <View style={styles.heading}>
+        <ItemHeading titleVariant={heading.subtitle ? 'heading' : 'body'} {...heading} />
+      </View>
+      {onPress && <Icon name="chevron-forward" size={18} />}
     </Container>
   );
 }
@@ -59,5 +53,12 @@ export function ChoiceRow({
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: sizes.input, justifyContent: 'center', paddingVertical: spacing.gap },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.small,
+    minHeight: sizes.input,
+    paddingVertical: spacing.gap,
+  },
+  heading: { flex: 1 },
 });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from './Icon';
+import { Row } from './layout/Row';
 import { Text } from './Text';
 import { TextLink } from './TextLink';
 import { radii, spacing, type Tone } from '../constants/theme';
@@ -32,10 +33,12 @@ export function Notice({ message, tone = 'amber', icon, action }: Props): ReactN
         size={18}
         color={tone}
       />
-      <Text variant="notice" color={tone} style={styles.message}>
-        {message}
-      </Text>
-      {action && <TextLink {...action} />}
+      <Row isWrapping style={styles.content}>
+        <Text variant="notice" color={tone} style={styles.message}>
+          {message}
+        </Text>
+        {action && <TextLink {...action} />}
+      </Row>
     </View>
   );
 }
@@ -49,5 +52,7 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     borderRadius: radii.card,
   },
-  message: { flex: 1 },
+  content: { flex: 1 },
+  // With large text, the action moves below the message.
+  message: { flexGrow: 1, flexShrink: 0, flexBasis: '55%' },
 });

@@ -44,7 +44,7 @@ async function finishReport(buttonName = 'Submit report') {
 async function changeToMonitor() {
   await pressControl('button', 'Change');
   await pressControl('button', /Patient monitor/);
-  await screen.findByText('Cardiology · Room 12 · EQ-00100');
+  await screen.findByLabelText('Cardiology · Room 12 · EQ-00100');
 }
 
 test('the form sends its fields with the extension of the profile', async () => {

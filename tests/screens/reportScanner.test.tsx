@@ -33,7 +33,7 @@ test('a matched code opens the form with a haptic', async () => {
 
   await scanCodes(CODE);
 
-  expect(await screen.findByText('Cardiology · Room 12 · EQ-00872')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Cardiology · Room 12 · EQ-00872')).toBeOnTheScreen();
   expect(adapters.haptics.signalSuccess).toHaveBeenCalledTimes(1);
 });
 
