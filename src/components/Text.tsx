@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 
 import type { ColorName } from '../constants/theme';
@@ -10,6 +10,7 @@ const SECONDARY_VARIANTS: TextVariant[] = ['caption', 'label', 'micro'];
 interface Props extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
+  ref?: Ref<NativeText>;
 }
 
 export function Text({

@@ -1,25 +1,26 @@
 import { type PropsWithChildren, type ReactNode, useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { radii, spacing } from '../constants/theme';
+import { radii, sizes, spacing } from '../constants/theme';
 import { useAdapters } from '../hooks/useAdapters';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { createThemedStyles } from '../hooks/useTheme';
-import { type Toast, ToastContext } from '../hooks/useToast';
+import { SetToastOffsetContext, type Toast, ToastContext } from '../hooks/useToast';
 
 const SUCCESS_DURATION_MS = 3000;
 const ERROR_DURATION_MS = 6000;
-// Clears the tab bar and a screen's pinned button.
-const BOTTOM_OFFSET = 92;
 
 export function ToastProvider({ children }: PropsWithChildren): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { haptics } = useAdapters();
   const [content, setContent] = useState<{ message: string; isError: boolean } | null>(null);
+  const [offset, setOffset] = useState(0);
+  const bottom = insets.bottom + Math.max(offset, sizes.tabBar) + spacing.gap;
   useAnnouncement(content?.message);
 
   const toast = useMemo<Toast>(
@@ -45,30 +46,34 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
 
   return (
     <ToastContext value={toast}>
-      {children}
-      {content && (
-        <View role="status" style={[styles.toast, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
-          <Icon name={content.isError ? 'alert-circle' : 'checkmark-circle'} color="surface" />
-          <Text variant="control" color="surface">
-            {content.message}
-          </Text>
-        </View>
-      )}
+      <SetToastOffsetContext value={setOffset}>{children}</SetToastOffsetContext>
+      <KeyboardStickyView offset={{ opened: insets.bottom }} style={[styles.container, { bottom }]}>
+        {content && (
+          <View role="status" style={styles.toast}>
+            <Icon name={content.isError ? 'alert-circle' : 'checkmark-circle'} color="surface" />
+            <Text variant="control" color="surface">
+              {content.message}
+            </Text>
+          </View>
+        )}
+      </KeyboardStickyView>
     </ToastContext>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  toast: {
+  container: {
     position: 'absolute',
     left: spacing.screen,
     right: spacing.screen,
+    pointerEvents: 'none',
+  },
+  toast: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.small,
     padding: spacing.card,
     borderRadius: radii.card,
     backgroundColor: colors.text,
-    pointerEvents: 'none',
   },
 }));

@@ -82,4 +82,10 @@ export const spacing = { tiny: 4, small: 8, gap: 12, card: 14, screen: 16, large
 
 export const radii = { small: 10, card: 12, sheet: 22, pill: 999 } as const;
 
-export const sizes = { touchTarget: 44, input: 48, mainButton: 52, thumbnail: 68 } as const;
+export const sizes = {
+  touchTarget: 44,
+  input: 48,
+  mainButton: 52,
+  tabBar: 56,
+  thumbnail: 68,
+} as const;

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { TabRoutes } from './routes';
 import { useIncomingLinks } from './useIncomingLinks';
 import { Icon } from '../components/Icon';
+import { sizes } from '../constants/theme';
 import { typography } from '../constants/typography';
 import { useActionSummary } from '../hooks/queries/actionSummary';
 import { useActionItemAlerts } from '../hooks/useActionItemAlerts';
@@ -19,7 +20,6 @@ import { hasRole } from '../utils/roles';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
-const TAB_BAR_HEIGHT = 56;
 const TAB_ICONS = {
   Messages: 'file-tray',
   Assets: 'cube',
@@ -50,7 +50,7 @@ export function TabNavigator(): ReactNode {
         tabBarLabelStyle: { ...typography.micro, fontWeight: 'normal' },
         tabBarBadgeStyle: { fontFamily: typography.badge.fontFamily, fontSize: 11 },
         tabBarAllowFontScaling: false,
-        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+        tabBarStyle: { height: sizes.tabBar + insets.bottom },
       })}
     >
       <Tab.Screen

@@ -6,7 +6,7 @@ import {
   useImperativeHandle,
   useRef,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type Text as NativeText, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -21,20 +21,29 @@ export interface FieldProps {
   ref?: Ref<{ focus: () => void }>;
 }
 
+interface Props extends PropsWithChildren<FieldProps> {
+  /** Focuses the control when the form focuses this field. */
+  onFocusRequest?: () => void;
+}
+
 /** A label above any control, and its error or hint below. */
-export function Field({
-  label,
-  hint,
-  error,
-  ref,
-  children,
-}: PropsWithChildren<FieldProps>): ReactNode {
+export function Field({ label, hint, error, ref, onFocusRequest, children }: Props): ReactNode {
   const viewRef = useRef<View>(null);
+  const errorRef = useRef<NativeText>(null);
   const scrollIntoView = use(ScrollIntoViewContext);
-  useImperativeHandle(ref, () => ({
-    focus: () => viewRef.current && scrollIntoView(viewRef.current),
-  }));
   useAnnouncement(error);
+
+  function scrollToError(): void {
+    if (errorRef.current && viewRef.current) scrollIntoView(viewRef.current);
+  }
+
+  useImperativeHandle(ref, () => ({
+    focus(): void {
+      onFocusRequest?.();
+      // The form requests focus before the message has been rendered.
+      requestAnimationFrame(scrollToError);
+    },
+  }));
 
   return (
     <View ref={viewRef} collapsable={false} style={styles.field}>
@@ -43,7 +52,7 @@ export function Field({
       </Text>
       {children}
       {error ? (
-        <Text variant="notice" color="red" role="alert" style={styles.text}>
+        <Text ref={errorRef} variant="notice" color="red" role="alert" style={styles.text}>
           {error}
         </Text>
       ) : null}

@@ -1,11 +1,11 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import {
   type FieldPath,
   type FieldValues,
   useController,
   type UseControllerProps,
 } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { type TextInput as NativeTextInput, StyleSheet } from 'react-native';
 
 import { Field } from './Field';
 import { InputFrame } from './InputFrame';
@@ -38,14 +38,21 @@ export function TextField<Values extends FieldValues, Name extends FieldPath<Val
     field: { ref, value = '', onChange, onBlur },
     fieldState: { error },
   } = useController({ control, name, rules });
+  const inputRef = useRef<NativeTextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   const { multiline, maxLength } = inputProps;
 
   return (
-    <Field label={label} hint={hint} error={error?.message}>
+    <Field
+      ref={ref}
+      label={label}
+      hint={hint}
+      error={error?.message}
+      onFocusRequest={() => inputRef.current?.focus()}
+    >
       <InputFrame isFocused={isFocused} isInvalid={error !== undefined}>
         <TextInput
-          ref={ref}
+          ref={inputRef}
           aria-label={label}
           value={value}
           onChangeText={onChange}

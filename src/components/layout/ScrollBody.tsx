@@ -16,9 +16,10 @@ import {
 import { spacing } from '../../constants/theme';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { createThemedStyles } from '../../hooks/useTheme';
+import { useToastOffset } from '../../hooks/useToast';
 
-// Leaves room for the error message under the focused input.
-const FOCUSED_INPUT_MARGIN = 48;
+// Below the caret: the empty lines of a multiline input, its counter and its error message.
+const CARET_MARGIN = 108;
 
 /** Scrolls a view inside the nearest `ScrollBody` to the top. */
 export const ScrollIntoViewContext = createContext<(view: View) => void>(() => undefined);
@@ -35,7 +36,9 @@ export function ScrollBody({ footer, refreshControl, children }: Props): ReactNo
   const bottomInset = useBottomInset();
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<View>(null);
-  const [footerHeight, setFooterHeight] = useState(0);
+  const [measuredHeight, setMeasuredHeight] = useState(0);
+  const footerHeight = footer ? measuredHeight : 0;
+  useToastOffset(footerHeight);
 
   const scrollIntoView = useCallback((view: View) => {
     if (!contentRef.current) return;
@@ -48,7 +51,7 @@ export function ScrollBody({ footer, refreshControl, children }: Props): ReactNo
     <>
       <KeyboardAwareScrollView
         ref={scrollViewRef}
-        bottomOffset={footerHeight + FOCUSED_INPUT_MARGIN}
+        bottomOffset={footerHeight + CARET_MARGIN}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
         style={styles.scrollView}
@@ -65,7 +68,7 @@ export function ScrollBody({ footer, refreshControl, children }: Props): ReactNo
         >
           <View
             style={styles.footerContent}
-            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            onLayout={(event) => setMeasuredHeight(event.nativeEvent.layout.height)}
           >
             {footer}
           </View>
