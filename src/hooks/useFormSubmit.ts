@@ -30,17 +30,21 @@ export function useFormSubmit<Values extends FieldValues>(
   function showFailure(failure: Error): void {
     const fieldErrors = failure instanceof ApiError ? failure.body.fieldErrors : undefined;
     const refusedNames = Object.keys(fieldErrors ?? {}) as FieldPath<Values>[];
-    const wordedNames = refusedNames.filter((name) => name in fieldMessages);
-    for (const name of wordedNames) {
-      form.setError(name, { message: fieldMessages[name] }, { shouldFocus: true });
-    }
-    if (wordedNames.length === 0) setError(failure);
+    const invalidNames = refusedNames.filter((name) => name in fieldMessages);
+    for (const name of invalidNames) form.setError(name, { message: fieldMessages[name] });
+    if (invalidNames[0]) form.setFocus(invalidNames[0]);
+    else setError(failure);
   }
 
-  const submit = form.handleSubmit(async (values) => {
+  const validateAndSend = form.handleSubmit(async (values) => {
     setError(null);
     await sendValues(values).catch(showFailure);
   });
 
-  return { submit: () => submit(), isSubmitting, error };
+  async function submit(): Promise<void> {
+    // The keyboard's return key stays enabled while the button is busy.
+    if (!isSubmitting) await validateAndSend();
+  }
+
+  return { submit, isSubmitting, error };
 }

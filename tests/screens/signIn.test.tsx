@@ -1,7 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createErrorResponse, STAND_IN_ACCESS_TOKEN } from '../../dev/stand-ins/apiServer';
-import { renderApp } from '../support/renderApp';
+import { listRequests, renderApp } from '../support/renderApp';
 
 function submitCredentials(accountName) {
   fireEvent.changeText(screen.getByLabelText('Account name'), accountName);
@@ -24,6 +24,17 @@ test('wrong credentials show an error', async () => {
   submitCredentials('nobody');
 
   expect(await screen.findByText('Wrong account name or password.')).toBeOnTheScreen();
+});
+
+test('the return key sends nothing while a sign-in is running', async () => {
+  const routes = { 'POST /auth/login': () => new Promise(() => {}) };
+  const { server } = await renderApp({ isSignedIn: false, routes });
+  submitCredentials('g.okafor');
+  await screen.findByRole('button', { name: 'Sign in', busy: true });
+
+  await act(async () => void fireEvent(screen.getByLabelText('Password'), 'submitEditing'));
+
+  expect(listRequests(server, 'POST /auth/login')).toHaveLength(1);
 });
 
 test('a 401 on a later request clears the token and returns to Sign-in', async () => {
