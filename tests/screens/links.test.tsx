@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { navigationRef } from '../../src/navigation/NavigationRoot';
+import { pressControl } from '../support/controls';
 import { renderApp } from '../support/renderApp';
 
 async function expectCurrentRoute(expectedRoute) {
@@ -28,6 +29,15 @@ test.each([
   await tapNotification(adapters, url);
 
   await expectCurrentRoute(expectedRoute);
+});
+
+test('an open sheet does not cover the screen that a notification opens', async () => {
+  const { adapters } = await renderApp({ screenName: 'Tabs', params: { screen: 'Me' } });
+  await pressControl('button', 'Sign out');
+
+  await tapNotification(adapters, 'wardfix://tickets/abc');
+
+  expect(screen.queryByText('Sign out?', { includeHiddenElements: true })).toBeNull();
 });
 
 test('a link that launched the app opens after sign-in', async () => {

@@ -4,12 +4,14 @@ import {
   BottomSheetModal,
   BottomSheetView,
 } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import { type PropsWithChildren, type ReactNode, useEffect, useRef } from 'react';
 import {
   BackHandler,
   Keyboard,
   Platform,
   ScrollView,
+  StyleSheet,
   useWindowDimensions,
   View,
 } from 'react-native';
@@ -32,15 +34,23 @@ interface Props extends PropsWithChildren {
 }
 
 /** A bottom sheet for a choice or a confirmation, open while it is rendered. It takes no text input. */
-export function Sheet({ title, subtitle, footer, onClose, children }: Props): ReactNode {
+export function Sheet(props: Props): ReactNode {
+  // Its portal is above every screen, also above one that a notification opens.
+  return useIsFocused() && <PresentedSheet {...props} />;
+}
+
+function PresentedSheet({ title, subtitle, footer, onClose, children }: Props): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
   const modalRef = useRef<BottomSheetModal>(null);
 
   useEffect(() => {
+    const modal = modalRef.current;
     Keyboard.dismiss();
-    modalRef.current?.present();
+    modal?.present();
+    // The library leaves a sheet on screen if it is unmounted before its opening animation starts.
+    return () => modal?.dismiss();
   }, []);
 
   useEffect(() => {
@@ -62,6 +72,7 @@ export function Sheet({ title, subtitle, footer, onClose, children }: Props): Re
       accessible={false}
       accessibilityRole="none"
       enableContentPanningGesture={false}
+      containerComponent={ModalContainer}
       backdropComponent={Backdrop}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
@@ -71,6 +82,8 @@ export function Sheet({ title, subtitle, footer, onClose, children }: Props): Re
           role="dialog"
           aria-modal
           aria-label={title}
+          // A flattened view would not receive VoiceOver's escape gesture.
+          collapsable={false}
           onAccessibilityEscape={onClose}
           style={[styles.sheet, { maxHeight, paddingBottom: insets.bottom + spacing.gap }]}
         >
@@ -91,6 +104,15 @@ export function Sheet({ title, subtitle, footer, onClose, children }: Props): Re
         </View>
       </BottomSheetView>
     </BottomSheetModal>
+  );
+}
+
+/** Hides the screens from VoiceOver, which ignores only the siblings of a modal view. */
+function ModalContainer({ children }: PropsWithChildren): ReactNode {
+  return (
+    <View accessibilityViewIsModal pointerEvents="box-none" style={StyleSheet.absoluteFill}>
+      {children}
+    </View>
   );
 }
 
