@@ -1,3 +1,4 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useFonts } from 'expo-font';
 import { preventAutoHideAsync } from 'expo-splash-screen';
@@ -34,7 +35,7 @@ interface AppProps {
 void preventAutoHideAsync();
 
 export function App({ adapters, signInAccessory }: AppProps): ReactNode {
-  const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
+  const [areFontsLoaded, fontError] = useFonts({ ...FONT_FILES, ...Ionicons.font });
   const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
   useEffect(() => startConnectivityMonitor(), []);
   useEffect(() => startLinkListener(adapters.notifications), [adapters]);

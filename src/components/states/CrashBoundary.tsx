@@ -1,3 +1,4 @@
+import { hideAsync } from 'expo-splash-screen';
 import { Component, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -10,6 +11,11 @@ export class CrashBoundary extends Component<PropsWithChildren, { hasCrashed: bo
 
   static getDerivedStateFromError(): { hasCrashed: boolean } {
     return { hasCrashed: true };
+  }
+
+  componentDidCatch(): void {
+    // After an error in the first screen, no navigator would hide the splash screen.
+    void hideAsync();
   }
 
   render(): ReactNode {
