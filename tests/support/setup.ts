@@ -2,7 +2,7 @@
 import 'react-native-gesture-handler/jestSetup';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { timeoutManager } from '@tanstack/react-query';
-import { configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 
 import { setApiReachable } from '../../src/services/connectivity';
 import { setCredentials } from '../../src/services/credentials';
@@ -52,3 +52,7 @@ beforeEach(async () => {
   setCredentials(null);
   setApiReachable(true);
 });
+
+// The library's own cleanup first yields to the event loop, where the app's pending effects and
+// requests update it outside `act`. The `pure` entry point lets this hook be registered before it.
+afterEach(() => cleanupAsync());
