@@ -8,6 +8,7 @@ import {
   useState,
 } from 'react';
 
+import { PROFILE_QUERY_KEY } from './queries/auth';
 import { useIsOnline } from './useIsOnline';
 import { useSession } from './useSession';
 import { startLiveRefetch } from '../services/liveRefetch';
@@ -17,7 +18,7 @@ export type ConnectionStatus = 'live' | 'connecting' | 'offline';
 
 const IsSocketConnectedContext = createContext(false);
 
-/** Keeps the session's socket open, and refetches what is on screen when the server has news. */
+/** Keeps the session's socket open, and refetches what is on screen after each server event. */
 export function LiveUpdatesProvider({ children }: PropsWithChildren): ReactNode {
   const queryClient = useQueryClient();
   const accessToken = useSession().session?.accessToken;
@@ -29,6 +30,10 @@ export function LiveUpdatesProvider({ children }: PropsWithChildren): ReactNode 
     const closeSocket = openSocket(accessToken, {
       onConnectionChange: setIsConnected,
       onDataChange: liveRefetch.requestRefetch,
+      onReconnect() {
+        void queryClient.invalidateQueries({ queryKey: PROFILE_QUERY_KEY });
+        liveRefetch.requestRefetch();
+      },
     });
     return () => {
       closeSocket();

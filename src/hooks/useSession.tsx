@@ -11,6 +11,7 @@ import {
 
 import { useAdapters } from './useAdapters';
 import { useRequiredContext } from './useRequiredContext';
+import { clearStoredCache } from '../services/cachePersistence';
 import { setCredentials } from '../services/credentials';
 import { deleteSession, readSession, writeProfile, writeSession } from '../services/storedSession';
 import type { Schemas } from '../types/api';
@@ -20,6 +21,8 @@ type EndReason = 'signed_out' | 'expired';
 
 interface SessionContextValue {
   session: Session | null;
+  /** False for a session restored from storage, whose profile may be outdated. */
+  isNewSession: boolean;
   /** Why the last session ended, until the next one starts. */
   endReason: EndReason | null;
   startSession: (session: Session) => Promise<void>;
@@ -34,6 +37,7 @@ export function SessionProvider({ children }: PropsWithChildren): ReactNode {
   const { tokenStorage } = useAdapters();
   const [isRestored, setIsRestored] = useState(false);
   const [session, setSession] = useState<Session | null>(null);
+  const [isNewSession, setIsNewSession] = useState(false);
   const [endReason, setEndReason] = useState<EndReason | null>(null);
 
   const endSession = useCallback(
@@ -41,7 +45,7 @@ export function SessionProvider({ children }: PropsWithChildren): ReactNode {
       setCredentials(null);
       setSession(null);
       setEndReason(reason);
-      await Promise.all([deleteSession(tokenStorage), Image.clearDiskCache()]);
+      await Promise.all([deleteSession(tokenStorage), clearStoredCache(), Image.clearDiskCache()]);
     },
     [tokenStorage],
   );
@@ -59,6 +63,7 @@ export function SessionProvider({ children }: PropsWithChildren): ReactNode {
   const startSession = useCallback(
     async (newSession: Session) => {
       activateSession(newSession);
+      setIsNewSession(true);
       await writeSession(tokenStorage, newSession);
     },
     [activateSession, tokenStorage],
@@ -77,8 +82,8 @@ export function SessionProvider({ children }: PropsWithChildren): ReactNode {
   }, [activateSession, tokenStorage]);
 
   const value = useMemo(
-    () => ({ session, endReason, startSession, endSession, updateProfile }),
-    [session, endReason, startSession, endSession, updateProfile],
+    () => ({ session, isNewSession, endReason, startSession, endSession, updateProfile }),
+    [session, isNewSession, endReason, startSession, endSession, updateProfile],
   );
   return isRestored && <SessionContext value={value}>{children}</SessionContext>;
 }

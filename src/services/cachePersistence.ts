@@ -35,6 +35,12 @@ export function getPersistOptions(
   };
 }
 
+/** Overwrites the entry, because a throttled write that is still pending would undo a removal. */
+export async function clearStoredCache(): Promise<void> {
+  const clientState = { mutations: [], queries: [] };
+  await persister.persistClient({ buster: '', timestamp: 0, clientState });
+}
+
 export function serializeCache(client: PersistedClient): string {
   const queries: PersistedQuery[] = [];
   let characterCount = 0;

@@ -9,8 +9,9 @@ const MAX_RECONNECTION_DELAY_MS = 30_000;
 
 interface SocketListeners {
   onConnectionChange: (isConnected: boolean) => void;
-  /** The server has news, or may have had some while the socket was closed. */
   onDataChange: () => void;
+  /** Events may have been missed. The server also closes a socket when its user's roles change. */
+  onReconnect: () => void;
 }
 
 /** Connects to the live update hub. Returns a function that closes the connection. */
@@ -47,7 +48,7 @@ export function openSocket(accessToken: string, listeners: SocketListeners): () 
 
   socket.on('connect', () => {
     listeners.onConnectionChange(true);
-    if (failureCount > 0) listeners.onDataChange();
+    if (failureCount > 0) listeners.onReconnect();
     failureCount = 0;
   });
   socket.on('disconnect', () => {

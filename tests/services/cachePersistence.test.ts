@@ -1,4 +1,9 @@
-import { MAX_PERSISTED_CHARACTERS, serializeCache } from '../../src/services/cachePersistence';
+import {
+  clearStoredCache,
+  getPersistOptions,
+  MAX_PERSISTED_CHARACTERS,
+  serializeCache,
+} from '../../src/services/cachePersistence';
 
 const LARGE_TEXT = 'x'.repeat(MAX_PERSISTED_CHARACTERS * 0.6);
 
@@ -42,4 +47,15 @@ test('rows whose refresh failed are stored without the error', () => {
   ]);
 
   expect(stored.state).toMatchObject({ data: 'rows', status: 'success', error: null });
+});
+
+test('a pending write does not undo the clearing of the cache', async () => {
+  const { persister } = getPersistOptions('user-id');
+  const client = { clientState: { queries: [buildQuery('list', { data: 'rows' })] } };
+  const runningWrite = persister.persistClient(client);
+  const pendingWrite = persister.persistClient(client);
+
+  await Promise.all([runningWrite, pendingWrite, clearStoredCache()]);
+
+  expect((await persister.restoreClient()).clientState.queries).toEqual([]);
 });

@@ -8,7 +8,7 @@ let listeners, socket, closeSocket;
 beforeEach(() => {
   jest.useFakeTimers();
   globalThis.fetch = async () => Response.json({});
-  listeners = { onConnectionChange: jest.fn(), onDataChange: jest.fn() };
+  listeners = { onConnectionChange: jest.fn(), onDataChange: jest.fn(), onReconnect: jest.fn() };
   closeSocket = openSocket('access-token', listeners);
   socket = getLastSocket();
   socket.emit('connect');
@@ -24,15 +24,15 @@ function refuseConnection(reason) {
   socket.emit('connect_error', new Error(reason));
 }
 
-test('the first connection causes no refetch', () => {
-  expect(listeners.onDataChange).not.toHaveBeenCalled();
+test('the first connection is not a reconnection', () => {
+  expect(listeners.onReconnect).not.toHaveBeenCalled();
 });
 
-test('a reconnection refetches what was missed', () => {
+test('a connection after a disconnection is a reconnection', () => {
   socket.emit('disconnect');
   socket.emit('connect');
 
-  expect(listeners.onDataChange).toHaveBeenCalledTimes(1);
+  expect(listeners.onReconnect).toHaveBeenCalledTimes(1);
 });
 
 test('a refused socket tries again after a doubling delay', () => {

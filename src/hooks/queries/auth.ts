@@ -66,10 +66,11 @@ export function useSignOut(): () => Promise<void> {
 
 /** Keeps the session's roles and hospital settings current. */
 export function useProfileSync(): void {
-  const { updateProfile } = useSession();
+  const { session, isNewSession, updateProfile } = useSession();
   const { data: profile } = useQuery({
     queryKey: PROFILE_QUERY_KEY,
     queryFn: () => unwrapResponse(api.GET('/me')),
+    initialData: isNewSession ? session?.user : undefined,
     meta: { persistence: 'never', ignoresLiveUpdates: true },
   });
   useEffect(() => {
