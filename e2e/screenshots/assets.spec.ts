@@ -16,6 +16,10 @@ test('assets and the new asset form', async ({ openApp }) => {
   await getButton(page, 'More actions').click();
   await captureScreen(page, 'assets/list-menu');
   await getButton(page, 'Close').click();
+  await getButton(page, 'All departments').click();
+  await expect(page.getByRole('radio', { name: 'ICU' })).toBeVisible();
+  await captureScreen(page, 'assets/department-picker');
+  await getButton(page, 'Close').click();
   await searchAssets(page, 'Lithotripter');
   await expect(getText(page, 'No matching assets')).toBeVisible();
   await captureScreen(page, 'assets/list-no-matches');

@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createErrorResponse } from '../../dev/stand-ins/apiServer';
+import { navigationRef } from '../../src/navigation/NavigationRoot';
 import { ADMINISTRATOR, buildActionSummary, buildPage, ENGINEER, NURSE } from '../support/builders';
 import { fillField, pressControl } from '../support/controls';
 import { listRequests, renderApp } from '../support/renderApp';
@@ -18,6 +19,20 @@ function renderPerson(user, routes = {}) {
     [`PATCH /users/${user.id}`]: ({ body }) => (account = { ...account, ...body }),
   };
   return renderScreen('PersonDetail', { ...personRoutes, ...routes }, { userId: user.id });
+}
+
+/** Submits the open form and leaves it. The server answers `route` with `body` only afterwards. */
+async function leaveDuringSubmit(server, submitLabel, route, body) {
+  let resolveResponse;
+  server.routes[route] = () => new Promise((resolve) => (resolveResponse = resolve));
+  fireEvent.press(screen.getByText(submitLabel));
+  await waitFor(() => expect(listRequests(server, route)).toHaveLength(1));
+  await act(async () => navigationRef.goBack());
+  await act(async () => resolveResponse(body));
+}
+
+function listOpenScreens() {
+  return navigationRef.getRootState().routes.map((route) => route.name);
 }
 
 test('the list marks people who cannot sign in', async () => {
@@ -69,6 +84,34 @@ test('editing a person sends only the changed fields', async () => {
   expect(listRequests(server, 'PATCH /users/nurse-id')[0].body).toEqual({
     roles: ['dept_user', 'approver'],
   });
+});
+
+test('a save that ends after its form was left closes no other screen', async () => {
+  const { server } = await renderPerson(NURSE);
+  await pressControl('button', 'Edit details and roles');
+
+  await leaveDuringSubmit(server, 'Save', 'PATCH /users/nurse-id', NURSE);
+
+  await screen.findByText('Changes saved');
+  expect(listOpenScreens()).toEqual(['Tabs', 'PersonDetail']);
+});
+
+test('the code of an account created after its form was left replaces no other screen', async () => {
+  const routes = { 'GET /departments': () => buildPage([{ id: 'icu-id', name: 'ICU' }]) };
+  const { server } = await renderScreen('PersonForm', routes);
+  await fillField('Full name', NURSE.name);
+  await fillField('Account name', NURSE.accountName);
+  await pressControl('button', 'Department: Choose');
+  await pressControl('radio', 'ICU');
+  await pressControl('checkbox', /Department user/);
+
+  await leaveDuringSubmit(server, 'Create account', 'POST /users', {
+    ...NURSE,
+    setupCode: '7KQM-X3TD',
+  });
+
+  await screen.findByText('7KQM-X3TD');
+  expect(listOpenScreens()).toEqual(['Tabs', 'SetupCode']);
 });
 
 test('removing the engineer role says what happens to their work', async () => {

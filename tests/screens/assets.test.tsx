@@ -24,6 +24,21 @@ test('choosing a department lists its assets', async () => {
   expect(await screen.findByText('Ventilator')).toBeOnTheScreen();
 });
 
+test('a department beyond the first page is found by search', async () => {
+  await renderAssets({
+    'GET /departments': ({ query }) =>
+      query.q === 'uro'
+        ? buildPage([{ id: 'urology-id', name: 'Urology' }])
+        : buildPage([{ id: 'icu-id', name: 'ICU' }], 'next-cursor'),
+  });
+  await pressControl('button', 'All departments');
+
+  await fillField('Search: Department name', 'uro');
+  await pressControl('radio', 'Urology');
+
+  expect(await screen.findByRole('button', { name: 'Urology' })).toBeOnTheScreen();
+});
+
 test('a department user has no department filter and no inventory actions', async () => {
   await renderAssets({}, NURSE);
 

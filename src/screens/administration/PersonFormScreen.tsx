@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { DepartmentField, RolesField } from './MembershipFields';
 import {
   buildUserBody,
   EMPTY_PERSON_VALUES,
   getPersonValues,
   type PersonValues,
 } from './personValues';
+import { RolesField } from './RolesField';
 import { DiscardGuard } from '../../components/forms/DiscardGuard';
 import { SubmitBar } from '../../components/forms/SubmitBar';
 import { TextField } from '../../components/forms/TextField';
@@ -16,10 +16,11 @@ import { ScrollBody } from '../../components/layout/ScrollBody';
 import { MAX_NAME_LENGTH } from '../../constants/limits';
 import { useCreateUser, useUpdateUser } from '../../hooks/queries/users';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useToast } from '../../hooks/useToast';
 import type { ScreenProps } from '../../navigation/routes';
 import { getChangedValues } from '../../utils/changes';
 import { requireText } from '../../utils/formRules';
+import { DepartmentField } from '../shared/DepartmentField';
+import { useFormExit } from '../tickets/actions/useFormExit';
 
 const MAX_EMAIL_LENGTH = 254;
 const MAX_EXTENSION_LENGTH = 20;
@@ -33,7 +34,7 @@ const FIELD_MESSAGES = {
 export function PersonFormScreen({ navigation, route }: ScreenProps<'PersonForm'>): ReactNode {
   const account = route.params?.account;
   const initialValues = account ? getPersonValues(account) : EMPTY_PERSON_VALUES;
-  const toast = useToast();
+  const exitForm = useFormExit();
   const createUser = useCreateUser();
   const updateUser = useUpdateUser();
   const form = useForm<PersonValues>({ defaultValues: initialValues });
@@ -43,10 +44,12 @@ export function PersonFormScreen({ navigation, route }: ScreenProps<'PersonForm'
     if (account) {
       const changes = getChangedValues(body, buildUserBody(initialValues));
       await updateUser.mutateAsync({ userId: account.id, ...changes });
-      toast.showSuccess('Changes saved');
-      navigation.goBack();
+      exitForm('Changes saved');
     } else {
-      navigation.replace('SetupCode', { account: await createUser.mutateAsync(body) });
+      const params = { account: await createUser.mutateAsync(body) };
+      // The code is returned only once, so it also opens if the user left during the request.
+      if (navigation.isFocused()) navigation.replace('SetupCode', params);
+      else navigation.navigate('SetupCode', params);
     }
   }
   const { submit, isSubmitting, error } = useFormSubmit(form, savePerson, FIELD_MESSAGES);
@@ -113,7 +116,7 @@ export function PersonFormScreen({ navigation, route }: ScreenProps<'PersonForm'
           keyboardType="phone-pad"
           returnKeyType="done"
         />
-        <DepartmentField control={form.control} />
+        <DepartmentField control={form.control} name="department" />
         <RolesField control={form.control} />
       </ScrollBody>
       <DiscardGuard control={form.control} />

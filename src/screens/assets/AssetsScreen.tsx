@@ -16,9 +16,8 @@ import { listOptions } from '../../utils/options';
 import { hasRole } from '../../utils/roles';
 import { joinDetails } from '../../utils/text';
 import { AssetList } from '../shared/AssetList';
-import { DepartmentSheet } from '../shared/DepartmentSheet';
+import { ALL_DEPARTMENTS_LABEL, DepartmentPicker } from '../shared/DepartmentPicker';
 
-const ALL_DEPARTMENTS_LABEL = 'All departments';
 const STATUS_OPTIONS = [{ value: undefined, label: 'All' }, ...listOptions(ASSET_STATUSES)];
 
 export function AssetsScreen({ navigation }: TabScreenProps<'Assets'>): ReactNode {
@@ -27,7 +26,7 @@ export function AssetsScreen({ navigation }: TabScreenProps<'Assets'>): ReactNod
   const search = useSearch();
   const [status, setStatus] = useState<AssetStatus>();
   const [department, setDepartment] = useState<Schemas['Department'] | null>(null);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const filter = { q: search.q, status, departmentId: department?.id };
   const filterDescription = joinDetails(
     search.q && `“${search.q}”`,
@@ -98,19 +97,19 @@ export function AssetsScreen({ navigation }: TabScreenProps<'Assets'>): ReactNod
           user.isEquipmentStaff && (
             <DepartmentFilterButton
               label={department?.name ?? ALL_DEPARTMENTS_LABEL}
-              onPress={() => setIsSheetOpen(true)}
+              onPress={() => setIsPickerOpen(true)}
             />
           )
         }
         emptyState={getEmptyState()}
         onSelect={openAsset}
       />
-      {isSheetOpen && (
-        <DepartmentSheet
-          allLabel={ALL_DEPARTMENTS_LABEL}
-          selectedId={department?.id ?? null}
+      {isPickerOpen && (
+        <DepartmentPicker
+          hasAllOption
+          selectedId={department?.id}
           onSelect={setDepartment}
-          onClose={() => setIsSheetOpen(false)}
+          onClose={() => setIsPickerOpen(false)}
         />
       )}
     </TabScreen>

@@ -23,7 +23,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { hasErrorCode } from '../../services/apiError';
 import type { Schemas } from '../../types/api';
 import { listOptions } from '../../utils/options';
-import { DepartmentSheet } from '../shared/DepartmentSheet';
+import { ALL_DEPARTMENTS_LABEL, DepartmentPicker } from '../shared/DepartmentPicker';
 
 type PaperSize = NonNullable<LabelQuery['paperSize']>;
 
@@ -92,23 +92,20 @@ interface DepartmentFilterProps {
 }
 
 function DepartmentFilter({ department, onChange }: DepartmentFilterProps): ReactNode {
-  const { isEquipmentStaff } = useCurrentUser();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const allLabel = 'All departments';
-  if (!isEquipmentStaff) return null;
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
   return (
     <>
       <SelectField
         label="Department"
-        text={department?.name ?? allLabel}
-        onPress={() => setIsSheetOpen(true)}
+        text={department?.name ?? ALL_DEPARTMENTS_LABEL}
+        onPress={() => setIsPickerOpen(true)}
       />
-      {isSheetOpen && (
-        <DepartmentSheet
-          allLabel={allLabel}
-          selectedId={department?.id ?? null}
+      {isPickerOpen && (
+        <DepartmentPicker
+          hasAllOption
+          selectedId={department?.id}
           onSelect={onChange}
-          onClose={() => setIsSheetOpen(false)}
+          onClose={() => setIsPickerOpen(false)}
         />
       )}
     </>
@@ -135,6 +132,9 @@ function LabelActions({ query }: { query: LabelQuery }): ReactNode {
 
   return (
     <>
+      {isPending && !query.assetId && (
+        <Notice tone="blue" message="Making the labels. Many sheets can take up to a minute." />
+      )}
       {hasNoMatches && <Notice tone="red" message="There are no assets to label here." />}
       <SubmitBar
         primary={{ label: 'Print', ...getActionProps('print') }}

@@ -1,7 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
-import { DepartmentSheet } from './DepartmentSheet';
+import { DepartmentPicker } from './DepartmentPicker';
 import { SelectField } from '../../components/forms/SelectField';
 
 interface Props<Values extends FieldValues> {
@@ -19,11 +20,16 @@ export function DepartmentField<Values extends FieldValues>({
   label = 'Department',
   excludedId,
 }: Props<Values>): ReactNode {
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const {
     field: { ref, value, onChange },
     fieldState: { error },
   } = useController({ control, name, rules: { required: 'Choose a department.' } });
+
+  function openPicker(): void {
+    Keyboard.dismiss();
+    setIsPickerOpen(true);
+  }
 
   return (
     <>
@@ -32,14 +38,14 @@ export function DepartmentField<Values extends FieldValues>({
         label={label}
         text={value?.name}
         error={error?.message}
-        onPress={() => setIsSheetOpen(true)}
+        onPress={openPicker}
       />
-      {isSheetOpen && (
-        <DepartmentSheet
-          selectedId={value?.id ?? null}
+      {isPickerOpen && (
+        <DepartmentPicker
+          selectedId={value?.id}
           excludedId={excludedId}
           onSelect={onChange}
-          onClose={() => setIsSheetOpen(false)}
+          onClose={() => setIsPickerOpen(false)}
         />
       )}
     </>

@@ -1,49 +1,16 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { type Control, useController, useWatch } from 'react-hook-form';
 
 import { ENGINEER_RELEASE_MESSAGE, type PersonValues } from './personValues';
 import { RowGroup } from '../../components/Card';
 import { Field } from '../../components/forms/Field';
-import { SelectField } from '../../components/forms/SelectField';
 import { ChoiceRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { EQUIPMENT_STAFF_ROLES, ROLES } from '../../constants/roles';
 import { listOptions } from '../../utils/options';
 import type { Role } from '../../utils/roles';
-import { DepartmentSheet } from '../shared/DepartmentSheet';
 
-interface Props {
-  control: Control<PersonValues>;
-}
-
-export function DepartmentField({ control }: Props): ReactNode {
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const {
-    field: { ref, value: department, onChange },
-    fieldState: { error },
-  } = useController({ control, name: 'department', rules: { required: 'Choose a department.' } });
-
-  return (
-    <>
-      <SelectField
-        ref={ref}
-        label="Department"
-        text={department?.name}
-        error={error?.message}
-        onPress={() => setIsSheetOpen(true)}
-      />
-      {isSheetOpen && (
-        <DepartmentSheet
-          selectedId={department?.id ?? null}
-          onSelect={onChange}
-          onClose={() => setIsSheetOpen(false)}
-        />
-      )}
-    </>
-  );
-}
-
-export function RolesField({ control }: Props): ReactNode {
+export function RolesField({ control }: { control: Control<PersonValues> }): ReactNode {
   const isClinical = useWatch({ control, name: 'department' })?.isEquipmentDept === false;
   const {
     field: { ref, value: roles, onChange },
