@@ -13,10 +13,10 @@ import { ChoiceRow } from '../../components/ListRow';
 import { MAX_NAME_LENGTH } from '../../constants/limits';
 import { useSaveDepartment } from '../../hooks/queries/departments';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useToast } from '../../hooks/useToast';
 import type { ScreenProps } from '../../navigation/routes';
 import type { Schemas } from '../../types/api';
 import { requireText } from '../../utils/formRules';
+import { useFormExit } from '../tickets/actions/useFormExit';
 
 type DepartmentValues = Required<Schemas['DepartmentUpdate']>;
 
@@ -27,7 +27,7 @@ export function DepartmentFormScreen({
   route,
 }: ScreenProps<'DepartmentForm'>): ReactNode {
   const department = route.params?.department;
-  const toast = useToast();
+  const exitForm = useFormExit();
   const saveDepartment = useSaveDepartment(department?.id);
   const form = useForm<DepartmentValues>({
     defaultValues: {
@@ -39,8 +39,7 @@ export function DepartmentFormScreen({
 
   async function saveValues(values: DepartmentValues): Promise<void> {
     const { name } = await saveDepartment.mutateAsync(values);
-    toast.showSuccess(`${name} saved`);
-    navigation.goBack();
+    exitForm(`${name} saved`);
   }
   const { submit, isSubmitting, error } = useFormSubmit(form, saveValues, FIELD_MESSAGES);
 

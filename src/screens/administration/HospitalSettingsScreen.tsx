@@ -12,12 +12,12 @@ import { MAX_NAME_LENGTH } from '../../constants/limits';
 import { useUpdateSettings } from '../../hooks/queries/settings';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useCurrentUser } from '../../hooks/useSession';
-import { useToast } from '../../hooks/useToast';
 import type { ScreenProps } from '../../navigation/routes';
 import type { Schemas } from '../../types/api';
 import { getChangedValues } from '../../utils/changes';
 import { AMOUNT_RULE, requireText } from '../../utils/formRules';
 import { parseAmount } from '../../utils/money';
+import { useFormExit } from '../tickets/actions/useFormExit';
 
 type SettingsValues = Record<keyof Schemas['Settings'], string>;
 
@@ -27,7 +27,7 @@ export function HospitalSettingsScreen({
   navigation,
   route,
 }: ScreenProps<'HospitalSettings'>): ReactNode {
-  const toast = useToast();
+  const exitForm = useFormExit();
   const updateSettings = useUpdateSettings();
   const [initialSettings] = useState(useCurrentUser().settings);
   const form = useForm<SettingsValues>({
@@ -46,8 +46,7 @@ export function HospitalSettingsScreen({
 
   async function saveSettings(values: SettingsValues): Promise<void> {
     await updateSettings.mutateAsync(getChangedValues(parseSettings(values), initialSettings));
-    toast.showSuccess('Settings saved');
-    navigation.goBack();
+    exitForm('Settings saved');
   }
   const { submit, isSubmitting, error } = useFormSubmit(form, saveSettings);
 

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -11,7 +10,6 @@ import { QueryBoundary } from '../../components/states/QueryBoundary';
 import { Text } from '../../components/Text';
 import { useAsset, useUpdateAsset } from '../../hooks/queries/assets';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useToast } from '../../hooks/useToast';
 import { hasErrorCode } from '../../services/apiError';
 import type { Schemas } from '../../types/api';
 import {
@@ -22,6 +20,7 @@ import {
   parseAssetFields,
 } from '../../utils/assetForm';
 import { getChangedValues } from '../../utils/changes';
+import { useFormExit } from '../tickets/actions/useFormExit';
 
 type Asset = Schemas['AssetDetail'];
 
@@ -40,8 +39,7 @@ interface Props {
 }
 
 function EditAssetForm({ asset, refetchAsset }: Props): ReactNode {
-  const navigation = useNavigation();
-  const toast = useToast();
+  const exitForm = useFormExit();
   const updateAsset = useUpdateAsset(asset.id);
   // The version that the user has seen. Following `asset` would hide a concurrent edit.
   const [original, setOriginal] = useState(asset);
@@ -57,8 +55,7 @@ function EditAssetForm({ asset, refetchAsset }: Props): ReactNode {
       if (hasErrorCode(error, 'version_conflict')) return rebaseChanges(changes);
       throw error;
     }
-    toast.showSuccess('Changes saved');
-    if (navigation.isFocused()) navigation.goBack();
+    exitForm('Changes saved');
   }
 
   /** Loads the latest version into the form, and keeps the user's `changes` on top of it. */
