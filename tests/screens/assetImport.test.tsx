@@ -64,6 +64,15 @@ test('choosing a file starts only a dry run', async () => {
   expect(listUploads(server)).toMatchObject([{ dryRun: 'true' }]);
 });
 
+test('the upload has a timeout of five minutes', async () => {
+  const createTimeout = jest.spyOn(AbortSignal, 'timeout');
+
+  await chooseFile([VALID_DRY_RUN], MAX_IMPORT_BYTES);
+
+  await screen.findByText('Import 2 assets');
+  expect(createTimeout).toHaveBeenCalledWith(300_000);
+});
+
 test('a row error names its row, column and value', async () => {
   await chooseFile([INVALID_DRY_RUN]);
 
@@ -158,7 +167,7 @@ test('a running import is followed again after the screen is left', async () => 
   expect(await screen.findByText('2 assets imported')).toBeOnTheScreen();
 });
 
-test('the result appears after the signal was lost during the import', async () => {
+test('the result appears after the connection was lost during the import', async () => {
   const { server, jobs } = await chooseFile([VALID_DRY_RUN, RUNNING_IMPORT]);
   await pressControl('button', 'Import 2 assets');
   await screen.findByText('75% done');
@@ -172,7 +181,7 @@ test('the result appears after the signal was lost during the import', async () 
   expect(await screen.findByText('2 assets imported')).toBeOnTheScreen();
 });
 
-test('the wizard starts afresh once its result has been shown', async () => {
+test('the wizard resets once its result has been shown', async () => {
   await chooseFile([VALID_DRY_RUN, { dryRun: false }]);
   await pressControl('button', 'Import 2 assets');
   await screen.findByText('2 assets imported');

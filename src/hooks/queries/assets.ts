@@ -6,7 +6,8 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { api, fileApi, unwrapFile, unwrapResponse } from '../../services/apiClient';
+import { api, unwrapFile, unwrapResponse } from '../../services/apiClient';
+import { fetchBulkTransfer } from '../../services/bulkTransfer';
 import type { QueryFilter, Schemas } from '../../types/api';
 import { useAdapters } from '../useAdapters';
 import { useToday } from '../useHospital';
@@ -102,7 +103,11 @@ export function useExportAssets(): UseMutationResult<void, Error, QueryFilter<'/
   return useMutation({
     meta: { isReadOnly: true },
     async mutationFn(query) {
-      const request = fileApi.GET('/assets/export', { params: { query }, parseAs: 'arrayBuffer' });
+      const request = api.GET('/assets/export', {
+        params: { query },
+        parseAs: 'arrayBuffer',
+        fetch: fetchBulkTransfer,
+      });
       await files.shareFile(await unwrapFile(request, `assets-${today}.xlsx`));
     },
   });

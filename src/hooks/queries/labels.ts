@@ -1,6 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import { fileApi, unwrapFile } from '../../services/apiClient';
+import { api, unwrapFile } from '../../services/apiClient';
+import { fetchBulkTransfer } from '../../services/bulkTransfer';
 import type { QueryFilter } from '../../types/api';
 import { useAdapters } from '../useAdapters';
 
@@ -15,7 +16,11 @@ export function useLabelDownload(
   return useMutation({
     meta: { isReadOnly: true },
     async mutationFn(destination) {
-      const request = fileApi.GET('/assets/labels', { params: { query }, parseAs: 'arrayBuffer' });
+      const request = api.GET('/assets/labels', {
+        params: { query },
+        parseAs: 'arrayBuffer',
+        fetch: fetchBulkTransfer,
+      });
       const file = await unwrapFile(request, 'asset-labels.pdf');
       await (destination === 'print' ? files.printPdf(file) : files.shareFile(file));
     },
