@@ -46,6 +46,26 @@ test.each([
   expect(await screen.findByText(expected)).toBeOnTheScreen();
 });
 
+test.each([
+  [
+    'a beyond-repair outcome',
+    [buildRepair(1, { repairOutcome: 'beyond_repair' })],
+    'Cannot be repaired. Do not use.',
+  ],
+  ['an import', [], 'Do not use. Report a repair to put it back in service.'],
+])('an asset out of service after %s has its own warning', async (_cause, repairs, expected) => {
+  await renderDetail({ status: 'out_of_service', repairs: buildPage(repairs) });
+
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
+});
+
+test('a scrapped asset gives its block reason once', async () => {
+  const actions = buildAssetActions({ report: 'asset_scrapped', scrap: 'asset_scrapped' });
+  await renderDetail({ status: 'scrapped', actions });
+
+  expect(await screen.findAllByText('This asset has been scrapped.')).toHaveLength(1);
+});
+
 test('blocked requests are disabled and share one reason', async () => {
   await renderDetail(UNDER_REPAIR_FIELDS);
 

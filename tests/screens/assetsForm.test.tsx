@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createErrorResponse } from '../../dev/stand-ins/apiServer';
 import { buildAssetDetail } from '../support/assetBuilders';
@@ -74,6 +74,15 @@ test('a malformed price is refused instead of clearing the price', async () => {
 
   expect(await screen.findByText(/Enter a number such as/)).toBeOnTheScreen();
   expect(listRequests(server, PATCH_ROUTE)).toEqual([]);
+});
+
+test('a scanned barcode over the length limit is refused', async () => {
+  await renderEditForm();
+  await pressControl('button', 'Scan barcode');
+
+  fireEvent(await screen.findByTestId('camera-preview'), 'codeScanned', '7'.repeat(201));
+
+  expect(await screen.findByText(/This code is too long/)).toBeOnTheScreen();
 });
 
 test('an edit sends only the changed fields', async () => {

@@ -28,6 +28,8 @@ export function AssetActionRow({ asset }: Props): ReactNode {
     return action ? [{ ...button, blockReason: action.blockReason }] : [];
   });
   const blockReasons = new Set(buttons.flatMap(({ blockReason }) => blockReason ?? []));
+  // `ReportBar` already shows this reason.
+  blockReasons.delete('asset_scrapped');
   if (buttons.length === 0) return null;
 
   return (

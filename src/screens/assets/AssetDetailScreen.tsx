@@ -13,6 +13,7 @@ import { BeyondRepairNotice } from '../../components/tickets/BeyondRepairNotice'
 import { useAsset } from '../../hooks/queries/assets';
 import type { ScreenProps } from '../../navigation/routes';
 import { isAccessError } from '../../services/apiError';
+import type { Schemas } from '../../types/api';
 import { RepairTotals } from '../shared/RepairTotals';
 
 export function AssetDetailScreen({ route }: ScreenProps<'AssetDetail'>): ReactNode {
@@ -25,9 +26,7 @@ export function AssetDetailScreen({ route }: ScreenProps<'AssetDetail'>): ReactN
       <QueryBoundary query={query}>
         {(asset) => (
           <DetailBody query={query} footer={<ReportBar asset={asset} />}>
-            {asset.status === 'out_of_service' && (
-              <Notice tone="red" icon="ban" message="Cannot be repaired. Do not use." />
-            )}
+            {asset.status === 'out_of_service' && <OutOfServiceNotice asset={asset} />}
             {asset.openTicket && <BeyondRepairNotice ticket={asset.openTicket} />}
             <AssetSummaryCard asset={asset} />
             {asset.openTicket && <OpenTicketCard ticket={asset.openTicket} />}
@@ -42,4 +41,14 @@ export function AssetDetailScreen({ route }: ScreenProps<'AssetDetail'>): ReactN
       </QueryBoundary>
     </StackScreen>
   );
+}
+
+/** An import also sets `out_of_service`, for a faulty asset that no engineer has examined. */
+function OutOfServiceNotice({ asset }: { asset: Schemas['AssetDetail'] }): ReactNode {
+  const [lastRepair] = asset.repairs.items;
+  const message =
+    lastRepair?.repairOutcome === 'beyond_repair'
+      ? 'Cannot be repaired. Do not use.'
+      : 'Do not use. Report a repair to put it back in service.';
+  return <Notice tone="red" icon="ban" message={message} />;
 }

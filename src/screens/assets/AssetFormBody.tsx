@@ -46,6 +46,11 @@ type TextFieldName = (typeof TEXT_FIELD_NAMES)[number];
 
 const CODE_INPUT_PROPS = { autoCapitalize: 'characters', autoCorrect: false } as const;
 
+// A scanned code bypasses the input's `maxLength`.
+const BARCODE_RULES = {
+  maxLength: { value: MAX_NAME_LENGTH, message: 'This code is too long. Scan another label.' },
+};
+
 interface Props {
   form: UseFormReturn<AssetFormValues>;
   submitLabel: string;
@@ -106,6 +111,7 @@ export function AssetFormBody({
       <TextField
         {...bindTextField('barcode')}
         {...CODE_INPUT_PROPS}
+        rules={BARCODE_RULES}
         trailing={<IconButton icon="barcode-outline" label="Scan barcode" onPress={openScanner} />}
       />
       <TextField {...bindTextField('location')} placeholder="Room, bay or bed" />

@@ -6,7 +6,7 @@ import { Badge } from '../../components/Badge';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { spacing } from '../../constants/theme';
-import { FAULT_CATEGORY_LABELS } from '../../constants/tickets';
+import { FAULT_CATEGORY_LABELS, REPAIR_OUTCOME_LABELS } from '../../constants/tickets';
 import { useMoneyFormat } from '../../hooks/useHospital';
 import { useNow } from '../../hooks/useNow';
 import type { Schemas } from '../../types/api';
@@ -40,8 +40,7 @@ export const RepairRow = memo(function RepairRow({
       subtitle={joinDetails(
         formatDate(repair.closedAt),
         faultCategory && FAULT_CATEGORY_LABELS[faultCategory],
-        repairOutcome === 'no_fault_found' && 'No fault found',
-        repairOutcome === 'beyond_repair' && 'Cannot be repaired',
+        repairOutcome && repairOutcome !== 'fixed' && REPAIR_OUTCOME_LABELS[repairOutcome],
         ticketId === null && 'Previous department',
       )}
       trailing={<Text variant="bodyStrong">{formatAmount(repair.totalCost)}</Text>}

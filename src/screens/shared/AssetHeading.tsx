@@ -7,8 +7,8 @@ import { ItemHeading } from '../../components/ItemHeading';
 import { Row } from '../../components/layout/Row';
 import type { AssetCategory } from '../../constants/assets';
 
-// The icon and one long word of the name, at font scale 1.
-const MIN_HEADING_WIDTH = 190;
+// The icon and two words of the name, at font scale 1.
+const MIN_HEADING_WIDTH = 210;
 
 interface Props {
   name: string;
@@ -17,7 +17,7 @@ interface Props {
   badge: BadgeProps;
 }
 
-/** The top of a detail screen. The badge moves to its own line where it would break a word. */
+/** The top of a detail screen. The badge moves to its own line where it would crowd the name. */
 export function AssetHeading({ name, category, subtitle, badge }: Props): ReactNode {
   const { fontScale } = useWindowDimensions();
   return (
