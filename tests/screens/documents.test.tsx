@@ -35,8 +35,8 @@ function failSecondUpload(server) {
       : storeUpload(request);
 }
 
-function renderContracts(user) {
-  const routes = { 'GET /contracts': ({ query }) => buildPage(query.q ? [] : [CONTRACT]) };
+function renderContracts(user, contract = CONTRACT) {
+  const routes = { 'GET /contracts': ({ query }) => buildPage(query.q ? [] : [contract]) };
   return renderApp({ user, routes, screenName: 'Contracts' });
 }
 
@@ -82,6 +82,16 @@ test('the document type cannot change once an image is uploaded', async () => {
   expect(screen.queryByRole('radio', { name: 'Contract' })).toBeNull();
 });
 
+test('the document type cannot change after an upload with an unknown result', async () => {
+  const server = await renderTwoPageInvoice();
+  server.routes['POST /media'] = () => createErrorResponse(504, 'gateway_timeout');
+
+  await pressControl('button', 'Upload');
+
+  await screen.findByText('Retry');
+  expect(screen.queryByRole('radio', { name: 'Contract' })).toBeNull();
+});
+
 test('continuing without a failed image closes the form', async () => {
   failSecondUpload(await renderTwoPageInvoice());
   await pressControl('button', 'Upload');
@@ -118,4 +128,15 @@ test('a contract search without matches says so', async () => {
   await fillField(/^Search/, 'SC-9');
 
   expect(await screen.findByText('No matching contracts')).toBeOnTheScreen();
+});
+
+test('a contract with many assets lists the rest on request', async () => {
+  const assets = [1, 2, 3, 4].map((index) => buildAsset({ id: `${index}`, name: `Pump ${index}` }));
+  await renderContracts(NURSE, { ...CONTRACT, assets });
+  await screen.findByText('Pump 3');
+  expect(screen.queryByText('Pump 4')).toBeNull();
+
+  await pressControl('button', /^Show 4 assets/);
+
+  expect(screen.getByText('Pump 4')).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactNode } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 
 import { CoveredAssetRow } from './CoveredAssetRow';
 import { DocumentGrid } from './DocumentGrid';
@@ -13,11 +13,14 @@ import { formatDate } from '../../utils/dates';
 import { hasRole } from '../../utils/roles';
 import { formatCount, joinDetails } from '../../utils/text';
 
-export const ContractCard = memo(function ContractCard({
-  contract,
-}: {
+const PREVIEW_ASSET_COUNT = 3;
+const PREVIEW_DOCUMENT_COUNT = 8;
+
+interface Props {
   contract: Schemas['Contract'];
-}): ReactNode {
+}
+
+export const ContractCard = memo(function ContractCard({ contract }: Props): ReactNode {
   const navigation = useNavigation();
   const isAdministrator = hasRole(useCurrentUser(), 'admin');
   const { contractNo, assets } = contract;
@@ -42,21 +45,8 @@ export const ContractCard = memo(function ContractCard({
           `Updated ${formatDate(contract.lastUploadedAt)}`,
         )}
       />
-      {/* The key resets the grid's viewer when the list recycles this card. */}
-      <DocumentGrid
-        key={contract.key}
-        label={contractNo ?? 'Contract'}
-        documents={contract.documents}
-      />
-      <DividedRows>
-        {assets.map((asset) => (
-          <CoveredAssetRow
-            key={asset.id}
-            asset={asset}
-            onPress={() => navigation.navigate('AssetDetail', { assetId: asset.id })}
-          />
-        ))}
-      </DividedRows>
+      {/* The key resets its state when the list recycles this card. */}
+      <ContractContents key={contract.key} contract={contract} />
       {isAdministrator && (
         <Button
           label="Add attachment"
@@ -71,3 +61,37 @@ export const ContractCard = memo(function ContractCard({
     </Card>
   );
 });
+
+/** Starts as a preview, because one service contract can cover hundreds of assets. */
+function ContractContents({ contract: { contractNo, assets, documents } }: Props): ReactNode {
+  const navigation = useNavigation();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const isTruncated =
+    !isExpanded &&
+    (assets.length > PREVIEW_ASSET_COUNT || documents.length > PREVIEW_DOCUMENT_COUNT);
+  return (
+    <>
+      <DocumentGrid
+        label={contractNo ?? 'Contract'}
+        documents={isTruncated ? documents.slice(0, PREVIEW_DOCUMENT_COUNT) : documents}
+      />
+      <DividedRows>
+        {(isTruncated ? assets.slice(0, PREVIEW_ASSET_COUNT) : assets).map((asset) => (
+          <CoveredAssetRow
+            key={asset.id}
+            asset={asset}
+            onPress={() => navigation.navigate('AssetDetail', { assetId: asset.id })}
+          />
+        ))}
+        {isTruncated && (
+          <Button
+            label={`Show ${formatCount(assets.length, 'asset')} and ${formatCount(documents.length, 'image')}`}
+            variant="link"
+            size="small"
+            onPress={() => setIsExpanded(true)}
+          />
+        )}
+      </DividedRows>
+    </>
+  );
+}

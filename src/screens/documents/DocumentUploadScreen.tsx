@@ -15,15 +15,15 @@ import { PhotoField } from '../../components/photos/PhotoField';
 import { MAX_DOCUMENT_IMAGE_COUNT } from '../../constants/documents';
 import { usePhotoUploads } from '../../hooks/queries/media';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useToast } from '../../hooks/useToast';
 import type { ScreenProps } from '../../navigation/routes';
 import { formatCount } from '../../utils/text';
+import { useFormExit } from '../tickets/actions/useFormExit';
 
 export function DocumentUploadScreen({
   route: { params },
   navigation,
 }: ScreenProps<'DocumentUpload'>): ReactNode {
-  const toast = useToast();
+  const exitForm = useFormExit();
   const uploads = usePhotoUploads();
   const form = useForm<DocumentFormValues>({
     defaultValues: {
@@ -35,7 +35,8 @@ export function DocumentUploadScreen({
   });
   const { control, setValue } = form;
   const photos = useWatch({ control, name: 'photos' });
-  const hasUploadedPhoto = Object.values(uploads.statusById).includes('uploaded');
+  // A failed upload counts too: the server may have stored it before the response was lost.
+  const hasSentPhoto = photos.some(({ id }) => id in uploads.statusById);
 
   // The asset picker returns its choice as a route parameter.
   useEffect(() => {
@@ -50,8 +51,7 @@ export function DocumentUploadScreen({
       contractNo: values.contractNo.trim() || null,
     });
     if (!isComplete) return;
-    toast.showSuccess(`${formatCount(values.photos.length, 'image')} uploaded`);
-    if (navigation.isFocused()) navigation.goBack();
+    exitForm(`${formatCount(values.photos.length, 'image')} uploaded`);
   });
 
   function skipFailedPhotos(): void {
@@ -74,7 +74,7 @@ export function DocumentUploadScreen({
     <StackScreen title="Upload document">
       <ScrollBody footer={footer}>
         {/* The images of one document must all get the same asset, type and number. */}
-        {hasUploadedPhoto || uploads.isUploading ? (
+        {hasSentPhoto ? (
           <DocumentSummary values={form.getValues()} />
         ) : (
           <>
