@@ -128,6 +128,18 @@ describe('request detail', () => {
     expect(secondAttempt.body).toEqual(firstAttempt.body);
   });
 
+  test('the scrap confirmation offers no retry of a failed rejection', async () => {
+    const server = await renderDetail(APPROVER_FIELDS);
+    server.routes[ACTION_ROUTE] = () => createErrorResponse(500, 'internal_error');
+    await fillField(/^Comment/, 'A new housing is cheaper.');
+    await pressControl('button', 'Reject');
+    await screen.findByText('Retry');
+
+    await pressControl('button', 'Approve');
+
+    expect(screen.queryByText('Retry')).toBeNull();
+  });
+
   test('the second of two approvers learns that the request is decided', async () => {
     const server = await renderDetail(APPROVER_FIELDS);
     await pressControl('button', 'Approve');

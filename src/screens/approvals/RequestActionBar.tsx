@@ -106,7 +106,7 @@ function DecisionBar({ request, form }: Props): ReactNode {
             variant: 'danger',
             onPress: () => sendDecision('approve'),
           }}
-          error={error}
+          error={lastType === 'approve' ? error : null}
           onClose={() => setIsConfirming(false)}
         />
       )}

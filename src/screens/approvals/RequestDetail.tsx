@@ -56,6 +56,7 @@ function RequestBody({ request, query }: Props): ReactNode {
       <DecisionCard request={request} />
       <RequestSummaryCard request={request} />
       {request.status === 'pending' && !canDecide && <ApproverSection request={request} />}
+      <AssetFiguresSection request={request} />
       {canDecide && (
         <>
           <TextField
@@ -69,7 +70,6 @@ function RequestBody({ request, query }: Props): ReactNode {
           <DiscardGuard control={form.control} />
         </>
       )}
-      <AssetFiguresSection request={request} />
     </DetailBody>
   );
 }

@@ -105,6 +105,7 @@ export function AssetFiguresSection({ request: { asset, assetId } }: Props): Rea
           onPress: () => navigation.navigate('AssetDetail', { assetId }),
         }}
       />
+      <RepairTotals asset={asset} />
       <Card>
         <DetailRow
           label="Status"
@@ -114,7 +115,6 @@ export function AssetFiguresSection({ request: { asset, assetId } }: Props): Rea
         <DetailRow label="Age" value={asset.purchaseDate && formatAge(asset.purchaseDate, now)} />
         <PurchaseRows asset={asset} />
       </Card>
-      <RepairTotals asset={asset} />
     </>
   );
 }
