@@ -1,15 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import { NURSE, OTHER_WARD_NURSE, WARD_APPROVER } from '../support/accounts';
+import { openFromMe } from '../support/administration';
 import { getButton, getField, getText, takePhoto } from '../support/app';
-import {
-  getPump,
-  openAsset,
-  openShortcut,
-  PUMP_ASSET_NO,
-  searchAssets,
-  selectMenuItem,
-} from '../support/assets';
+import { getPump, openAsset, PUMP_ASSET_NO, searchAssets, selectMenuItem } from '../support/assets';
 import { expect, test } from '../support/fixtures';
 
 const TRANSFER_REASON = 'ICU is one pump short this week.';
@@ -33,7 +27,7 @@ test('an approved transfer moves an idle asset to the target department', async 
   await requestTransferToIcu(nurse);
 
   const approver = await openApp(WARD_APPROVER);
-  await openShortcut(approver, 'My approvals');
+  await openFromMe(approver, 'My approvals');
   await getButton(approver, PUMP_CARD_NAME).click();
   await getButton(approver, 'Approve').click();
   await expect(getText(nurse, 'Approved by Hanna Lindqvist')).toBeVisible();
@@ -53,7 +47,7 @@ test('a scrapped asset cannot be reported', async ({ openApp }) => {
   await expect(getButton(nurse, 'Photo 1 of 1')).toBeVisible();
 
   const approver = await openApp(WARD_APPROVER);
-  await openShortcut(approver, 'My approvals');
+  await openFromMe(approver, 'My approvals');
   await getButton(approver, PUMP_CARD_NAME).click();
   await getButton(approver, 'Approve').click();
   await getButton(approver, 'Scrap asset').click();
@@ -80,7 +74,7 @@ test('the requester reads why a request was rejected', async ({ openApp, connect
   const api = await connectApi(NURSE);
   await api.post('/scrap-requests', { assetId: (await getPump(api)).id, reason: SCRAP_REASON });
   const approver = await openApp(WARD_APPROVER);
-  await openShortcut(approver, 'My approvals');
+  await openFromMe(approver, 'My approvals');
   await getButton(approver, PUMP_CARD_NAME).click();
 
   await getField(approver, 'Comment · needed to reject').fill('A new housing is cheaper.');
@@ -88,7 +82,7 @@ test('the requester reads why a request was rejected', async ({ openApp, connect
   await expect(getText(approver, 'Rejected by Hanna Lindqvist')).toBeVisible();
 
   const nurse = await openApp(NURSE);
-  await openShortcut(nurse, 'My requests');
+  await openFromMe(nurse, 'My requests');
   await getButton(nurse, PUMP_CARD_NAME).click();
   await expect(getText(nurse, 'A new housing is cheaper.')).toBeVisible();
 });

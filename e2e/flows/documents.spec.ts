@@ -1,6 +1,7 @@
 import { ADMINISTRATOR } from '../support/accounts';
+import { openFromMe } from '../support/administration';
 import { getButton, getText, takePhoto } from '../support/app';
-import { openAsset, openShortcut, PUMP_ASSET_NO } from '../support/assets';
+import { openAsset, PUMP_ASSET_NO } from '../support/assets';
 import { expect, test } from '../support/fixtures';
 import { dropResponses, goOffline } from '../support/network';
 
@@ -23,7 +24,7 @@ test('an invoice upload is disabled offline and succeeds online', async ({ openA
 
 test('an attachment added from Contracts joins its contract', async ({ openApp }) => {
   const page = await openApp(ADMINISTRATOR);
-  await openShortcut(page, 'Contracts');
+  await openFromMe(page, 'Contracts');
   await getButton(page, 'Add attachment: SC-0412').click();
   await takePhoto(page);
   await getButton(page, 'Asset: Choose').click();
@@ -36,7 +37,7 @@ test('an attachment added from Contracts joins its contract', async ({ openApp }
 
 test('a removal whose response was lost succeeds on retry', async ({ openApp }) => {
   const page = await openApp(ADMINISTRATOR);
-  await openShortcut(page, 'Contracts');
+  await openFromMe(page, 'Contracts');
   await getButton(page, 'SC-0412 1 of 3').click();
   await getButton(page, 'Remove').click();
   const restoreResponses = await dropResponses(page, /^\/media\/[^/]+$/);

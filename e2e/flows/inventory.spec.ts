@@ -6,7 +6,7 @@ import {
   answerImportQuestion,
   chooseImportFile,
   mapImportColumn,
-  MESSY_INVENTORY,
+  IRREGULAR_INVENTORY_CSV,
   openFromMe,
 } from '../support/administration';
 import { getButton, getText } from '../support/app';
@@ -30,7 +30,7 @@ test('a messy CSV is imported with the answers given, without its invalid row', 
   const page = await openApp(ADMINISTRATOR);
   await openFromMe(page, 'Import assets');
 
-  await chooseImportFile(page, 'register.csv', MESSY_INVENTORY);
+  await chooseImportFile(page, 'register.csv', IRREGULAR_INVENTORY_CSV);
   await mapImportColumn(page, 'Inv.', 'Asset number');
   await answerImportQuestion(page, /^Day first/);
   await answerImportQuestion(page, /^Create/);

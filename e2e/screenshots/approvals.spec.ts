@@ -1,6 +1,7 @@
 import { EQUIPMENT_APPROVER, NURSE } from '../support/accounts';
+import { openFromMe } from '../support/administration';
 import { getButton, getField, getText, takePhoto } from '../support/app';
-import { openAsset, openShortcut } from '../support/assets';
+import { openAsset } from '../support/assets';
 import { captureScreen } from '../support/capture';
 import { expect, test } from '../support/fixtures';
 import { captureListStates } from '../support/listStates';
@@ -9,7 +10,7 @@ import { failRequests, goOffline } from '../support/network';
 test('my approvals and decisions', async ({ openApp }) => {
   const page = await openApp(EQUIPMENT_APPROVER);
   const list = { name: 'approvals/list', path: '/approvals', rowName: /EQ-/ };
-  await captureListStates(page, list, () => openShortcut(page, 'My approvals'));
+  await captureListStates(page, list, () => openFromMe(page, 'My approvals'));
 
   await getButton(page, /Extra bay opens/).click();
   await expect(getButton(page, 'Reject')).toBeEnabled();
@@ -34,7 +35,7 @@ test('my approvals and decisions', async ({ openApp }) => {
 test('my requests and the request forms', async ({ openApp }) => {
   const page = await openApp(NURSE);
   const list = { name: 'approvals/my-requests', path: '/asset-requests', rowName: /EQ-/ };
-  await captureListStates(page, list, () => openShortcut(page, 'My requests'));
+  await captureListStates(page, list, () => openFromMe(page, 'My requests'));
   await getButton(page, /ICU is one monitor short/).click();
   await expect(getButton(page, 'Withdraw request')).toBeEnabled();
   await captureScreen(page, 'approvals/own-request');

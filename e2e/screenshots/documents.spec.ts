@@ -1,6 +1,7 @@
 import { ADMINISTRATOR } from '../support/accounts';
+import { openFromMe } from '../support/administration';
 import { getButton, getText, takePhoto } from '../support/app';
-import { openShortcut, PUMP_ASSET_NO } from '../support/assets';
+import { PUMP_ASSET_NO } from '../support/assets';
 import { captureScreen } from '../support/capture';
 import { expect, test } from '../support/fixtures';
 import { captureListStates } from '../support/listStates';
@@ -9,7 +10,7 @@ import { failRequests, goOffline, holdRequests } from '../support/network';
 test('contracts and document upload', async ({ openApp }) => {
   const page = await openApp(ADMINISTRATOR);
   const list = { name: 'documents/contracts', path: '/contracts', rowName: /SC-/ };
-  await captureListStates(page, list, () => openShortcut(page, 'Contracts'));
+  await captureListStates(page, list, () => openFromMe(page, 'Contracts'));
   await getButton(page, 'SC-0412 1 of 3').click();
   await captureScreen(page, 'documents/viewer');
   await getButton(page, 'Remove').click();

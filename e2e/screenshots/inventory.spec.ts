@@ -4,7 +4,7 @@ import {
   answerImportQuestion,
   chooseImportFile,
   mapImportColumn,
-  MESSY_INVENTORY,
+  IRREGULAR_INVENTORY_CSV,
   openFromMe,
 } from '../support/administration';
 import { getButton, getText } from '../support/app';
@@ -29,7 +29,7 @@ test('import wizard and labels', async ({ openApp }) => {
   await captureScreen(page, 'inventory/import-failure');
   await getButton(page, 'Choose another file').click();
 
-  await chooseImportFile(page, 'Equipment_register_2026_final.csv', MESSY_INVENTORY);
+  await chooseImportFile(page, 'Equipment_register_2026_final.csv', IRREGULAR_INVENTORY_CSV);
   await getText(page, /Still needed/).waitFor();
   await captureScreen(page, 'inventory/import-columns');
   await mapImportColumn(page, 'Inv.', 'Asset number');

@@ -4,7 +4,7 @@ import { expect, type Page } from '@playwright/test';
 import { getButton, getField, openTab } from './app';
 
 /** Has a title row, an unknown heading, ambiguous dates, a new department and an invalid row 6. */
-export const MESSY_INVENTORY = [
+export const IRREGULAR_INVENTORY_CSV = [
   'Riverside equipment register;;;;;',
   ';;;;;',
   'Inv.;Equipment;Ward;Purchased;Price;Status',

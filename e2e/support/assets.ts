@@ -26,8 +26,3 @@ export async function selectMenuItem(page: Page, label: string) {
   await getButton(page, 'More actions').click();
   await getButton(page, label).click();
 }
-
-export async function openShortcut(page: Page, label: string) {
-  await openTab(page, 'Me');
-  await getButton(page, label).click();
-}

@@ -79,7 +79,7 @@ function WorksheetRow({ draft, job }: StepProps): ReactNode {
   const startJob = useStartImportJob();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
-  // The columns and answers of one worksheet do not apply to another, so the options start afresh.
+  // The columns and answers of one worksheet do not apply to another, so the options are reset.
   function selectWorksheet(sheetName: string): void {
     if (sheetName === job.sheetName) return;
     startJob.mutate(

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
-import { describeFileProblem } from './importMessages';
+import { describeFileError } from './importMessages';
 import { UploadBar } from './UploadBar';
 import { RowGroup } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
@@ -18,9 +18,9 @@ export function FileStep(): ReactNode {
   async function pickFile(): Promise<ImportRequest | null> {
     try {
       const file = await files.pickFile();
-      const problem = file && describeFileProblem(file);
-      setErrorMessage(problem);
-      return file && !problem ? { file, options: { dryRun: true } } : null;
+      const fileError = file && describeFileError(file);
+      setErrorMessage(fileError);
+      return file && !fileError ? { file, options: { dryRun: true } } : null;
     } catch {
       setErrorMessage('Couldn’t open that file. Save it to this phone and try again.');
       return null;

@@ -54,7 +54,7 @@ const ROW_ERROR_MESSAGES: Record<RowError['code'], (quotedValue: string) => stri
 };
 
 /** Why `file` cannot be imported, or null if it may be uploaded. */
-export function describeFileProblem({ byteCount }: PickedFile): string | null {
+export function describeFileError({ byteCount }: PickedFile): string | null {
   if (byteCount === 0) return 'This file is empty, or couldn’t be read.';
   return byteCount > MAX_IMPORT_BYTES ? JOB_ERROR_MESSAGES.file_too_large : null;
 }
