@@ -186,6 +186,29 @@ test('a conflict closes the dispatch sheet with its message', async () => {
   expect(screen.queryByText('Dispatch #1042')).toBeNull();
 });
 
+test('a started job offers its next action although the list fails to reload', async () => {
+  const { server } = await renderPending([
+    buildTicket({ status: 'accepted', availableActions: ['start'] }),
+  ]);
+  server.routes[ACTIONS_ROUTE] = () => buildTicket({ version: 5 });
+  server.routes['GET /tickets'] = () => createErrorResponse(500, 'internal_server_error');
+
+  await pressButton('Start work');
+
+  expect(await screen.findByRole('button', { name: 'Record repair' })).toBeEnabled();
+});
+
+test('a dispatched ticket leaves Messages although the list fails to reload', async () => {
+  const routes = { [ACTIONS_ROUTE]: () => buildTicket({ version: 5, status: 'dispatched' }) };
+  const { server } = await renderMessages([SUBMITTED_TICKET], { routes });
+  await pressButton('Dispatch');
+  server.routes['GET /tickets'] = () => createErrorResponse(500, 'internal_server_error');
+
+  await pressButton('Dispatch to Priya Nair');
+
+  expect(await screen.findByText('Nothing needs your action.')).toBeOnTheScreen();
+});
+
 test('an update of one ticket renders only its card', async () => {
   const tickets = [buildTicket(), buildTicket({ id: 'other-id', assetName: 'Ventilator' })];
   await renderPending(tickets);

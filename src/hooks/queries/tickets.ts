@@ -3,6 +3,7 @@ import {
   noop,
   notifyManager,
   type QueryClient,
+  type QueryKey,
   useQueryClient,
 } from '@tanstack/react-query';
 import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
@@ -17,6 +18,7 @@ import { useScreenQuery } from '../useScreenQuery';
 
 type Ticket = Schemas['Ticket'];
 type TicketSummary = Schemas['TicketSummary'];
+type TicketPages = InfiniteData<Schemas['TicketPage']>;
 
 // Leaves the connection to the request of the screen that is opening.
 const PREFETCH_DELAY_MS = 2000;
@@ -26,7 +28,7 @@ export function useTickets(
   enabled = true,
 ): PagedQuery<TicketSummary> {
   return usePagedQuery({
-    queryKey: ['tickets', filter],
+    queryKey: getListQueryKey(filter),
     fetchPage: (cursor) =>
       unwrapResponse(api.GET('/tickets', { params: { query: { ...filter, cursor } } })),
     isSearch: filter.q !== undefined,
@@ -45,8 +47,7 @@ export function useRequiredActionCounts(): Schemas['RequiredActionCounts'] | und
     [queryClient],
   );
   return useSyncExternalStore(subscribe, () => {
-    const queryKey = ['tickets', { view: 'messages' }];
-    const data = queryClient.getQueryData<InfiniteData<Schemas['TicketPage']>>(queryKey);
+    const data = queryClient.getQueryData<TicketPages>(getListQueryKey({ view: 'messages' }));
     return data?.pages[0]?.requiredActionCounts;
   });
 }
@@ -69,8 +70,30 @@ export function fetchTicket(ticketId: string): Promise<Ticket> {
   );
 }
 
+/** Also updates the ticket's card, which must offer no outdated action while its list reloads. */
 export function cacheTicket(queryClient: QueryClient, ticket: Ticket): void {
   queryClient.setQueryData(getTicketQueryKey(ticket.id), ticket);
+  updateCachedRows(queryClient, 'pending', (rows) =>
+    rows.map((row) => (row.id === ticket.id ? ticket : row)),
+  );
+  updateCachedRows(queryClient, 'messages', (rows) =>
+    rows.filter((row) => row.id !== ticket.id || row.version === ticket.version),
+  );
+}
+
+function updateCachedRows(
+  queryClient: QueryClient,
+  view: 'messages' | 'pending',
+  updateRows: (rows: TicketSummary[]) => TicketSummary[],
+): void {
+  queryClient.setQueryData<TicketPages>(
+    getListQueryKey({ view }),
+    (data) =>
+      data && {
+        ...data,
+        pages: data.pages.map((page) => ({ ...page, items: updateRows(page.items) })),
+      },
+  );
 }
 
 /** Stores the user's Pending list and the detail of each of its tickets, for use offline. */
@@ -111,6 +134,10 @@ async function prefetchTickets(
     // The next run repeats a failed request.
     await queryClient.query({ queryKey, queryFn: () => fetchTicket(id), staleTime: 0 }).catch(noop);
   }
+}
+
+function getListQueryKey(filter: QueryFilter<'/tickets'>): QueryKey {
+  return ['tickets', filter];
 }
 
 function getTicketQueryKey(ticketId: string): string[] {
