@@ -24,6 +24,8 @@ export interface PartValues {
 export interface RepairValues {
   /** The button that submitted the form. A draft may be incomplete. */
   actionType: 'record' | 'save_draft';
+  /** The latest record event of a colleague when the values were loaded from the ticket. */
+  baseEventId: string | null;
   faultCategory: FaultCategory | null;
   workDone: string;
   parts: PartValues[];
@@ -34,9 +36,13 @@ export interface RepairValues {
 }
 
 /** The server's draft or previous record. Both are in the ticket's own fields. */
-export function buildRepairValues(ticket: Schemas['Ticket']): RepairValues {
+export function buildRepairValues(
+  ticket: Schemas['Ticket'],
+  baseEventId: string | null,
+): RepairValues {
   return {
     actionType: 'record',
+    baseEventId,
     faultCategory: ticket.faultCategory,
     workDone: ticket.workDone ?? '',
     parts: ticket.parts.map(({ name, qty, unitCost }) => ({ name, qty: String(qty), unitCost })),
@@ -44,6 +50,18 @@ export function buildRepairValues(ticket: Schemas['Ticket']): RepairValues {
     repairOutcome: ticket.repairOutcome ?? 'fixed',
     photos: [],
   };
+}
+
+/** The latest draft or record that an engineer other than `userId` saved. */
+export function findColleagueRecordEvent(
+  ticket: Schemas['Ticket'],
+  userId: string,
+): Schemas['TicketEvent'] | undefined {
+  return ticket.events
+    .filter(
+      ({ type, actorId }) => (type === 'draft_saved' || type === 'repaired') && actorId !== userId,
+    )
+    .at(-1);
 }
 
 export function buildRepairInput(

@@ -7,6 +7,7 @@ import { fillField, pressControl } from '../support/controls';
 import {
   ACTIONS_ROUTE,
   buildTicket,
+  buildTicketEvent,
   CONFLICT_MESSAGE,
   DETAIL_ROUTE,
   emitTicketChange,
@@ -15,6 +16,12 @@ import {
   RECORD,
   renderTicketDetail,
 } from '../support/tickets';
+
+const COLLEAGUE_EVENT = buildTicketEvent({
+  type: 'draft_saved',
+  actorId: 'priya-id',
+  actorName: 'Priya Nair',
+});
 
 async function renderRepairForm(overrides = {}, routes = {}) {
   const app = await renderTicketDetail(buildTicket(overrides), { routes });
@@ -33,6 +40,18 @@ async function finishWithFailedPhoto() {
   await screen.findByText(/1 photo didn’t upload/);
   server.routes['POST /media'] = storeUpload;
   return server;
+}
+
+/** Leaves a local draft, and reopens the form once the ticket has `overrides`. */
+async function reopenWithLocalDraft(overrides) {
+  const { server } = await renderRepairForm();
+  await fillField('Work done', 'Opened the case.');
+  await pressButton('Back');
+  server.routes[DETAIL_ROUTE] = () => buildTicket({ ...RECORD, version: 9, ...overrides });
+  await emitTicketChange();
+  await screen.findByText(RECORD.workDone);
+  await pressButton('Record repair');
+  await screen.findByDisplayValue('Opened the case.');
 }
 
 function readLocalDraft() {
@@ -84,6 +103,17 @@ test('a suggested part is added at its last price', async () => {
 
   expect(await screen.findByText('1 × $5,000.01')).toBeOnTheScreen();
   expect(screen.getByText('Over the $5,000.00 limit')).toBeOnTheScreen();
+});
+
+test('a suggested part fills a blank row', async () => {
+  await renderRepairForm({ partSuggestions: [{ name: 'Hinge', unitCost: '9.00' }] });
+  await pressButton('Add part');
+
+  await pressButton('Hinge · $9.00');
+  await screen.findByText('1 × $9.00');
+  await pressButton('Save draft');
+
+  expect(await screen.findByText('Your draft is saved')).toBeOnTheScreen();
 });
 
 test('a suggestion completes a partly typed name', async () => {
@@ -153,6 +183,27 @@ test('a finished repair leaves no local draft', async () => {
 
   await screen.findByText('Timeline');
   expect(await readLocalDraft()).toBeNull();
+});
+
+test('a local draft warns that it replaces a colleague’s later record', async () => {
+  await reopenWithLocalDraft({ events: [COLLEAGUE_EVENT] });
+
+  expect(screen.getByText(/^Priya Nair has saved a record/)).toBeOnTheScreen();
+});
+
+test('a colleague’s later record can replace the local draft', async () => {
+  await reopenWithLocalDraft({ events: [COLLEAGUE_EVENT] });
+
+  await pressButton('Use theirs');
+
+  expect(await screen.findByText('2 × $86.00')).toBeOnTheScreen();
+  expect(await readLocalDraft()).toMatchObject({ workDone: RECORD.workDone });
+});
+
+test('a local draft without edited hours keeps the recorded hours', async () => {
+  await reopenWithLocalDraft({ laborHours: '3.00' });
+
+  expect(screen.getByLabelText('Labour hours')).toHaveDisplayValue('3');
 });
 
 test('a transfer by someone else ends the form and keeps its text', async () => {

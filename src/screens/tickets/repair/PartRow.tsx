@@ -20,16 +20,25 @@ const MAX_QUANTITY_DIGITS = 5;
 interface Props {
   form: UseFormReturn<RepairValues>;
   index: number;
-  values: PartValues;
+  initialValues: PartValues;
+  /** Watched values, which lag one render behind an added or replaced row. */
+  values: PartValues | undefined;
   /** The suggestions that match the typed name. */
   suggestions: Schemas['PartSuggestion'][];
   onRemove: () => void;
 }
 
 /** A part as one line, which opens into its fields. An invalid part always shows its fields. */
-export function PartRow({ form, index, values, suggestions, onRemove }: Props): ReactNode {
+export function PartRow({
+  form,
+  index,
+  initialValues,
+  values = initialValues,
+  suggestions,
+  onRemove,
+}: Props): ReactNode {
   const part = parsePart(values);
-  const [isEditing, setIsEditing] = useState(part === null);
+  const [isEditing, setIsEditing] = useState(parsePart(initialValues) === null);
   const path = `parts.${index}` as const;
 
   if (part && !isEditing) {
@@ -50,8 +59,8 @@ export function PartRow({ form, index, values, suggestions, onRemove }: Props): 
   }
 
   async function finishEditing(): Promise<void> {
-    if (await form.trigger([`${path}.name`, `${path}.unitCost`, `${path}.qty`]))
-      setIsEditing(false);
+    const isValid = await form.trigger([`${path}.name`, `${path}.unitCost`, `${path}.qty`]);
+    if (isValid) setIsEditing(false);
   }
 
   return (

@@ -19,7 +19,7 @@ interface Props {
 
 export function PartsField({ form, suggestions }: Props): ReactNode {
   const { control } = form;
-  const { fields, append, remove } = useFieldArray({
+  const { fields, append, update, remove } = useFieldArray({
     control,
     name: 'parts',
     rules: { validate: validateTotalCost },
@@ -27,6 +27,13 @@ export function PartsField({ form, suggestions }: Props): ReactNode {
   const parts = useWatch({ control, name: 'parts' });
   const { errors } = useFormState({ control, name: 'parts' });
   const canAddPart = fields.length < MAX_PART_COUNT;
+
+  function addSuggestedPart(suggestion: Schemas['PartSuggestion']): void {
+    const part = { ...suggestion, qty: '1' };
+    const blankIndex = parts.findIndex(({ name, unitCost }) => name === '' && unitCost === '');
+    if (blankIndex === -1) append(part, { shouldFocus: false });
+    else update(blankIndex, part);
+  }
 
   return (
     <Field
@@ -40,8 +47,8 @@ export function PartsField({ form, suggestions }: Props): ReactNode {
             key={field.id}
             form={form}
             index={index}
-            // The watched values lag one render behind an added row.
-            values={parts[index] ?? field}
+            initialValues={field}
+            values={parts[index]}
             suggestions={filterPartSuggestions(suggestions, parts, parts[index]?.name)}
             onRemove={() => remove(index)}
           />
@@ -65,7 +72,7 @@ export function PartsField({ form, suggestions }: Props): ReactNode {
         <PartSuggestions
           title="Used before on this model"
           suggestions={filterPartSuggestions(suggestions, parts)}
-          onSelect={(suggestion) => append({ ...suggestion, qty: '1' }, { shouldFocus: false })}
+          onSelect={addSuggestedPart}
         />
       )}
     </Field>

@@ -3,6 +3,7 @@ import { Controller, type UseFormReturn } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { LaborHoursField } from './LaborHoursField';
+import { NewerRecordNotice } from './NewerRecordNotice';
 import { PartsField } from './PartsField';
 import { requireUnlessDraft } from './repairRules';
 import { ChipGroup } from '../../../components/Chip';
@@ -40,6 +41,7 @@ export function RepairFields({ form, ticket, suggestedHours, isReadOnly }: Props
         {joinDetails(ticket.assetName, formatTicketReference(ticket))}
       </Text>
       <ReturnNotice ticket={ticket} />
+      <NewerRecordNotice form={form} ticket={ticket} />
       <Controller
         control={control}
         name="faultCategory"

@@ -11,11 +11,13 @@ import { TICKET_ACTIONS } from '../../../constants/tickets';
 import { usePhotoUploads } from '../../../hooks/queries/media';
 import { useDraftForm } from '../../../hooks/useDraftForm';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
+import { useCurrentUser } from '../../../hooks/useSession';
 import type { Schemas } from '../../../types/api';
 import { listTicketPhotos } from '../../../utils/ticketPhotos';
 import {
   buildRepairInput,
   buildRepairValues,
+  findColleagueRecordEvent,
   type RepairValues,
   suggestLaborHours,
 } from '../../../utils/ticketRepair';
@@ -28,12 +30,13 @@ type Ticket = Schemas['Ticket'];
 export function RepairForm({ ticket }: { ticket: Ticket }): ReactNode {
   const exitForm = useFormExit();
   const uploads = usePhotoUploads();
-  const [suggestedHours] = useState(() => suggestLaborHours(ticket.workStartedAt, Date.now()));
-  const { sendAction, isUnavailable, isSaved } = useFormAction(ticket, 'record', ticket.version);
-  const { form, isRestoring, discardDraft } = useDraftForm(
-    `repair:${ticket.id}`,
-    buildRepairValues(ticket),
+  const baseEvent = findColleagueRecordEvent(ticket, useCurrentUser().id);
+  const savedValues = buildRepairValues(ticket, baseEvent?.id ?? null);
+  const [suggestedHours] = useState(
+    () => savedValues.laborHours ?? suggestLaborHours(ticket.workStartedAt, Date.now()),
   );
+  const { sendAction, isUnavailable, isSaved } = useFormAction(ticket, 'record', ticket.version);
+  const { form, isRestoring, discardDraft } = useDraftForm(`repair:${ticket.id}`, savedValues);
 
   async function closeForm(savedTicket: Ticket): Promise<void> {
     await discardDraft();

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
+import { useWindowDimensions } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import type { ButtonProps } from '../../../components/Button';
 import { SubmitBar } from '../../../components/forms/SubmitBar';
@@ -14,6 +16,9 @@ import {
 } from '../../../utils/ticketRepair';
 
 type ActionType = RepairValues['actionType'];
+
+// Below this width the two buttons can stack, which leaves no room for a field above the keyboard.
+const MIN_TWO_BUTTON_WIDTH = 350;
 
 interface Props {
   control: Control<RepairValues>;
@@ -32,6 +37,9 @@ export function RepairSubmitBar({
   onSubmit,
 }: Props): ReactNode {
   const { formatAmount } = useMoneyFormat();
+  const { width, fontScale } = useWindowDimensions();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const isCompact = isKeyboardVisible && width / fontScale < MIN_TWO_BUTTON_WIDTH;
   const [parts, lastActionType] = useWatch({ control, name: ['parts', 'actionType'] });
   const totalCost = calculateTotalCost(parseParts(parts));
   const isOverLimit = exceedsCostLimit(totalCost, approvalCostLimit);
@@ -58,7 +66,7 @@ export function RepairSubmitBar({
       />
       <SubmitBar
         primary={buildButton(isOverLimit ? 'Submit for approval' : 'Finish repair', 'record')}
-        secondary={buildButton('Save draft', 'save_draft')}
+        secondary={isCompact ? undefined : buildButton('Save draft', 'save_draft')}
         error={error}
         onRetry={() => onSubmit(lastActionType)}
       />
