@@ -8,10 +8,11 @@ type Ticket = Schemas['Ticket'];
 
 const MAX_LISTED_NAME_COUNT = 3;
 const MIN_REPEAT_FAULT_COUNT = 3;
+// The notice omits a longer `workDone`, which Earlier repairs shows in full.
+const MAX_LAST_FIX_LENGTH = 140;
 
 const REQUIRED_ACTION_VERBS = {
   dispatch: 'dispatch it',
-  accept: 'accept it',
   approve: 'approve it',
   signoff: 'sign it off',
 };
@@ -46,21 +47,32 @@ export function describeLatestStep(ticket: Ticket, userId: string, now: number):
   }
 }
 
-/** "You or Mei Chen can approve it", or null if the ticket waits for nobody. */
+/** "You or Mei Chen can approve it", or null if the ticket waits for nobody but its assignee. */
 export function describeAwaitedUsers(
   { awaitedUsers, requiredAction }: Ticket,
   userId: string,
 ): string | null {
-  if (requiredAction === null || awaitedUsers.length === 0) return null;
+  if (requiredAction === null || requiredAction === 'accept' || awaitedUsers.length === 0)
+    return null;
   const otherNames = awaitedUsers.filter(({ id }) => id !== userId).map(({ name }) => name);
   const names = otherNames.length < awaitedUsers.length ? ['You', ...otherNames] : otherNames;
   return `${joinAlternatives(names)} can ${REQUIRED_ACTION_VERBS[requiredAction]}`;
 }
 
+/** The reason for a transfer, until the new assignee accepts the job. */
+export function describePendingTransfer({ status, events }: Ticket): string | null {
+  const event = events.filter(({ type }) => type === 'dispatched' || type === 'transferred').at(-1);
+  if (status !== 'dispatched' || event?.type !== 'transferred') return null;
+  return `Transferred by ${event.actorName}: ${event.note}`;
+}
+
 export function describeRepeatFault({ recentRepairCount, earlierRepairs }: Ticket): string | null {
   if (recentRepairCount < MIN_REPEAT_FAULT_COUNT) return null;
   const summary = `${moment.localeData().ordinal(recentRepairCount)} repair in 90 days.`;
-  return earlierRepairs[0] ? `${summary} Last fix: ${earlierRepairs[0].workDone}` : summary;
+  const lastFix = earlierRepairs[0]?.workDone;
+  return lastFix && lastFix.length <= MAX_LAST_FIX_LENGTH
+    ? `${summary} Last fix: ${lastFix}`
+    : summary;
 }
 
 // Hermes has no Intl.ListFormat.

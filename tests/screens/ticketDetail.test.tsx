@@ -16,6 +16,15 @@ test.each([
   ['Rejected: Get a quote.', { returnType: 'rejected', returnReason: 'Get a quote.' }],
   ['On hold: Waiting for parts', { holdReason: 'Waiting for parts' }],
   ['Cannot be repaired. Do not use.', { status: 'closed', repairOutcome: 'beyond_repair' }],
+  [
+    'Transferred by Tom Becker: End of shift',
+    {
+      status: 'dispatched',
+      events: [
+        buildTicketEvent({ type: 'transferred', actorName: 'Tom Becker', note: 'End of shift' }),
+      ],
+    },
+  ],
   ['3rd repair in 90 days.', { recentRepairCount: 3 }],
   [
     'Under warranty until 1 May 2030.',

@@ -7,7 +7,7 @@ import {
   suggestLaborHours,
 } from '../../src/utils/ticketRepair';
 import { describeTicketStatus } from '../../src/utils/ticketStatus';
-import { describeAwaitedUsers } from '../../src/utils/ticketText';
+import { describeAwaitedUsers, describeRepeatFault } from '../../src/utils/ticketText';
 
 test.each([
   ['repaired', 'fixed', 'Repaired'],
@@ -76,4 +76,10 @@ test.each([
   expect(describeAwaitedUsers({ awaitedUsers, requiredAction: 'approve' }, 'Me')).toBe(
     expectedText,
   );
+});
+
+test('the repeat-fault notice omits a long last fix', () => {
+  const ticket = { recentRepairCount: 3, earlierRepairs: [{ workDone: 'x'.repeat(2000) }] };
+
+  expect(describeRepeatFault(ticket)).toBe('3rd repair in 90 days.');
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { radii, spacing } from '../../constants/theme';
 import type { TicketStatus } from '../../constants/tickets';
@@ -7,6 +7,8 @@ import { createThemedStyles } from '../../hooks/useTheme';
 import { Text } from '../Text';
 
 const STEP_LABELS = ['Reported', 'Dispatched', 'Accepted', 'In repair', 'Signed off'];
+// On a narrower screen, the five labels fit a card only when condensed.
+const MIN_REGULAR_WIDTH = 360;
 
 const REACHED_STEP_COUNTS: Record<TicketStatus, number> = {
   submitted: 1,
@@ -27,13 +29,19 @@ interface Props {
 /** The five steps of a repair. Decorative: put the status in words beside it. */
 export function TicketProgress({ status, hasLabels }: Props): ReactNode {
   const styles = useStyles();
+  const isCondensed = useWindowDimensions().width < MIN_REGULAR_WIDTH;
   return (
     <View aria-hidden style={styles.steps}>
       {STEP_LABELS.map((label, index) => (
         <View key={label} style={styles.step}>
           <View style={[styles.bar, index < REACHED_STEP_COUNTS[status] && styles.reachedBar]} />
           {hasLabels && (
-            <Text variant="micro" numberOfLines={1} allowFontScaling={false} style={styles.label}>
+            <Text
+              variant="micro"
+              numberOfLines={1}
+              allowFontScaling={false}
+              style={isCondensed && styles.condensedLabel}
+            >
               {label}
             </Text>
           )}
@@ -48,6 +56,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   step: { flexGrow: 1, flexShrink: 1, gap: 6 },
   bar: { height: 5, borderRadius: radii.pill, backgroundColor: colors.border },
   reachedBar: { backgroundColor: colors.primary },
-  // The five labels must fit a card on a 320-point screen.
-  label: { letterSpacing: -0.45 },
+  condensedLabel: { letterSpacing: -0.45 },
 }));

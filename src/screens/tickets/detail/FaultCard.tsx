@@ -76,7 +76,7 @@ function ReporterRow({ ticket }: Props): ReactNode {
       leading={<Avatar name={reporterName} />}
       title={reporterName}
       subtitle={joinDetails(
-        `Reported ${formatInstant(ticket.createdAt, now)}`,
+        `Reported ${formatInstant(ticket.createdAt, now).replace('Yesterday', 'yesterday')}`,
         contactExtension && `Ext.\u00a0${contactExtension}`,
       )}
       trailing={
