@@ -7,7 +7,7 @@ import { ChoiceRow } from '../../components/ListRow';
 import { Sheet } from '../../components/sheets/Sheet';
 import { useEngineers } from '../../hooks/queries/engineers';
 import type { Schemas } from '../../types/api';
-import { EngineerChoices } from '../tickets/actions/EngineerChoices';
+import { EngineerChoices } from '../shared/EngineerChoices';
 
 interface Props {
   selectedId: string | null;

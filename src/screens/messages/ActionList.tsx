@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { AssetRequestCard } from './AssetRequestCard';
-import { MaintenanceCard } from './MaintenanceCard';
+import { DueMaintenanceCard } from './DueMaintenanceCard';
 import type { TicketListProps } from './TicketCard';
 import { PagedList } from '../../components/layout/PagedList';
 import { useActionSummary } from '../../hooks/queries/actionSummary';
@@ -89,7 +89,7 @@ function buildSummaryRows({
     rows.push({
       key: 'maintenance',
       sectionTitle: joinDetails('Maintenance', dueTaskCount.toLocaleString()),
-      card: <MaintenanceCard counts={maintenanceCounts} />,
+      card: <DueMaintenanceCard counts={maintenanceCounts} />,
     });
   }
   return rows;

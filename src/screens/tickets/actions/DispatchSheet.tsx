@@ -1,12 +1,12 @@
 import { type ReactNode, useState } from 'react';
 
-import { EngineerChoices } from './EngineerChoices';
 import { type ActionSheetProps, useSheetAction } from './useSheetAction';
 import { SubmitBar } from '../../../components/forms/SubmitBar';
 import { Sheet } from '../../../components/sheets/Sheet';
 import { useEngineers } from '../../../hooks/queries/engineers';
 import { joinDetails } from '../../../utils/text';
 import { suggestEngineer } from '../../../utils/ticketActions';
+import { EngineerChoices } from '../../shared/EngineerChoices';
 
 export function DispatchSheet({ ticket, onClose }: ActionSheetProps): ReactNode {
   const query = useEngineers(ticket.id);

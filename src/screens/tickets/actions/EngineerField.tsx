@@ -1,12 +1,12 @@
 import { type ReactNode, useState } from 'react';
 import { type Control, useController } from 'react-hook-form';
 
-import { EngineerChoices } from './EngineerChoices';
 import type { NoteFormValues } from './noteForms';
 import { RowGroup } from '../../../components/Card';
 import { Field } from '../../../components/forms/Field';
 import { useEngineers } from '../../../hooks/queries/engineers';
 import type { Schemas } from '../../../types/api';
+import { EngineerChoices } from '../../shared/EngineerChoices';
 
 interface Props {
   control: Control<NoteFormValues>;

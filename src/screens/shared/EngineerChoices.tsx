@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 
-import { Avatar } from '../../../components/Avatar';
-import { Button } from '../../../components/Button';
-import { DividedRows } from '../../../components/Card';
-import { ChoiceRow } from '../../../components/ListRow';
-import { EmptyState } from '../../../components/states/EmptyState';
-import { QueryFallback } from '../../../components/states/QueryFallback';
-import type { PagedQuery } from '../../../hooks/usePagedQuery';
-import type { Schemas } from '../../../types/api';
-import { joinDetails } from '../../../utils/text';
+import { Avatar } from '../../components/Avatar';
+import { Button } from '../../components/Button';
+import { DividedRows } from '../../components/Card';
+import { ChoiceRow } from '../../components/ListRow';
+import { EmptyState } from '../../components/states/EmptyState';
+import { QueryFallback } from '../../components/states/QueryFallback';
+import type { PagedQuery } from '../../hooks/usePagedQuery';
+import type { Schemas } from '../../types/api';
+import { joinDetails } from '../../utils/text';
 
 type Engineer = Schemas['Engineer'];
 

@@ -8,7 +8,11 @@ import { ItemHeading } from '../../components/ItemHeading';
 import type { Schemas } from '../../types/api';
 import { joinDetails } from '../../utils/text';
 
-export function MaintenanceCard({ counts }: { counts: Schemas['MaintenanceCounts'] }): ReactNode {
+export function DueMaintenanceCard({
+  counts,
+}: {
+  counts: Schemas['MaintenanceCounts'];
+}): ReactNode {
   const navigation = useNavigation();
   const { overdue, today } = counts;
   return (
