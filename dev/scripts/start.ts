@@ -37,10 +37,10 @@ async function startDevelopment(isForPhone: boolean): Promise<void> {
   console.log(await prepareDemoHospital(python, storage));
 
   function buildServerCommand(name: string, pythonArguments: string[]): ConcurrentlyCommandInput {
-    const command = [python, ...pythonArguments].map((word) => `"${word}"`).join(' ');
+    const words = [python, ...pythonArguments].map((word) => `"${word}"`);
     return {
       name,
-      command,
+      command: `exec ${words.join(' ')}`,
       cwd: SERVER_DIRECTORY,
       env: getServerEnvironment({ ...storage, smtpPort }),
     };
