@@ -122,6 +122,22 @@ test('removing the engineer role says what happens to their work', async () => {
   expect(screen.getByText(RELEASE_MESSAGE)).toBeOnTheScreen();
 });
 
+test('an administrator is warned before removing their own role', async () => {
+  await renderScreen('PersonForm', {}, { account: ADMINISTRATOR });
+
+  await pressControl('checkbox', /Repair administrator/);
+
+  expect(screen.getByText(/This is your own account/)).toBeOnTheScreen();
+});
+
+test('an administrator is warned before deactivating their own account', async () => {
+  await renderPerson(ADMINISTRATOR);
+
+  await pressControl('button', 'Deactivate account');
+
+  expect(screen.getByText(/This is your own account/)).toBeOnTheScreen();
+});
+
 test('the last administrator is told why their role cannot be removed', async () => {
   const routes = {
     'PATCH /users/administrator-id': () => createErrorResponse(409, 'last_administrator'),

@@ -16,6 +16,7 @@ import { ScrollBody } from '../../components/layout/ScrollBody';
 import { MAX_NAME_LENGTH } from '../../constants/limits';
 import { useCreateUser, useUpdateUser } from '../../hooks/queries/users';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useCurrentUser } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
 import { getChangedValues } from '../../utils/changes';
 import { requireText } from '../../utils/formRules';
@@ -34,6 +35,7 @@ const FIELD_MESSAGES = {
 export function PersonFormScreen({ navigation, route }: ScreenProps<'PersonForm'>): ReactNode {
   const account = route.params?.account;
   const initialValues = account ? getPersonValues(account) : EMPTY_PERSON_VALUES;
+  const isOwnAccount = useCurrentUser().id === account?.id;
   const exitForm = useFormExit();
   const createUser = useCreateUser();
   const updateUser = useUpdateUser();
@@ -117,7 +119,7 @@ export function PersonFormScreen({ navigation, route }: ScreenProps<'PersonForm'
           returnKeyType="done"
         />
         <DepartmentField control={form.control} name="department" />
-        <RolesField control={form.control} />
+        <RolesField control={form.control} isOwnAccount={isOwnAccount} />
       </ScrollBody>
       <DiscardGuard control={form.control} />
     </StackScreen>

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { ENGINEER_RELEASE_MESSAGE } from './personValues';
+import { ENGINEER_RELEASE_MESSAGE, OWN_ACCOUNT_MESSAGE } from './personValues';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { useIssueSetupCode, useUpdateUser } from '../../hooks/queries/users';
+import { useCurrentUser } from '../../hooks/useSession';
 import { useToast } from '../../hooks/useToast';
 import type { Schemas } from '../../types/api';
 import { hasRole } from '../../utils/roles';
@@ -35,10 +36,16 @@ export function ActivationSheet({
   onClose,
 }: Props & { isActivating: boolean }): ReactNode {
   const toast = useToast();
+  const isOwnAccount = useCurrentUser().id === account.id;
   const { mutate, isPending, error } = useUpdateUser();
   const { label, variant, message, engineerMessage, successMessage } = isActivating
     ? REACTIVATION
     : DEACTIVATION;
+  const paragraphs = [
+    message,
+    hasRole(account, 'engineer') && engineerMessage,
+    isOwnAccount && OWN_ACCOUNT_MESSAGE,
+  ];
 
   function showSuccess(): void {
     onClose();
@@ -48,7 +55,7 @@ export function ActivationSheet({
   return (
     <ConfirmSheet
       title={`${label} ${account.name}?`}
-      message={hasRole(account, 'engineer') ? `${message}\n\n${engineerMessage}` : message}
+      message={paragraphs.filter(Boolean).join('\n\n')}
       confirm={{
         label,
         variant,

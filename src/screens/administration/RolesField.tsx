@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { type Control, useController, useWatch } from 'react-hook-form';
 
-import { ENGINEER_RELEASE_MESSAGE, type PersonValues } from './personValues';
+import { ENGINEER_RELEASE_MESSAGE, OWN_ACCOUNT_MESSAGE, type PersonValues } from './personValues';
 import { RowGroup } from '../../components/Card';
 import { Field } from '../../components/forms/Field';
 import { ChoiceRow } from '../../components/ListRow';
@@ -10,7 +10,12 @@ import { EQUIPMENT_STAFF_ROLES, ROLES } from '../../constants/roles';
 import { listOptions } from '../../utils/options';
 import type { Role } from '../../utils/roles';
 
-export function RolesField({ control }: { control: Control<PersonValues> }): ReactNode {
+interface Props {
+  control: Control<PersonValues>;
+  isOwnAccount: boolean;
+}
+
+export function RolesField({ control, isOwnAccount }: Props): ReactNode {
   const isClinical = useWatch({ control, name: 'department' })?.isEquipmentDept === false;
   const {
     field: { ref, value: roles, onChange },
@@ -38,6 +43,7 @@ export function RolesField({ control }: { control: Control<PersonValues> }): Rea
       error={error?.message}
     >
       {isLosingEngineerRole && <Notice message={ENGINEER_RELEASE_MESSAGE} />}
+      {isOwnAccount && !roles.includes('admin') && <Notice message={OWN_ACCOUNT_MESSAGE} />}
       <RowGroup>
         {options.map(({ value, label }) => (
           <ChoiceRow

@@ -4,6 +4,9 @@ import type { Role } from '../../utils/roles';
 export const ENGINEER_RELEASE_MESSAGE =
   'Their open repairs go back to be dispatched again, and their maintenance tasks become unassigned.';
 
+export const OWN_ACCOUNT_MESSAGE =
+  'This is your own account. Only another repair administrator can undo this.';
+
 export interface PersonValues {
   name: string;
   accountName: string;
