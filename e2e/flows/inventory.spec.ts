@@ -23,7 +23,7 @@ with xlsxwriter.Workbook(file) as workbook:
 sys.stdout.buffer.write(file.getvalue())
 `;
 
-test('a messy CSV is imported with the answers given, without its invalid row', async ({
+test('an irregular CSV is imported with the answers given, without its invalid row', async ({
   openApp,
   connectApi,
 }) => {

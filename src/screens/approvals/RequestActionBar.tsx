@@ -3,12 +3,14 @@ import type { UseFormReturn } from 'react-hook-form';
 
 import type { ButtonProps } from '../../components/Button';
 import { SubmitBar } from '../../components/forms/SubmitBar';
+import { ActionBar } from '../../components/layout/ActionBar';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { ASSET_REQUEST_STATUSES, ASSET_REQUEST_TYPES } from '../../constants/assetRequests';
 import { useRequestAction } from '../../hooks/queries/assetRequests';
 import { useToast } from '../../hooks/useToast';
 import { hasErrorCode } from '../../services/apiError';
 import type { Schemas } from '../../types/api';
+import { joinDetails } from '../../utils/text';
 
 type AssetRequest = Schemas['AssetRequest'];
 type Action = Schemas['AssetRequestAction'];
@@ -33,13 +35,12 @@ function WithdrawBar({ request }: Pick<Props, 'request'>): ReactNode {
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
-      <SubmitBar
+      <ActionBar
         primary={{
           label: 'Withdraw request',
           variant: 'dangerSecondary',
           onPress: () => setIsConfirming(true),
         }}
-        error={isConfirming ? null : error}
       />
       {isConfirming && (
         <ConfirmSheet
@@ -99,7 +100,7 @@ function DecisionBar({ request, form }: Props): ReactNode {
       {isConfirming && (
         <ConfirmSheet
           title="Scrap this asset?"
-          message={`This can’t be undone. ${request.assetName} ${request.assetNo} can then no longer be reported or transferred, and its maintenance plans end.`}
+          message={`${joinDetails(request.assetName, request.assetNo)}\n\nThis can’t be undone. It can then no longer be reported or transferred, and its maintenance plans end.`}
           confirm={{
             ...approveButton,
             label: 'Scrap asset',

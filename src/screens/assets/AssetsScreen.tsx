@@ -76,7 +76,7 @@ export function AssetsScreen({ navigation }: TabScreenProps<'Assets'>): ReactNod
       headerControls={
         <>
           <SearchField
-            placeholder="Name, asset number or model"
+            placeholder="Name, number or model"
             value={search.text}
             onChange={search.setText}
             trailing={

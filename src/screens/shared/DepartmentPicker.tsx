@@ -1,4 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -35,9 +36,12 @@ interface Props {
 export function DepartmentPicker(props: Props): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
   const search = useSearch();
   return (
     <Modal
+      // A modal would also cover a screen that a notification opens.
+      visible={isFocused}
       animationType="fade"
       statusBarTranslucent
       navigationBarTranslucent
