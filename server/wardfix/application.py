@@ -19,6 +19,7 @@ from wardfix.assets import routes as asset_routes
 from wardfix.common import health
 from wardfix.common.database import db
 from wardfix.common.errors import ErrorSchema, register_error_handlers
+from wardfix.common.json_provider import OrjsonResponseProvider
 from wardfix.common.task_queue import configure_task_queue
 from wardfix.config import load_config
 from wardfix.inventory import routes as inventory_routes
@@ -50,19 +51,22 @@ BLUEPRINTS = (
 
 
 def create_app(environment: Mapping[str, str] = os.environ) -> Flask:
-    # Imported here, because Alembic would add 10 MB to every gunicorn worker.
+    # Imported here, because Alembic and the file parsers would add 18 MB to every gunicorn worker.
     from flask_migrate import Migrate
+
+    from wardfix.inventory.commands import import_assets
 
     app = create_api_app(environment)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY), render_as_batch=False)
+    app.cli.add_command(import_assets)
     return app
 
 
 def create_api_app(environment: Mapping[str, str] = os.environ) -> Flask:
-    """Create the application without support for migrations."""
+    """Create the application without the migration and import commands."""
     app = Flask(__name__, static_folder=None)
     app.config.from_mapping(load_config(environment))
-    app.json.sort_keys = False  # type: ignore[attr-defined]
+    app.json = OrjsonResponseProvider(app)
     proxy_count = app.config["TRUSTED_PROXY_COUNT"]
     app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
 

@@ -70,3 +70,10 @@ def test_exhausted_connection_pool_is_a_retryable_error(monkeypatch):
     response = create_client().get("/health")
 
     assert (response.status_code, response.json["code"]) == (503, "database_unavailable")
+
+
+def test_unknown_field_with_an_unpaired_surrogate_is_invalid_input():
+    response = create_client().post("/auth/login", json={"\ud800": 1})
+
+    assert response.status_code == 422
+    assert "\ud800" in response.json["fieldErrors"]

@@ -1,10 +1,11 @@
 """API errors and their JSON form: `{code, message, fieldErrors?}`."""
 
+import json
 import logging
 from collections.abc import Mapping
 from typing import Any
 
-from flask import Flask, Request, request
+from flask import Flask, Request, Response, request
 from flask.typing import ResponseReturnValue
 from flask_smorest import Blueprint
 from marshmallow import Schema, fields
@@ -96,10 +97,9 @@ def register_error_handlers(app: Flask) -> None:
 
 
 def render_api_error(error: ApiError) -> ResponseReturnValue:
-    body: dict[str, Any] = ErrorSchema().dump(
-        {"code": error.code, "message": error.message, **error.details}
-    )
-    return body, error.status_code
+    body = ErrorSchema().dump({"code": error.code, "message": error.message, **error.details})
+    # An error can quote an unpaired surrogate from the request, which orjson cannot encode.
+    return Response(json.dumps(body), error.status_code, mimetype="application/json")
 
 
 def render_http_error(error: HTTPException) -> ResponseReturnValue:

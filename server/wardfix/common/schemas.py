@@ -1,13 +1,22 @@
 """Base schemas. Python names are snake_case and JSON names are camelCase."""
 
-from types import NoneType
+from functools import cached_property
 from typing import Any, TypeVar
 
 from marshmallow import Schema, fields
 
 FieldT = TypeVar("FieldT", bound=fields.Field[Any])
 
-JSON_SCALAR_TYPES = (str, int, NoneType)
+# `OrjsonResponseProvider` encodes the values of these fields exactly as Marshmallow would.
+NATIVE_FIELD_TYPES = (
+    fields.Boolean,
+    fields.Date,
+    fields.DateTime,
+    fields.Enum,
+    fields.Integer,
+    fields.String,
+    fields.UUID,
+)
 
 
 def convert_to_camel_case(name: str) -> str:
@@ -42,18 +51,31 @@ class ResponseSchema(CamelCaseSchema):
 class RowSchema(ResponseSchema):
     """Base of list rows, which are dicts with a key for every field.
 
-    Marshmallow spends five calls on each value, and most of a row's values are already JSON.
+    Marshmallow spends five calls on each value, so native values go to the encoder unconverted.
     """
+
+    @cached_property
+    def names_by_data_key(self) -> dict[str | None, str]:
+        return {field.data_key: name for name, field in self.dump_fields.items()}
+
+    @cached_property
+    def converted_fields(self) -> dict[str, fields.Field[Any]]:
+        return {
+            name: field for name, field in self.dump_fields.items() if not is_native_field(field)
+        }
 
     def dump(self, obj: Any, *, many: bool | None = None) -> Any:
         if many:
             return [self.dump(row) for row in obj]
-        return {
-            field.data_key: value
-            if isinstance(value := obj[name], JSON_SCALAR_TYPES)
-            else field.serialize(name, obj, accessor=dict.get)
-            for name, field in self.dump_fields.items()
-        }
+        result = {data_key: obj[name] for data_key, name in self.names_by_data_key.items()}
+        for name, field in self.converted_fields.items():
+            result[field.data_key] = field.serialize(name, obj, accessor=dict.get)
+        return result
+
+
+def is_native_field(field: fields.Field[Any]) -> bool:
+    value_field = field.inner if isinstance(field, fields.List) else field
+    return isinstance(value_field, NATIVE_FIELD_TYPES)
 
 
 def create_optional_field(field: FieldT) -> FieldT:

@@ -10,7 +10,6 @@ from wardfix.common.database import db
 from wardfix.common.uploads import allow_upload
 from wardfix.common.workbooks import BINARY_SCHEMA, XLSX_MEDIA_TYPE, send_workbook
 from wardfix.inventory import operations, queries
-from wardfix.inventory.commands import import_assets
 from wardfix.inventory.export import build_asset_sheet
 from wardfix.inventory.importing.limits import MAX_FILE_BYTES
 from wardfix.inventory.labels.sheet import render_label_sheets
@@ -20,13 +19,12 @@ from wardfix.settings.queries import get_today
 
 PDF_MEDIA_TYPE = "application/pdf"
 
-blueprint = Blueprint("inventory", __name__, cli_group=None)
-blueprint.cli.add_command(import_assets)
+blueprint = Blueprint("inventory", __name__)
 
 
 @blueprint.post("/asset-imports")
 @allow_upload(MAX_FILE_BYTES)
-@blueprint.arguments(AssetImportCreateSchema, location="files")
+@blueprint.arguments(AssetImportCreateSchema(), location="files")
 @blueprint.response(202, AssetImportSchema)
 def create_asset_import(payload: dict[str, Any]) -> dict[str, Any]:
     """Queue the import of a CSV file or an Excel workbook."""
@@ -43,7 +41,7 @@ def get_asset_import(import_id: UUID) -> dict[str, Any]:
 
 
 @blueprint.get("/assets/export")
-@blueprint.arguments(AssetFilterSchema, location="query")
+@blueprint.arguments(AssetFilterSchema(), location="query")
 @blueprint.response(200, BINARY_SCHEMA, content_type=XLSX_MEDIA_TYPE)
 def export_assets(filters: dict[str, Any]) -> Response:
     """Return the assets that match a search as an XLSX workbook."""
@@ -51,7 +49,7 @@ def export_assets(filters: dict[str, Any]) -> Response:
 
 
 @blueprint.get("/assets/labels")
-@blueprint.arguments(LabelQuerySchema, location="query", as_kwargs=True)
+@blueprint.arguments(LabelQuerySchema(), location="query", as_kwargs=True)
 @blueprint.response(200, BINARY_SCHEMA, content_type=PDF_MEDIA_TYPE)
 def download_labels(paper_size: PaperSize, start_position: int, **filters: Any) -> Response:
     """Return PDF label sheets for one asset or a search, or 413 `too_many_labels`."""

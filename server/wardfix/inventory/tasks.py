@@ -12,7 +12,6 @@ from sqlalchemy.exc import OperationalError
 from wardfix.common.clock import get_current_time
 from wardfix.common.database import db
 from wardfix.common.task_queue import celery
-from wardfix.inventory.importing.pipeline import AssetImporter
 from wardfix.inventory.importing.types import (
     ImportErrorCode,
     ImportOptions,
@@ -69,6 +68,9 @@ def lock_unfinished_job(import_id: UUID) -> AssetImport | None:
 
 
 def attempt_import(job: AssetImport) -> ImportResult:
+    # Imported here, because the file parsers would add 8 MB to every gunicorn worker.
+    from wardfix.inventory.importing.pipeline import AssetImporter
+
     if job.attempt_count >= MAX_ATTEMPT_COUNT:
         message = f"The worker stopped during each of {MAX_ATTEMPT_COUNT} attempts."
         return ImportResult(error_code=ImportErrorCode.INTERRUPTED, error_message=message)

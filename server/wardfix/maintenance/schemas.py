@@ -105,7 +105,7 @@ class PmPlanSchema(MaintainedAssetSchema):
 
 
 class PmPlanPageSchema(PageSchema):
-    items = fields.List(fields.Nested(PmPlanSchema))
+    items = fields.Nested(PmPlanSchema, many=True)
 
 
 class PmPlanBatchSchema(ResponseSchema):
@@ -154,4 +154,4 @@ class PmTaskSchema(MaintainedAssetSchema):
 
 
 class PmTaskPageSchema(PageSchema):
-    items = fields.List(fields.Nested(PmTaskSchema))
+    items = fields.Nested(PmTaskSchema, many=True)

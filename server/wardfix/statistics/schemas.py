@@ -2,7 +2,7 @@ from marshmallow import fields
 
 from wardfix.assets.models import AssetCategory
 from wardfix.common.fields import Amount, CalendarDate
-from wardfix.common.schemas import CamelCaseSchema, ResponseSchema
+from wardfix.common.schemas import CamelCaseSchema, ResponseSchema, RowSchema
 from wardfix.tickets.models import FaultCategory
 
 
@@ -11,7 +11,7 @@ class StatisticsQuerySchema(CamelCaseSchema):
     end_date = CalendarDate(metadata={"description": "Included. Default: today."})
 
 
-class TicketTotalsSchema(ResponseSchema):
+class TicketTotalsSchema(RowSchema):
     ticket_count = fields.Integer()
     total_cost = Amount()
 
@@ -35,7 +35,7 @@ class AssetCostSchema(TicketTotalsSchema):
     )
 
 
-class EngineerWorkloadSchema(ResponseSchema):
+class EngineerWorkloadSchema(RowSchema):
     engineer_id = fields.UUID()
     engineer_name = fields.String()
     ticket_count = fields.Integer()
