@@ -1,12 +1,22 @@
 """Steers PostgreSQL's planner where its own choice is slow on a large database."""
 
-from collections.abc import Iterator
-from contextlib import contextmanager
 from typing import Any
+from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, any_, false, func, text
+from sqlalchemy import (
+    ColumnElement,
+    CompoundSelect,
+    Select,
+    SQLColumnExpression,
+    any_,
+    false,
+    func,
+    union_all,
+)
 
-from wardfix.common.database import db
+UUID_COUNT = 2**128
+# A power of two, so that it divides UUID_COUNT.
+PARTITION_COUNT = 8
 
 
 def build_lookup_filter(
@@ -25,9 +35,16 @@ def mark_unselective(condition: ColumnElement[bool]) -> ColumnElement[bool]:
     return func.coalesce(condition, false())
 
 
-@contextmanager
-def disable_hash_aggregation() -> Iterator[None]:
-    """If the block raises, the end of the transaction restores the setting."""
-    db.session.execute(text("SET LOCAL enable_hashagg = off"))
-    yield
-    db.session.execute(text("SET LOCAL enable_hashagg = DEFAULT"))
+def partition_by_id(
+    statement: Select[*tuple[Any, ...]], id_column: SQLColumnExpression[UUID]
+) -> CompoundSelect[*tuple[Any, ...]]:
+    """Split a statement that groups by `id_column` into a UNION ALL over ranges of ids.
+
+    The planner runs the branches in parallel, but an aggregate of many small groups on one core.
+    """
+    partition_size = UUID_COUNT // PARTITION_COUNT
+    partitions = [
+        statement.where(id_column.between(UUID(int=start), UUID(int=start + partition_size - 1)))
+        for start in range(0, UUID_COUNT, partition_size)
+    ]
+    return union_all(*partitions)

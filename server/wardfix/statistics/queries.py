@@ -9,6 +9,7 @@ from sqlalchemy import (
     Executable,
     and_,
     cast,
+    desc,
     extract,
     func,
     literal,
@@ -21,7 +22,7 @@ from wardfix.accounts.models import Department, Role, User
 from wardfix.accounts.permissions import build_department_filter, require_role
 from wardfix.assets.models import Asset
 from wardfix.common.database import db
-from wardfix.common.planner import disable_hash_aggregation
+from wardfix.common.planner import partition_by_id
 from wardfix.maintenance.models import PmTask
 from wardfix.settings.queries import get_day_start, get_next_day_start, get_settings, get_today
 from wardfix.statistics.date_range import DateRange, split_by_month
@@ -119,15 +120,14 @@ def count_faults_by_category(ticket_filter: ColumnElement[bool]) -> Rows:
 
 
 def list_costliest_assets(actor: User, ticket_filter: ColumnElement[bool]) -> Rows:
+    sums = select(Ticket.asset_id, TICKET_COUNT, TOTAL_COST).group_by(Ticket.asset_id)
     totals = (
-        select(Ticket.asset_id, TICKET_COUNT, TOTAL_COST)
-        .where(ticket_filter)
-        .group_by(Ticket.asset_id)
-        .order_by(TOTAL_COST.desc(), Ticket.asset_id)
+        partition_by_id(sums.where(ticket_filter), Ticket.asset_id)
+        .order_by(desc("total_cost"), "asset_id")
         .limit(COSTLIEST_ASSET_COUNT)
         .subquery()
     )
-    statement = (
+    return fetch_rows(
         select(
             totals,
             Asset.asset_no,
@@ -139,9 +139,6 @@ def list_costliest_assets(actor: User, ticket_filter: ColumnElement[bool]) -> Ro
         .where(totals.c.total_cost > 0)
         .order_by(totals.c.total_cost.desc(), Asset.id)
     )
-    # A hash table of 100,000 sums takes about 45 MB. Reading in index order needs one sum.
-    with disable_hash_aggregation():
-        return fetch_rows(statement)
 
 
 def find_median_seconds(
