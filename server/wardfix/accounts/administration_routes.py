@@ -50,7 +50,7 @@ def update_user(payload: dict[str, Any], user_id: UUID) -> User:
 
 
 @blueprint.post("/users/<uuid:user_id>/setup-code")
-@blueprint.arguments(IdempotentRequestSchema, required=False)
+@blueprint.arguments(IdempotentRequestSchema(), required=False)
 @blueprint.response(200, schemas.AccountWithSetupCodeSchema)
 def reissue_setup_code(payload: dict[str, Any], user_id: UUID) -> dict[str, Any]:
     """Replace a user's one-time code. Administrators only."""

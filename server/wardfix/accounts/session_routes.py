@@ -24,7 +24,7 @@ blueprint = Blueprint("sessions", __name__)
 
 @blueprint.post("/auth/login")
 @allow_anonymous
-@blueprint.arguments(CredentialsSchema)
+@blueprint.arguments(CredentialsSchema())
 @blueprint.response(200, SessionSchema)
 @rate_limits.limit_sign_in_failures
 def sign_in(payload: dict[str, Any]) -> dict[str, Any]:
@@ -46,7 +46,7 @@ def sign_out() -> None:
 
 @blueprint.post("/auth/password")
 @allow_anonymous
-@blueprint.arguments(PasswordSetupSchema)
+@blueprint.arguments(PasswordSetupSchema())
 @blueprint.response(200, SessionSchema)
 @rate_limits.limit_setup_code_failures
 def set_password(payload: dict[str, Any]) -> dict[str, Any]:
@@ -62,7 +62,7 @@ def set_password(payload: dict[str, Any]) -> dict[str, Any]:
 
 @blueprint.post("/auth/password-reset")
 @allow_anonymous
-@blueprint.arguments(PasswordResetSchema)
+@blueprint.arguments(PasswordResetSchema())
 @blueprint.response(204)
 @rate_limits.limit_reset_requests
 def request_password_reset(payload: dict[str, Any]) -> None:
@@ -79,7 +79,7 @@ def get_profile() -> dict[str, Any]:
 
 
 @blueprint.put("/me/password")
-@blueprint.arguments(PasswordChangeSchema)
+@blueprint.arguments(PasswordChangeSchema())
 @blueprint.response(200, SessionSchema)
 @rate_limits.limit_password_change_failures
 def change_password(payload: dict[str, Any]) -> dict[str, Any]:

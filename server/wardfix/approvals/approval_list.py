@@ -3,11 +3,11 @@
 from sqlalchemy import Subquery, Text, cast, literal, null, select, union_all
 
 from wardfix.accounts.models import User
+from wardfix.accounts.names import select_department_name, select_user_name
 from wardfix.approvals.models import ApprovalType, AssetRequest
 from wardfix.approvals.permissions import build_decidable_filter
 from wardfix.approvals.queries import DECISION_FIGURE_COLUMNS
 from wardfix.assets.models import Asset
-from wardfix.assets.queries import select_department_name, select_user_name
 from wardfix.common.pagination import Page, fetch_page
 from wardfix.tickets.models import Ticket
 from wardfix.tickets.waiting import build_repair_approval_filter

@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import and_, func, select
 
 from wardfix.accounts.models import User
+from wardfix.accounts.names import select_department_name, select_user_name
 from wardfix.accounts.permissions import build_department_filter
 from wardfix.approvals.models import (
     AssetRequest,
@@ -19,7 +20,6 @@ from wardfix.approvals.permissions import (
 )
 from wardfix.assets.availability import get_request_block_reason
 from wardfix.assets.models import Asset
-from wardfix.assets.queries import select_department_name, select_user_name
 from wardfix.common.database import db
 from wardfix.common.pagination import Page, fetch_page
 from wardfix.media.models import Photo

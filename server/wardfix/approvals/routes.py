@@ -26,7 +26,7 @@ blueprint = Blueprint("approvals", __name__)
 
 
 @blueprint.get("/approvals")
-@blueprint.arguments(ApprovalListQuerySchema, location="query")
+@blueprint.arguments(ApprovalListQuerySchema(), location="query")
 @blueprint.response(200, ApprovalPageSchema)
 def get_approvals(query: dict[str, Any]) -> Page:
     """List the repairs, transfers and scrapping that wait for my approval, newest first."""
@@ -34,7 +34,7 @@ def get_approvals(query: dict[str, Any]) -> Page:
 
 
 @blueprint.get("/asset-requests")
-@blueprint.arguments(AssetRequestListQuerySchema, location="query")
+@blueprint.arguments(AssetRequestListQuerySchema(), location="query")
 @blueprint.response(200, AssetRequestPageSchema)
 def get_own_requests(query: dict[str, Any]) -> Page:
     """List my own transfer and scrap requests, newest first."""
@@ -42,7 +42,7 @@ def get_own_requests(query: dict[str, Any]) -> Page:
 
 
 @blueprint.post("/transfer-requests")
-@blueprint.arguments(TransferRequestCreateSchema)
+@blueprint.arguments(TransferRequestCreateSchema())
 @blueprint.response(201, AssetRequestSchema)
 def create_transfer_request(payload: dict[str, Any]) -> dict[str, Any]:
     """Ask to move an asset to another department."""
@@ -57,7 +57,7 @@ def get_transfer_request(asset_request_id: UUID) -> dict[str, Any]:
 
 
 @blueprint.post("/transfer-requests/<uuid:asset_request_id>/actions")
-@blueprint.arguments(AssetRequestActionSchema)
+@blueprint.arguments(AssetRequestActionSchema())
 @blueprint.response(200, AssetRequestSchema)
 def apply_transfer_action(payload: dict[str, Any], asset_request_id: UUID) -> dict[str, Any]:
     """Approve, reject or withdraw a pending transfer request."""
@@ -67,7 +67,7 @@ def apply_transfer_action(payload: dict[str, Any], asset_request_id: UUID) -> di
 
 
 @blueprint.post("/scrap-requests")
-@blueprint.arguments(ScrapRequestCreateSchema)
+@blueprint.arguments(ScrapRequestCreateSchema())
 @blueprint.response(201, AssetRequestSchema)
 def create_scrap_request(payload: dict[str, Any]) -> dict[str, Any]:
     """Ask to scrap an asset."""
@@ -82,7 +82,7 @@ def get_scrap_request(asset_request_id: UUID) -> dict[str, Any]:
 
 
 @blueprint.post("/scrap-requests/<uuid:asset_request_id>/actions")
-@blueprint.arguments(AssetRequestActionSchema)
+@blueprint.arguments(AssetRequestActionSchema())
 @blueprint.response(200, AssetRequestSchema)
 def apply_scrap_action(payload: dict[str, Any], asset_request_id: UUID) -> dict[str, Any]:
     """Approve, reject or withdraw a pending scrap request. Approval cannot be undone."""

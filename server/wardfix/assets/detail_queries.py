@@ -6,14 +6,13 @@ from typing import Any
 from sqlalchemy import RowMapping, case, func, select
 
 from wardfix.accounts.models import User
+from wardfix.accounts.names import select_department_name, select_user_name
 from wardfix.accounts.permissions import build_department_filter
 from wardfix.approvals.models import IS_REQUEST_PENDING, AssetRequest
 from wardfix.assets.availability import list_asset_actions
 from wardfix.assets.models import Asset, AssetEvent
 from wardfix.assets.queries import (
     get_asset_with_open_ticket,
-    select_department_name,
-    select_user_name,
 )
 from wardfix.common.database import db
 from wardfix.common.pagination import Page, fetch_page

@@ -3,9 +3,10 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, ScalarSelect, SQLColumnExpression, and_, select
+from sqlalchemy import ColumnElement, and_, select
 
-from wardfix.accounts.models import Department, User
+from wardfix.accounts.models import User
+from wardfix.accounts.names import select_department_name, select_user_name
 from wardfix.accounts.permissions import build_department_filter
 from wardfix.assets.models import Asset, AssetStatus
 from wardfix.assets.search import build_asset_search_filter, get_asset_sort_key
@@ -13,16 +14,6 @@ from wardfix.common.database import db
 from wardfix.common.pagination import Page, fetch_page
 from wardfix.tickets.models import IS_TICKET_OPEN, Ticket
 
-
-def select_user_name(user_id: SQLColumnExpression[UUID | None]) -> ScalarSelect[str]:
-    return select(User.name).where(User.id == user_id).scalar_subquery()
-
-
-def select_department_name(department_id: SQLColumnExpression[UUID | None]) -> ScalarSelect[str]:
-    return select(Department.name).where(Department.id == department_id).scalar_subquery()
-
-
-# Unlike joins, the subqueries run only for the rows that remain after sorting and LIMIT.
 ASSET_SUMMARY_STATEMENT = select(
     Asset.id,
     Asset.asset_no,

@@ -25,7 +25,7 @@ blueprint = Blueprint("assets", __name__)
 
 
 @blueprint.get("/assets")
-@blueprint.arguments(AssetListQuerySchema, location="query")
+@blueprint.arguments(AssetListQuerySchema(), location="query")
 @blueprint.response(200, AssetPageSchema)
 def list_assets(query: dict[str, Any]) -> Page:
     """List visible assets by name, or by number when `q` searches name, number, model or serial."""
@@ -33,7 +33,7 @@ def list_assets(query: dict[str, Any]) -> Page:
 
 
 @blueprint.post("/assets")
-@blueprint.arguments(AssetCreateSchema)
+@blueprint.arguments(AssetCreateSchema())
 @blueprint.response(201, AssetDetailSchema)
 def create_asset(payload: dict[str, Any]) -> dict[str, Any]:
     """Add an asset."""
@@ -50,7 +50,7 @@ def get_asset(asset_id: UUID) -> dict[str, Any]:
 
 
 @blueprint.patch("/assets/<uuid:asset_id>")
-@blueprint.arguments(AssetUpdateSchema)
+@blueprint.arguments(AssetUpdateSchema())
 @blueprint.response(200, AssetDetailSchema)
 def update_asset(payload: dict[str, Any], asset_id: UUID) -> dict[str, Any]:
     """Edit an asset, or mark it idle or in use. Only a transfer changes its department."""
@@ -60,7 +60,7 @@ def update_asset(payload: dict[str, Any], asset_id: UUID) -> dict[str, Any]:
 
 
 @blueprint.get("/assets/<uuid:asset_id>/repairs")
-@blueprint.arguments(PageQuerySchema, location="query")
+@blueprint.arguments(PageQuerySchema(), location="query")
 @blueprint.response(200, AssetRepairPageSchema)
 def list_repairs(query: dict[str, Any], asset_id: UUID) -> Page:
     """List an asset's closed repairs, newest first."""
@@ -69,7 +69,7 @@ def list_repairs(query: dict[str, Any], asset_id: UUID) -> Page:
 
 
 @blueprint.get("/assets/<uuid:asset_id>/events")
-@blueprint.arguments(PageQuerySchema, location="query")
+@blueprint.arguments(PageQuerySchema(), location="query")
 @blueprint.response(200, AssetEventPageSchema)
 def list_asset_events(query: dict[str, Any], asset_id: UUID) -> Page:
     """List an asset's change history, newest first."""
@@ -77,7 +77,7 @@ def list_asset_events(query: dict[str, Any], asset_id: UUID) -> Page:
 
 
 @blueprint.get("/assets/<uuid:asset_id>/maintenance-records")
-@blueprint.arguments(PageQuerySchema, location="query")
+@blueprint.arguments(PageQuerySchema(), location="query")
 @blueprint.response(200, AssetMaintenanceRecordPageSchema)
 def list_maintenance_records(query: dict[str, Any], asset_id: UUID) -> Page:
     """List an asset's finished maintenance checklists, newest first."""

@@ -93,5 +93,5 @@ def parse_cursor(cursor: str, sort_key: SortKey) -> Tuple:
 
 def create_cursor_serializer(sort_key: SortKey) -> URLSafeSerializer:
     """The signature rejects a cursor whose values would not cast to the types of `sort_key`."""
-    salt = repr(tuple_(*sort_key).type.types)
+    salt = repr([sql_type.python_type for sql_type in tuple_(*sort_key).type.types])
     return URLSafeSerializer(current_app.config["SECRET_KEY"], salt=salt)

@@ -10,8 +10,8 @@ from wardfix.accounts.models import User
 from wardfix.common.clock import get_current_time
 from wardfix.common.database import db
 from wardfix.maintenance.models import PmDigest, PmTask
-from wardfix.maintenance.permissions import build_closable_filter
-from wardfix.maintenance.queries import select_visible_tasks
+from wardfix.maintenance.permissions import build_closable_filter, build_visibility_filter
+from wardfix.maintenance.queries import select_tasks
 from wardfix.notifications.outbox import enqueue_mail
 from wardfix.settings.queries import get_time_zone
 from wardfix.tickets.assignment import IS_ACTIVE_ENGINEER
@@ -40,9 +40,10 @@ def claim_date(local_date: date) -> bool:
 
 def enqueue_digest(engineer: User, today: date) -> None:
     tasks = db.session.execute(
-        select_visible_tasks(engineer)
+        select_tasks(engineer)
         .add_columns(func.count().over().label("task_count"))
-        .where(build_closable_filter(engineer), PmTask.due_date <= today)
+        .where(build_visibility_filter(engineer), build_closable_filter(engineer))
+        .where(PmTask.due_date <= today)
         .order_by(PmTask.due_date, PmTask.id)
         .limit(MAX_LISTED_TASK_COUNT)
     ).all()

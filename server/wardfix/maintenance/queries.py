@@ -3,9 +3,10 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, SQLColumnExpression, and_, case, func, not_, select
+from sqlalchemy import ColumnElement, Select, and_, case, func, not_, select
 
-from wardfix.accounts.models import Department, Role, User
+from wardfix.accounts.models import Role, User
+from wardfix.accounts.names import select_department_name, select_user_name
 from wardfix.accounts.permissions import (
     build_department_filter,
     require_equipment_staff,
@@ -15,7 +16,7 @@ from wardfix.assets.models import Asset, AssetStatus
 from wardfix.assets.search import build_asset_search_filter, get_asset_sort_key
 from wardfix.common.database import db
 from wardfix.common.errors import NotFoundError
-from wardfix.common.pagination import Page, fetch_page
+from wardfix.common.pagination import Page, SortKey, fetch_page, select_page
 from wardfix.common.planner import build_lookup_filter
 from wardfix.maintenance.models import IS_TASK_DONE, IS_TASK_OPEN, PmPlan, PmTask, PmTaskStatus
 from wardfix.maintenance.permissions import build_closable_filter, build_visibility_filter
@@ -30,8 +31,32 @@ ASSET_COLUMNS = (
     Asset.model.label("asset_model"),
     Asset.asset_category,
     Asset.is_high_risk,
-    select(Department.name).where(Department.id == Asset.department_id).label("department_name"),
+    select_department_name(Asset.department_id).label("department_name"),
     Asset.location,
+)
+TASK_STATEMENT = (
+    select(
+        PmTask.id,
+        PmTask.plan_id,
+        PmTask.asset_id,
+        PmTask.status,
+        PmTask.due_date,
+        PmTask.assignee_id,
+        PmTask.checklist,
+        PmTask.results,
+        PmTask.note,
+        PmTask.done_at,
+        PmTask.done_by,
+        *ASSET_COLUMNS,
+        PmPlan.interval_days,
+        case((PmPlan.active, PmPlan.next_due)).label("next_due"),
+        select_user_name(PmTask.assignee_id).label("assignee_name"),
+        select_user_name(PmTask.done_by).label("done_by_name"),
+        Ticket.id.label("ticket_id"),
+        Ticket.ticket_number,
+    )
+    .join_from(PmTask, PmPlan, PmPlan.id == PmTask.plan_id)
+    .join(Asset, Asset.id == PmTask.asset_id)
 )
 
 
@@ -65,10 +90,6 @@ def select_plans() -> Select[*tuple[Any, ...]]:
     ).join_from(PmPlan, Asset, Asset.id == PmPlan.asset_id)
 
 
-def select_user_name(user_id: SQLColumnExpression[UUID | None]) -> Select[str]:
-    return select(User.name).where(User.id == user_id)
-
-
 def list_asset_models(actor: User, query: str, **paging: Any) -> Page:
     """List the models of which at least one asset matches `query`, counting all their assets."""
     require_role(actor, Role.ADMIN)
@@ -96,23 +117,31 @@ def list_tasks(
     can_close: bool | None = None,
     **paging: Any,
 ) -> Page:
-    statement = select_visible_tasks(actor)
+    filters = [build_visibility_filter(actor)]
     if plan_id is not None:
-        statement = statement.where(PmTask.plan_id == plan_id)
+        filters.append(PmTask.plan_id == plan_id)
     if asset_id is not None:
-        statement = statement.where(PmTask.asset_id == asset_id)
+        filters.append(PmTask.asset_id == asset_id)
     if can_close is not None:
         is_closable = build_closable_filter(actor)
-        statement = statement.where(is_closable if can_close else not_(is_closable))
-    if status == PmTaskStatus.DUE:
-        return fetch_page(statement.where(IS_TASK_OPEN), [PmTask.due_date, PmTask.id], **paging)
-    return fetch_page(
-        statement.where(IS_TASK_DONE), [PmTask.done_at, PmTask.id], is_descending=True, **paging
-    )
+        filters.append(is_closable if can_close else not_(is_closable))
+    if status == PmTaskStatus.DONE:
+        return list_done_tasks(actor, filters, **paging)
+    statement = select_tasks(actor).where(IS_TASK_OPEN, *filters)
+    return fetch_page(statement, [PmTask.due_date, PmTask.id], **paging)
+
+
+def list_done_tasks(actor: User, filters: list[ColumnElement[bool]], **paging: Any) -> Page:
+    """No index orders a department's tasks, so the page's ids are chosen before any join."""
+    sort_key: SortKey = [PmTask.done_at, PmTask.id]
+    task_ids = select(PmTask.id).where(IS_TASK_DONE, *filters)
+    page_ids = select_page(task_ids, sort_key, is_descending=True, **paging)
+    statement = select_tasks(actor).where(build_lookup_filter(PmTask.id, page_ids))
+    return fetch_page(statement, sort_key, is_descending=True, **paging)
 
 
 def get_task(actor: User, task_id: UUID) -> dict[str, Any]:
-    statement = select_visible_tasks(actor).where(PmTask.id == task_id)
+    statement = select_tasks(actor).where(PmTask.id == task_id, build_visibility_filter(actor))
     row = db.session.execute(statement).mappings().one_or_none()
     if row is None:
         raise build_task_not_found_error(task_id)
@@ -123,38 +152,14 @@ def build_task_not_found_error(task_id: UUID) -> NotFoundError:
     return NotFoundError("pm_task_not_found", f"No visible task has id {task_id}.")
 
 
-def select_visible_tasks(actor: User) -> Select[*tuple[Any, ...]]:
+def select_tasks(actor: User) -> Select[*tuple[Any, ...]]:
     today = get_today()
     # A ticket of the asset's previous owner is not visible to its current owner.
     is_visible_ticket = and_(
         Ticket.id == PmTask.ticket_id, build_department_filter(actor, Ticket.department_id)
     )
-    return (
-        select(
-            PmTask.id,
-            PmTask.plan_id,
-            PmTask.asset_id,
-            PmTask.status,
-            PmTask.due_date,
-            PmTask.assignee_id,
-            PmTask.checklist,
-            PmTask.results,
-            PmTask.note,
-            PmTask.done_at,
-            PmTask.done_by,
-            *ASSET_COLUMNS,
-            PmPlan.interval_days,
-            case((PmPlan.active, PmPlan.next_due)).label("next_due"),
-            (PmTask.due_date - today).label("days_until_due"),
-            and_(IS_TASK_OPEN, PmTask.due_date < today).label("is_overdue"),
-            build_closable_filter(actor).label("can_close"),
-            select_user_name(PmTask.assignee_id).label("assignee_name"),
-            select_user_name(PmTask.done_by).label("done_by_name"),
-            Ticket.id.label("ticket_id"),
-            Ticket.ticket_number,
-        )
-        .join_from(PmTask, PmPlan, PmPlan.id == PmTask.plan_id)
-        .join(Asset, Asset.id == PmTask.asset_id)
-        .outerjoin(Ticket, is_visible_ticket)
-        .where(build_visibility_filter(actor))
-    )
+    return TASK_STATEMENT.add_columns(
+        (PmTask.due_date - today).label("days_until_due"),
+        and_(IS_TASK_OPEN, PmTask.due_date < today).label("is_overdue"),
+        build_closable_filter(actor).label("can_close"),
+    ).outerjoin(Ticket, is_visible_ticket)

@@ -31,7 +31,7 @@ blueprint = Blueprint("media", __name__)
 
 @blueprint.post("/media")
 @allow_upload(MAX_PHOTO_BYTES)
-@blueprint.arguments(PhotoUploadSchema, location="files")
+@blueprint.arguments(PhotoUploadSchema(), location="files")
 @blueprint.response(201, PhotoSchema)
 def upload_photo(payload: dict[str, Any]) -> Photo:
     """Add a JPEG, PNG or WebP image to a ticket, an asset's documents or a scrap request."""
@@ -68,7 +68,7 @@ def delete_document(photo_id: UUID) -> None:
 
 
 @blueprint.get("/assets/<uuid:asset_id>/documents")
-@blueprint.arguments(PageQuerySchema, location="query")
+@blueprint.arguments(PageQuerySchema(), location="query")
 @blueprint.response(200, DocumentPageSchema)
 def list_documents(query: dict[str, Any], asset_id: UUID) -> dict[str, Any]:
     """List an asset's documents by type, then in upload order."""
@@ -76,7 +76,7 @@ def list_documents(query: dict[str, Any], asset_id: UUID) -> dict[str, Any]:
 
 
 @blueprint.get("/contracts")
-@blueprint.arguments(ContractQuerySchema, location="query")
+@blueprint.arguments(ContractQuerySchema(), location="query")
 @blueprint.response(200, ContractPageSchema)
 def list_contracts(query: dict[str, Any]) -> Page:
     """List contracts by number, then the unnumbered ones, each under its asset."""

@@ -22,7 +22,7 @@ blueprint.record_once(
 
 
 @blueprint.get("/assets/by-code/<scan_code:code>", merge_slashes=False)
-@blueprint.arguments(ScanPathSchema, location="path", as_kwargs=True)
+@blueprint.arguments(ScanPathSchema(), location="path", as_kwargs=True)
 @blueprint.response(200, ScannedAssetSchema)
 def get_asset_by_code(code: str) -> dict[str, Any]:
     """Resolve a percent-encoded barcode, asset number, serial number, UDI label or URL."""

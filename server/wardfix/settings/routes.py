@@ -20,7 +20,7 @@ def get_settings() -> HospitalSettings:
 
 
 @blueprint.patch("/settings")
-@blueprint.arguments(SettingsUpdateSchema)
+@blueprint.arguments(SettingsUpdateSchema())
 @blueprint.response(200, SettingsSchema)
 def update_settings(payload: dict[str, Any]) -> HospitalSettings:
     """Change the hospital's settings. Administrators only."""

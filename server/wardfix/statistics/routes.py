@@ -22,7 +22,7 @@ def begin_snapshot() -> None:
 
 
 @blueprint.get("/stats")
-@blueprint.arguments(StatisticsQuerySchema, location="query")
+@blueprint.arguments(StatisticsQuerySchema(), location="query")
 @blueprint.response(200, StatisticsSchema)
 def get_statistics(parameters: dict[str, Any]) -> dict[str, Any]:
     """Return the repair and maintenance figures of a date range."""
@@ -30,7 +30,7 @@ def get_statistics(parameters: dict[str, Any]) -> dict[str, Any]:
 
 
 @blueprint.get("/stats/export")
-@blueprint.arguments(StatisticsQuerySchema, location="query")
+@blueprint.arguments(StatisticsQuerySchema(), location="query")
 @blueprint.response(200, BINARY_SCHEMA, content_type=XLSX_MEDIA_TYPE)
 def export_statistics(parameters: dict[str, Any]) -> Response:
     """Download the figures and closed tickets of a date range as an XLSX workbook."""

@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlalchemy import select
 
 from wardfix.accounts.models import User
+from wardfix.accounts.names import select_user_name
 from wardfix.accounts.permissions import can_see_department
 from wardfix.common.database import db
 from wardfix.media.models import Photo
@@ -20,7 +21,7 @@ from wardfix.tickets.repair_history import (
 )
 from wardfix.tickets.repair_records import list_parts
 from wardfix.tickets.schemas import RecordedRepairSchema
-from wardfix.tickets.summaries import Assignee, build_summary, select_summaries
+from wardfix.tickets.summaries import build_summary, select_summaries
 from wardfix.tickets.waiting import list_awaited_users
 
 
@@ -63,12 +64,10 @@ def list_events(ticket: Ticket) -> list[dict[str, Any]]:
             TicketEvent.at,
             TicketEvent.details,
             TicketEvent.actor_id,
-            User.name.label("actor_name"),
+            select_user_name(TicketEvent.actor_id).label("actor_name"),
             TicketEvent.assignee_id,
-            Assignee.name.label("assignee_name"),
+            select_user_name(TicketEvent.assignee_id).label("assignee_name"),
         )
-        .join(User, User.id == TicketEvent.actor_id)
-        .outerjoin(Assignee, Assignee.id == TicketEvent.assignee_id)
         .where(TicketEvent.ticket_id == ticket.id)
         .order_by(TicketEvent.sequence_number)
     )

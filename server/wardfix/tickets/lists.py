@@ -80,7 +80,7 @@ def fetch_view_page(actor: User, query: TicketQuery) -> Page:
         case TicketView.PENDING:
             statement = statement.where(build_pending_filter(actor))
         case TicketView.COMPLETED:
-            statement = statement.join(TicketParticipant).where(
+            statement = statement.join_from(Ticket, TicketParticipant).where(
                 TicketParticipant.user_id == actor.id
             )
     return fetch_page(

@@ -25,7 +25,7 @@ blueprint = Blueprint("tickets", __name__)
 
 
 @blueprint.get("/tickets")
-@blueprint.arguments(TicketQuerySchema, location="query")
+@blueprint.arguments(TicketQuerySchema(), location="query")
 @blueprint.response(200, TicketPageSchema)
 def get_tickets(query: dict[str, Any]) -> dict[str, Any]:
     """List the tickets of one view."""
@@ -33,7 +33,7 @@ def get_tickets(query: dict[str, Any]) -> dict[str, Any]:
 
 
 @blueprint.post("/tickets")
-@blueprint.arguments(TicketReportSchema)
+@blueprint.arguments(TicketReportSchema())
 @blueprint.response(201, TicketSchema)
 def create_ticket(payload: dict[str, Any]) -> dict[str, Any]:
     """Report a fault of an asset."""
@@ -50,7 +50,7 @@ def get_ticket(ticket_id: UUID) -> dict[str, Any]:
 
 
 @blueprint.post("/tickets/<uuid:ticket_id>/actions")
-@blueprint.arguments(TicketActionSchema)
+@blueprint.arguments(TicketActionSchema())
 @blueprint.response(200, TicketSchema)
 def create_ticket_action(payload: dict[str, Any], ticket_id: UUID) -> dict[str, Any]:
     """Apply one of the ticket's availableActions."""
@@ -60,7 +60,7 @@ def create_ticket_action(payload: dict[str, Any], ticket_id: UUID) -> dict[str, 
 
 
 @blueprint.post("/tickets/<uuid:ticket_id>/comments")
-@blueprint.arguments(TicketCommentSchema)
+@blueprint.arguments(TicketCommentSchema())
 @blueprint.response(201, TicketSchema)
 def create_ticket_comment(payload: dict[str, Any], ticket_id: UUID) -> dict[str, Any]:
     """Add a comment to an open ticket's timeline."""
@@ -70,7 +70,7 @@ def create_ticket_comment(payload: dict[str, Any], ticket_id: UUID) -> dict[str,
 
 
 @blueprint.get("/engineers")
-@blueprint.arguments(EngineerQuerySchema, location="query")
+@blueprint.arguments(EngineerQuerySchema(), location="query")
 @blueprint.response(200, EngineerPageSchema)
 def get_engineers(query: dict[str, Any]) -> Page:
     """List active engineers with their current load, the least loaded first."""

@@ -3,22 +3,18 @@
 from typing import Any
 
 from sqlalchemy import Select, case, select
-from sqlalchemy.orm import aliased
 
-from wardfix.accounts.models import Department, User
+from wardfix.accounts.models import User
+from wardfix.accounts.names import select_department_name, select_user_name
 from wardfix.accounts.permissions import build_department_filter
 from wardfix.assets.models import Asset
-from wardfix.tickets.access import build_state_columns, build_ticket_state
+from wardfix.tickets.access import STATE_COLUMNS, build_ticket_state, join_actor
 from wardfix.tickets.escalation import build_overdue_filter
 from wardfix.tickets.models import Ticket
 from wardfix.tickets.transitions import Action, find_available_transitions, get_required_action
 from wardfix.tickets.waiting import MISSING_ROLE
 
-Reporter = aliased(User, name="reporter")
-Assignee = aliased(User, name="assignee")
-
-# Names are scalar subqueries, which PostgreSQL evaluates only for the rows of the page.
-SUMMARY_STATEMENT = select(
+SUMMARY_STATEMENT = select(  # type: ignore[call-overload]
     Ticket.id,
     Ticket.ticket_number,
     Ticket.version,
@@ -31,11 +27,11 @@ SUMMARY_STATEMENT = select(
     # After a transfer, the asset's location is inside another department.
     case((Asset.department_id == Ticket.department_id, Asset.location)).label("asset_location"),
     Ticket.department_id,
-    select(Department.name).where(Department.id == Ticket.department_id).label("department_name"),
+    select_department_name(Ticket.department_id).label("department_name"),
     Ticket.reporter_id,
-    select(Reporter.name).where(Reporter.id == Ticket.reporter_id).label("reporter_name"),
+    select_user_name(Ticket.reporter_id).label("reporter_name"),
     Ticket.assignee_id,
-    select(Assignee.name).where(Assignee.id == Ticket.assignee_id).label("assignee_name"),
+    select_user_name(Ticket.assignee_id).label("assignee_name"),
     Ticket.return_type,
     Ticket.return_reason,
     Ticket.work_done,
@@ -44,15 +40,19 @@ SUMMARY_STATEMENT = select(
     Ticket.created_at,
     Ticket.status_changed_at,
     Ticket.closed_at,
-    MISSING_ROLE.label("missing_role"),
+    *STATE_COLUMNS,
+    # SQLAlchemy walks each statement to compute its cache key, but does not descend into a lambda.
+    lambda: MISSING_ROLE.label("missing_role"),
 ).join(Ticket.asset)
 
 
 def select_summaries(actor: User) -> Select[*tuple[Any, ...]]:
     """Select the tickets that `actor` can see. Pass each row to `build_summary`."""
-    return SUMMARY_STATEMENT.add_columns(
-        *build_state_columns(actor), build_overdue_filter().label("is_overdue")
-    ).where(build_department_filter(actor, Ticket.department_id))
+    return (
+        join_actor(SUMMARY_STATEMENT, actor)
+        .add_columns(build_overdue_filter().label("is_overdue"))
+        .where(build_department_filter(actor, Ticket.department_id))
+    )
 
 
 def build_summary(row: dict[str, Any]) -> dict[str, Any]:

@@ -4,6 +4,7 @@ from collections.abc import Callable, Collection, Mapping
 from dataclasses import dataclass
 from enum import StrEnum
 from functools import cache
+from typing import NamedTuple
 
 from wardfix.accounts.models import Role
 from wardfix.common.errors import ConflictError, ForbiddenError
@@ -29,8 +30,7 @@ class Action(StrEnum):
     CANCEL = "cancel"
 
 
-@dataclass(frozen=True)
-class TicketState:
+class TicketState(NamedTuple):
     """All that decides which actions one user may take on one ticket."""
 
     status: Status
