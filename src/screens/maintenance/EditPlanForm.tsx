@@ -47,7 +47,7 @@ export function EditPlanForm({ plan }: { plan: Schemas['PmPlan'] }): ReactNode {
         />
       }
     >
-      <MaintenanceCard record={plan} badge={getPlanBadge(plan)} details={plan.assetModel} />
+      <MaintenanceCard record={plan} badge={getPlanBadge(plan)} details={[plan.assetModel]} />
       <PlanFields form={form} dueDateLabel="Next due" />
       {isSheetOpen && <PlanStatusSheet plan={plan} onClose={() => setIsSheetOpen(false)} />}
     </ScrollBody>

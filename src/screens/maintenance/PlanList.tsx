@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 
-import { describePlan, getPlanBadge } from './labels';
+import { listPlanDetails, getPlanBadge } from './labels';
 import { MaintenanceCard } from './MaintenanceCard';
 import type { ButtonProps } from '../../components/Button';
 import { PagedList } from '../../components/layout/PagedList';
@@ -47,7 +47,7 @@ const PlanRow = memo(function PlanRow({ plan }: { plan: Schemas['PmPlan'] }): Re
     <MaintenanceCard
       record={plan}
       badge={getPlanBadge(plan)}
-      details={describePlan(plan)}
+      details={listPlanDetails(plan)}
       onPress={() => navigation.navigate('MaintenancePlanForm', { planId: plan.id })}
     />
   );

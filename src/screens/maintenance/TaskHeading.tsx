@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { describeSchedule, getTaskBadge } from './labels';
+import { listScheduleDetails, getTaskBadge } from './labels';
 import { MaintenanceCard } from './MaintenanceCard';
 import type { Schemas } from '../../types/api';
 
@@ -12,7 +12,7 @@ export function TaskHeading({ task }: { task: Schemas['PmTask'] }): ReactNode {
     <MaintenanceCard
       record={task}
       badge={getTaskBadge(task)}
-      details={describeSchedule(task.intervalDays, task.status === 'due' ? task.dueDate : null)}
+      details={listScheduleDetails(task.intervalDays, task.status === 'due' ? task.dueDate : null)}
       onPress={() => navigation.navigate('AssetDetail', { assetId: task.assetId })}
     />
   );

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 
-import { describeTask, getDueGroup, getTaskBadge } from './labels';
+import { listTaskDetails, getDueGroup, getTaskBadge } from './labels';
 import { MaintenanceCard } from './MaintenanceCard';
 import { PagedList } from '../../components/layout/PagedList';
 import type { EmptyStateProps } from '../../components/states/EmptyState';
@@ -34,7 +34,7 @@ const TaskRow = memo(function TaskRow({ task }: { task: Schemas['PmTask'] }): Re
     <MaintenanceCard
       record={task}
       badge={getTaskBadge(task)}
-      details={describeTask(task)}
+      details={listTaskDetails(task)}
       onPress={() => navigation.navigate('MaintenanceTask', { taskId: task.id })}
     />
   );

@@ -1,7 +1,7 @@
 import type { BadgeProps } from '../../components/Badge';
 import type { Schemas } from '../../types/api';
 import { formatDate } from '../../utils/dates';
-import { formatCount, joinDetails } from '../../utils/text';
+import { formatCount } from '../../utils/text';
 
 type Plan = Schemas['PmPlan'];
 type Task = Schemas['PmTask'];
@@ -31,23 +31,28 @@ export function getTaskBadge({ daysUntilDue, results }: Task): BadgeProps {
   };
 }
 
-export function describeTask(task: Task): string {
+export function listTaskDetails(task: Task): (string | null)[] {
   return task.doneAt
-    ? joinDetails(`Done ${formatDate(task.doneAt)}`, task.doneByName)
-    : joinDetails(`Due ${formatDate(task.dueDate)}`, task.assigneeName ?? UNASSIGNED_LABEL);
+    ? [`Done ${formatDate(task.doneAt)}`, task.doneByName]
+    : [`Due ${formatDate(task.dueDate)}`, task.assigneeName ?? UNASSIGNED_LABEL];
 }
 
-export function describePlan(plan: Plan): string {
-  const schedule = describeSchedule(plan.intervalDays, plan.active ? plan.nextDue : null);
-  const checkCount = formatCount(plan.checklist.length, 'check');
-  return `${schedule}\n${joinDetails(plan.assigneeName ?? UNASSIGNED_LABEL, checkCount)}`;
+export function listPlanDetails(plan: Plan): (string | null)[] {
+  return [
+    ...listScheduleDetails(plan.intervalDays, plan.active ? plan.nextDue : null),
+    plan.assigneeName ?? UNASSIGNED_LABEL,
+    formatCount(plan.checklist.length, 'check'),
+  ];
 }
 
-export function describeSchedule(intervalDays: number, dueDate: string | null): string {
-  return joinDetails(
+export function listScheduleDetails(
+  intervalDays: number,
+  dueDate: string | null,
+): (string | null)[] {
+  return [
     intervalDays === 1 ? 'Every day' : `Every ${formatCount(intervalDays, 'day')}`,
     dueDate && `Due ${formatDate(dueDate)}`,
-  );
+  ];
 }
 
 export function getPlanBadge({ active, isOverdue }: Plan): BadgeProps {

@@ -47,7 +47,11 @@ function StatusCaption({ ticket }: Props): ReactNode {
     case 'awaiting_approval':
       return <Text variant="bodyStrong">{totalCost}</Text>;
     case 'repaired':
-      return <Text variant="caption">{statusAge}</Text>;
+      return (
+        <Text variant="caption">
+          {isBeyondRepair(ticket) ? `Examined ${statusAge}` : statusAge}
+        </Text>
+      );
     case 'closed':
       return (
         <Text variant="caption">{joinDetails(formatDate(ticket.statusChangedAt), totalCost)}</Text>

@@ -4,10 +4,12 @@ import { CostliestAssetsCard } from './CostliestAssetsCard';
 import { OnTimeCard } from './OnTimeCard';
 import { RepairFigures } from './RepairFigures';
 import { DetailBody } from '../../components/layout/DetailBody';
+import { Row } from '../../components/layout/Row';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { EmptyState } from '../../components/states/EmptyState';
 import { QueryBoundary } from '../../components/states/QueryBoundary';
 import { Text } from '../../components/Text';
+import { TextLink } from '../../components/TextLink';
 import { useStatistics } from '../../hooks/queries/statistics';
 import { hasErrorCode } from '../../services/apiError';
 import { type DateRange, formatDateRange } from '../../utils/dates';
@@ -40,9 +42,12 @@ export function StatisticsBody({ range, onChangeRange }: Props): ReactNode {
     <QueryBoundary query={query}>
       {(statistics) => (
         <DetailBody query={query}>
-          <Text variant="caption">
-            {joinDetails(statistics.departmentName ?? 'Whole hospital', formatDateRange(range))}
-          </Text>
+          <Row justify="space-between" gap="gap">
+            <Text variant="caption">
+              {joinDetails(statistics.departmentName ?? 'Whole hospital', formatDateRange(range))}
+            </Text>
+            <TextLink label="Change" onPress={onChangeRange} />
+          </Row>
           {statistics.ticketCount > 0 ? (
             <RepairFigures statistics={statistics} />
           ) : (
