@@ -28,13 +28,15 @@ export async function listReportDrafts(userId: string): Promise<ReportDraft[]> {
   return drafts.filter(hasReportContent);
 }
 
+/** Leaves both drafts where they are if `targetAsset` has one of its own. */
 export async function moveReportDraft(
   userId: string,
   sourceAssetId: string,
   targetAsset: AssetReference,
 ): Promise<void> {
   const draft = await readDraft<ReportDraft>(userId, getReportDraftKey(sourceAssetId));
-  if (!draft) return;
+  const targetDraft = await readDraft<ReportDraft>(userId, getReportDraftKey(targetAsset.id));
+  if (!draft || hasReportContent(targetDraft ?? {})) return;
   await writeDraft(userId, getReportDraftKey(targetAsset.id), { ...draft, asset: targetAsset });
   await deleteDraft(userId, getReportDraftKey(sourceAssetId));
 }

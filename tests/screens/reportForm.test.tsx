@@ -125,6 +125,17 @@ test('changing the asset leaves no draft on the first asset', async () => {
   expect(await reopenForm(PUMP)).toHaveDisplayValue('');
 });
 
+test('changing the asset does not overwrite a draft of the new asset', async () => {
+  await renderFilledForm();
+  await reopenForm(MONITOR);
+  await fillField(DESCRIPTION_LABEL, 'The screen flickers.');
+  await reopenForm(PUMP);
+
+  await changeToMonitor();
+
+  expect(screen.getByLabelText(DESCRIPTION_LABEL)).toHaveDisplayValue('The screen flickers.');
+});
+
 test('a retry after a server error repeats the request id', async () => {
   const handleCreate = jest.fn(() => TICKET).mockReturnValueOnce(createErrorResponse(500, 'error'));
   const { server } = await renderFilledForm({ 'POST /tickets': handleCreate });
@@ -149,6 +160,19 @@ test('"Continue without it" finishes a report whose photo failed', async () => {
   await finishReport('Continue without it');
 
   expect(listRequests(server, 'POST /tickets')).toHaveLength(1);
+});
+
+test('the photos after a timed-out upload are not attempted', async () => {
+  const { server } = await renderFilledForm({
+    'POST /media': () => createErrorResponse(504, 'timeout'),
+  });
+  await pressControl('button', 'Add from gallery');
+  await pressControl('button', 'Add from gallery');
+
+  await pressControl('button', 'Submit report');
+
+  expect(await screen.findByText(/2 photos didn’t upload/)).toBeOnTheScreen();
+  expect(listRequests(server, 'POST /media')).toHaveLength(1);
 });
 
 test('the form cannot be submitted while a photo is being compressed', async () => {

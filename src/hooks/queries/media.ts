@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { buildUpload, fileApi, unwrapResponse } from '../../services/apiClient';
+import { hasErrorCode } from '../../services/apiError';
 import type { Schemas } from '../../types/api';
 import type { LocalPhoto, UploadStatus, UploadStatusById } from '../../types/photos';
 import { useAdapters } from '../useAdapters';
@@ -26,9 +27,16 @@ export function usePhotoUploads(): PhotoUploads {
     setStatusById((current) => ({ ...current, [photo.id]: status }));
   }
 
-  async function uploadPhoto(photo: LocalPhoto, owner: PhotoOwner): Promise<void> {
-    const upload = buildUpload({ ...owner, id: photo.id }, await files.openFile(photo.uri));
-    await unwrapResponse(fileApi.POST('/media', upload));
+  /** Resolves to the error if the upload fails. */
+  async function uploadPhoto(photo: LocalPhoto, owner: PhotoOwner): Promise<Error | null> {
+    setStatus(photo, 'uploading');
+    try {
+      const upload = buildUpload({ ...owner, id: photo.id }, await files.openFile(photo.uri));
+      await unwrapResponse(fileApi.POST('/media', upload));
+      return null;
+    } catch (error) {
+      return error as Error;
+    }
   }
 
   const {
@@ -40,14 +48,11 @@ export function usePhotoUploads(): PhotoUploads {
       const errors: Error[] = [];
       for (const photo of photos) setStatus(photo, 'waiting');
       for (const photo of photos) {
-        setStatus(photo, 'uploading');
-        try {
-          await uploadPhoto(photo, owner);
-          setStatus(photo, 'uploaded');
-        } catch (error) {
-          errors.push(error as Error);
-          setStatus(photo, 'failed');
-        }
+        // Without a signal, each further photo would keep the form busy for its whole timeout.
+        const timeoutError = errors.find((error) => hasErrorCode(error, 'timeout'));
+        const error = timeoutError ?? (await uploadPhoto(photo, owner));
+        if (error) errors.push(error);
+        setStatus(photo, error ? 'failed' : 'uploaded');
       }
       return errors;
     },
