@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Badge, type BadgeProps } from '../../components/Badge';
 import { Card } from '../../components/Card';
@@ -16,6 +16,9 @@ import { useCurrentUser } from '../../hooks/useSession';
 import type { Schemas } from '../../types/api';
 import type { IconName } from '../../types/icons';
 import { hasRole } from '../../utils/roles';
+
+// At font scale 1. In a narrower window, two columns would break words such as "Maintenance".
+const MIN_TWO_COLUMN_WIDTH = 280;
 
 interface Shortcut {
   route: 'Approvals' | 'RepairProgress' | 'Maintenance' | 'Contracts' | 'MyRequests';
@@ -52,6 +55,8 @@ export function ShortcutTiles(): ReactNode {
   const navigation = useNavigation();
   const user = useCurrentUser();
   const summary = useActionSummary();
+  const { width, fontScale } = useWindowDimensions();
+  const isSingleColumn = width < MIN_TWO_COLUMN_WIDTH * fontScale;
   const shortcuts = SHORTCUTS.filter(({ isAvailable }) => isAvailable?.(user) ?? true);
 
   return (
@@ -59,7 +64,7 @@ export function ShortcutTiles(): ReactNode {
       {shortcuts.map((shortcut, index) => {
         const { route, label, getBadge } = shortcut;
         const isAloneInRow = index % 2 === 0 && index === shortcuts.length - 1;
-        const Tile = isAloneInRow ? FullWidthTile : HalfWidthTile;
+        const Tile = isSingleColumn || isAloneInRow ? FullWidthTile : HalfWidthTile;
         const badge = summary && getBadge?.(summary);
         return (
           <Touchable
@@ -67,7 +72,7 @@ export function ShortcutTiles(): ReactNode {
             aria-label={label}
             aria-valuetext={badge?.label}
             onPress={() => navigation.navigate(route)}
-            style={styles.tile}
+            style={isSingleColumn ? styles.fullRow : styles.tile}
           >
             <Tile shortcut={shortcut} badge={badge} />
           </Touchable>
@@ -120,5 +125,6 @@ function getMaintenanceBadge(summary: Schemas['ActionSummary']): BadgeProps | un
 
 const styles = StyleSheet.create({
   tile: { flexBasis: '40%', flexGrow: 1 },
+  fullRow: { width: '100%' },
   card: { flexGrow: 1, justifyContent: 'space-between' },
 });

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Field } from '../../../components/forms/Field';
 import { Icon } from '../../../components/Icon';
@@ -8,6 +9,9 @@ import { Touchable } from '../../../components/Touchable';
 import { radii, spacing } from '../../../constants/theme';
 import { createThemedStyles } from '../../../hooks/useTheme';
 import type { ReportDraft } from '../../../services/reportDrafts';
+
+// At font scale 1. With large text, each option takes a row.
+const MIN_OPTION_WIDTH = 110;
 
 const OPTIONS = [
   { urgency: 'normal', label: 'Normal', hint: 'A spare is available', color: 'blue' },
@@ -22,9 +26,10 @@ interface Props {
 
 export function UrgencyField({ value, isDisabled, onChange }: Props): ReactNode {
   const styles = useStyles();
+  const flexBasis = MIN_OPTION_WIDTH * useWindowDimensions().fontScale;
   return (
     <Field label="Urgency">
-      <Row role="radiogroup" aria-label="Urgency" gap="gap" align="stretch">
+      <Row role="radiogroup" aria-label="Urgency" gap="gap" align="stretch" isWrapping>
         {OPTIONS.map(({ urgency, label, hint, color }) => (
           <Touchable
             key={urgency}
@@ -32,7 +37,7 @@ export function UrgencyField({ value, isDisabled, onChange }: Props): ReactNode 
             aria-checked={urgency === value}
             disabled={isDisabled}
             onPress={() => onChange(urgency)}
-            style={[styles.option, urgency === value && styles[urgency]]}
+            style={[styles.option, { flexBasis }, urgency === value && styles[urgency]]}
           >
             <Row justify="space-between" gap="tiny" isWrapping>
               <Text variant="bodyStrong">{label}</Text>
@@ -48,7 +53,8 @@ export function UrgencyField({ value, isDisabled, onChange }: Props): ReactNode 
 
 const useStyles = createThemedStyles(({ colors, tints }) => ({
   option: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     padding: spacing.card,
     borderWidth: 1,
     borderRadius: radii.card,
