@@ -1,13 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { describeProgress } from './describeProgress';
 import { AssetIcon } from '../../components/AssetIcon';
 import { Card } from '../../components/Card';
+import { DetailText } from '../../components/DetailText';
 import { ItemHeading } from '../../components/ItemHeading';
-import { Row } from '../../components/layout/Row';
-import { Text } from '../../components/Text';
 import { BeyondRepairNotice } from '../../components/tickets/BeyondRepairNotice';
 import { HoldNotice } from '../../components/tickets/HoldNotice';
 import { TicketProgress } from '../../components/tickets/TicketProgress';
@@ -35,33 +33,24 @@ export const ProgressCard = memo(function ProgressCard({
       isUrgent={isUrgent}
       onPress={() => navigation.navigate('TicketDetail', { ticketId: ticket.id })}
     >
-      <Row isWrapping>
-        <View style={styles.heading}>
-          <ItemHeading
-            leading={<AssetIcon category={ticket.assetCategory} isUrgent={isUrgent} />}
-            title={ticket.assetName}
-            subtitle={describeProgress(ticket, user)}
-          />
-        </View>
-        <TicketStatusBadge ticket={ticket} />
-      </Row>
+      <ItemHeading
+        leading={<AssetIcon category={ticket.assetCategory} isUrgent={isUrgent} />}
+        title={ticket.assetName}
+        subtitle={describeProgress(ticket, user)}
+        trailing={<TicketStatusBadge ticket={ticket} />}
+      />
       {isOpen && <TicketProgress status={ticket.status} />}
       <HoldNotice reason={ticket.holdReason} />
       {isOpen && <BeyondRepairNotice ticket={ticket} />}
-      <Text variant="caption">
-        {joinDetails(
+      <DetailText
+        text={joinDetails(
           isUrgent && 'Urgent',
           `#${ticket.ticketNumber}`,
           ticket.assetNo,
           user.isEquipmentStaff ? ticket.departmentName : ticket.assetLocation,
           formatInstant(ticket.createdAt, now),
         )}
-      </Text>
+      />
     </Card>
   );
-});
-
-const styles = StyleSheet.create({
-  // The badge moves to its own line rather than leave the name less than this width.
-  heading: { flexGrow: 1, flexBasis: 165 },
 });

@@ -58,7 +58,8 @@ export function RepairProgressScreen({ navigation }: ScreenProps<'RepairProgress
       }
     >
       <PagedList
-        key={statusFilter}
+        // A new filter or search starts at the first row.
+        key={`${statusFilter}:${search.q}`}
         query={query}
         items={query.data}
         getKey={(ticket) => ticket.id}

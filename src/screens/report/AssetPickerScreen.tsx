@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useCallback, useState } from 'react';
 
 import { BlockedAssetSheet, isReportBlocked } from './BlockedAssetSheet';
@@ -21,7 +20,6 @@ const NO_ASSETS_STATE: EmptyStateProps = {
 
 export function AssetPickerScreen({ navigation, route }: ScreenProps<'AssetPicker'>): ReactNode {
   const { purpose = 'report', initialSearch } = route.params ?? {};
-  const isFocused = useIsFocused();
   const search = useSearch(initialSearch);
   const [blockedAsset, setBlockedAsset] = useState<Asset | null>(null);
 
@@ -70,7 +68,7 @@ export function AssetPickerScreen({ navigation, route }: ScreenProps<'AssetPicke
         emptyState={search.q ? noMatchesState : NO_ASSETS_STATE}
         onSelect={selectAsset}
       />
-      {blockedAsset && isFocused && (
+      {blockedAsset && (
         <BlockedAssetSheet
           asset={blockedAsset}
           closeLabel="Pick another"

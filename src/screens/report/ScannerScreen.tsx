@@ -18,8 +18,7 @@ export function ScannerScreen(props: ScreenProps<'Scanner'>): ReactNode {
   const isFocused = useIsFocused();
   const [isTyping, setIsTyping] = useState(false);
   const resolution = useCodeResolution(props);
-  // A sheet is drawn above every screen, also above one that a notification opens.
-  const result = isFocused ? resolution.result : null;
+  const { result } = resolution;
   const sheetProps = {
     closeLabel: isTyping ? 'Type another code' : 'Scan another',
     onClose: resolution.clearResult,

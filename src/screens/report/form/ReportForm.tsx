@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { ReportConflictSheet } from './ReportConflictSheet';
@@ -20,7 +20,6 @@ import {
 export function ReportForm({ blankReport }: { blankReport: ReportDraft }): ReactNode {
   const { asset } = blankReport;
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
   const { form, isRestoring, discardDraft } = useDraftForm(
     getReportDraftKey(asset.id),
     blankReport,
@@ -76,7 +75,7 @@ export function ReportForm({ blankReport }: { blankReport: ReportDraft }): React
         />
       )}
       <ReportFields form={form} uploadStatusById={uploads.statusById} isLocked={isLocked} />
-      {submission.conflictingTicketId && isFocused && (
+      {submission.conflictingTicketId && (
         <ReportConflictSheet
           report={form.getValues()}
           ticketId={submission.conflictingTicketId}
