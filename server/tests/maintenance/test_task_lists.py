@@ -1,4 +1,4 @@
-from datetime import UTC, date, datetime
+from datetime import UTC, date, datetime, timedelta
 
 import pytest
 
@@ -62,6 +62,15 @@ def test_overdue_follows_the_hospital_time_zone(engineer, task, settings):
     settings.time_zone = "Pacific/Auckland"
 
     assert [task["isOverdue"] for task in list_tasks(engineer)] == [True]
+
+
+def test_repeated_list_request_uses_the_new_date(engineer, task, time_machine):
+    [first_row] = list_tasks(engineer)
+    time_machine.move_to(datetime.now(UTC) + timedelta(days=1))
+
+    [second_row] = list_tasks(engineer)
+
+    assert second_row["daysUntilDue"] == first_row["daysUntilDue"] - 1
 
 
 def test_finished_tasks_are_listed_latest_first(engineer):

@@ -32,6 +32,14 @@ def test_pending_omits_other_engineers_tickets(ticket_driver):
     assert list_tickets(EngineerFactory(), "pending") == []
 
 
+def test_users_with_the_same_roles_each_list_their_own_department(ticket_driver, nurse):
+    ticket = ticket_driver.create_ticket("submitted")
+    other_nurse = UserFactory(roles=nurse.roles)
+
+    assert list_ticket_ids(nurse, "progress") == [ticket["id"]]
+    assert list_ticket_ids(other_nurse, "progress") == []
+
+
 def test_completed_lists_a_ticket_for_those_who_took_part(
     ticket_driver, ward, nurse, admin, engineer, ward_approver
 ):

@@ -1,6 +1,6 @@
 """Keyset pagination: a list is `{items, nextCursor}` and takes `cursor` and `limit`."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from typing import Any
 
@@ -38,32 +38,46 @@ class Page:
     next_cursor: str | None
 
 
-def fetch_page(
+@dataclass(frozen=True)
+class PreparedPage:
+    statement: Select[*tuple[Any, ...]]
+    sort_columns: list[Label[Any]]
+    limit: int
+
+
+def fetch_page(statement: Select[*tuple[Any, ...]], sort_key: SortKey, **paging: Any) -> Page:
+    """Run a column select and return one page of its rows, each as a dict by column label."""
+    return fetch_prepared_page(prepare_page(statement, sort_key, **paging), parameters={})
+
+
+def prepare_page(
     statement: Select[*tuple[Any, ...]],
     sort_key: SortKey,
     *,
     cursor: str | None = None,
     limit: int = DEFAULT_PAGE_SIZE,
     is_descending: bool = False,
-) -> Page:
-    """Run a column select and return one page of its rows, each as a dict by column label.
-
-    `sort_key` must be unique and free of NULL, so end it with the primary key.
-    """
+) -> PreparedPage:
+    """`sort_key` must be unique and free of NULL, so end it with the primary key."""
     page_statement = select_page(
         statement, sort_key, cursor=cursor, limit=limit, is_descending=is_descending
     )
     sort_columns: list[Label[Any]] = [
         column.label(f"sort_{index}") for index, column in enumerate(sort_key)
     ]
-    result = db.session.execute(page_statement.add_columns(*sort_columns))
+    return PreparedPage(page_statement.add_columns(*sort_columns), sort_columns, limit)
+
+
+def fetch_prepared_page(page: PreparedPage, parameters: Mapping[str, Any]) -> Page:
+    result = db.session.execute(page.statement, parameters)
     labels = list(result.keys())
     rows = [dict(zip(labels, row, strict=True)) for row in result]
 
-    if len(rows) <= limit:
+    if len(rows) <= page.limit:
         return Page(rows, None)
-    cursor_values = [str(rows[limit - 1][column.name]) for column in sort_columns]
-    return Page(rows[:limit], create_cursor_serializer(sort_key).dumps(cursor_values))
+    items = rows[: page.limit]
+    cursor_values = [str(items[-1][column.name]) for column in page.sort_columns]
+    return Page(items, create_cursor_serializer(page.sort_columns).dumps(cursor_values))
 
 
 def select_page(

@@ -1,9 +1,10 @@
 """Reads maintenance plans and tasks, each as one flat row."""
 
+from functools import lru_cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, case, func, not_, select
+from sqlalchemy import ColumnElement, Date, Select, and_, bindparam, case, func, not_, select
 
 from wardfix.accounts.models import Role, User
 from wardfix.accounts.names import select_department_name, select_user_name
@@ -12,11 +13,20 @@ from wardfix.accounts.permissions import (
     require_equipment_staff,
     require_role,
 )
+from wardfix.accounts.placeholder import get_actor_parameters, get_actor_placeholder
 from wardfix.assets.models import Asset, AssetStatus
 from wardfix.assets.search import build_asset_search_filter, get_asset_sort_key
 from wardfix.common.database import db
 from wardfix.common.errors import NotFoundError
-from wardfix.common.pagination import Page, SortKey, fetch_page, select_page
+from wardfix.common.pagination import (
+    Page,
+    PreparedPage,
+    SortKey,
+    fetch_page,
+    fetch_prepared_page,
+    prepare_page,
+    select_page,
+)
 from wardfix.common.planner import build_lookup_filter
 from wardfix.maintenance.models import IS_TASK_DONE, IS_TASK_OPEN, PmPlan, PmTask, PmTaskStatus
 from wardfix.maintenance.permissions import build_closable_filter, build_visibility_filter
@@ -24,6 +34,8 @@ from wardfix.settings.queries import get_today
 from wardfix.tickets.models import Ticket
 
 IS_ASSET_MAINTAINABLE = Asset.status != AssetStatus.SCRAPPED
+# Evaluated at each execution, so that a cached statement stays correct after midnight.
+TODAY = bindparam("today", callable_=get_today, type_=Date)
 
 ASSET_COLUMNS = (
     Asset.asset_no,
@@ -86,7 +98,7 @@ def select_plans() -> Select[*tuple[Any, ...]]:
         *ASSET_COLUMNS,
         select_user_name(PmPlan.assignee_id).label("assignee_name"),
         open_task_id.label("open_task_id"),
-        and_(PmPlan.active, PmPlan.next_due < get_today()).label("is_overdue"),
+        and_(PmPlan.active, PmPlan.next_due < TODAY).label("is_overdue"),
     ).join_from(PmPlan, Asset, Asset.id == PmPlan.asset_id)
 
 
@@ -109,14 +121,22 @@ def list_asset_models(actor: User, query: str, **paging: Any) -> Page:
     return fetch_page(statement, [Asset.model], **paging)
 
 
-def list_tasks(
+def list_tasks(actor: User, **query: Any) -> Page:
+    # Ids and cursors rarely repeat, and would only evict the statements that do.
+    is_cacheable = query.keys() <= {"status", "can_close", "limit"}
+    prepare = prepare_cached_task_page if is_cacheable else prepare_task_page
+    page = prepare(get_actor_placeholder(actor), **query)
+    return fetch_prepared_page(page, get_actor_parameters(actor))
+
+
+def prepare_task_page(
     actor: User,
     status: PmTaskStatus,
     plan_id: UUID | None = None,
     asset_id: UUID | None = None,
     can_close: bool | None = None,
     **paging: Any,
-) -> Page:
+) -> PreparedPage:
     filters = [build_visibility_filter(actor)]
     if plan_id is not None:
         filters.append(PmTask.plan_id == plan_id)
@@ -126,18 +146,23 @@ def list_tasks(
         is_closable = build_closable_filter(actor)
         filters.append(is_closable if can_close else not_(is_closable))
     if status == PmTaskStatus.DONE:
-        return list_done_tasks(actor, filters, **paging)
+        return prepare_done_task_page(actor, filters, **paging)
     statement = select_tasks(actor).where(IS_TASK_OPEN, *filters)
-    return fetch_page(statement, [PmTask.due_date, PmTask.id], **paging)
+    return prepare_page(statement, [PmTask.due_date, PmTask.id], **paging)
 
 
-def list_done_tasks(actor: User, filters: list[ColumnElement[bool]], **paging: Any) -> Page:
+prepare_cached_task_page = lru_cache(prepare_task_page)
+
+
+def prepare_done_task_page(
+    actor: User, filters: list[ColumnElement[bool]], **paging: Any
+) -> PreparedPage:
     """No index orders a department's tasks, so the page's ids are chosen before any join."""
     sort_key: SortKey = [PmTask.done_at, PmTask.id]
     task_ids = select(PmTask.id).where(IS_TASK_DONE, *filters)
     page_ids = select_page(task_ids, sort_key, is_descending=True, **paging)
     statement = select_tasks(actor).where(build_lookup_filter(PmTask.id, page_ids))
-    return fetch_page(statement, sort_key, is_descending=True, **paging)
+    return prepare_page(statement, sort_key, is_descending=True, **paging)
 
 
 def get_task(actor: User, task_id: UUID) -> dict[str, Any]:
@@ -153,13 +178,12 @@ def build_task_not_found_error(task_id: UUID) -> NotFoundError:
 
 
 def select_tasks(actor: User) -> Select[*tuple[Any, ...]]:
-    today = get_today()
     # A ticket of the asset's previous owner is not visible to its current owner.
     is_visible_ticket = and_(
         Ticket.id == PmTask.ticket_id, build_department_filter(actor, Ticket.department_id)
     )
     return TASK_STATEMENT.add_columns(
-        (PmTask.due_date - today).label("days_until_due"),
-        and_(IS_TASK_OPEN, PmTask.due_date < today).label("is_overdue"),
+        (PmTask.due_date - TODAY).label("days_until_due"),
+        and_(IS_TASK_OPEN, PmTask.due_date < TODAY).label("is_overdue"),
         build_closable_filter(actor).label("can_close"),
     ).outerjoin(Ticket, is_visible_ticket)

@@ -4,7 +4,7 @@ from collections.abc import Mapping
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, bindparam, select
+from sqlalchemy import SQLColumnExpression, select
 from sqlalchemy.orm import joinedload
 
 from wardfix.accounts.models import User
@@ -13,18 +13,10 @@ from wardfix.assets.models import Asset
 from wardfix.common.database import db
 from wardfix.common.errors import NotFoundError
 from wardfix.tickets.models import Ticket
-from wardfix.tickets.parties import CANDIDATE_PARTY_FILTERS, Candidate, Party
+from wardfix.tickets.parties import Party, build_actor_party_filters
 from wardfix.tickets.transitions import TicketState
 
 PARTY_LABELS = {party: f"is_{party}" for party in Party}
-IS_ACTOR = Candidate.id == bindparam("actor_id")
-# The columns that `build_ticket_state` reads. A statement that selects them needs `join_actor`.
-STATE_COLUMNS = (
-    Ticket.status,
-    Ticket.hold_reason,
-    Ticket.work_started_at,
-    *(CANDIDATE_PARTY_FILTERS[party].label(label) for party, label in PARTY_LABELS.items()),
-)
 
 
 def get_visible_ticket(actor: User, ticket_id: UUID) -> Ticket:
@@ -58,8 +50,11 @@ def require_visible(actor: User, ticket_id: UUID, ticket: Ticket | None) -> Tick
     return ticket
 
 
-def join_actor(statement: Select[*tuple[Any, ...]], actor: User) -> Select[*tuple[Any, ...]]:
-    return statement.join_from(Ticket, Candidate, IS_ACTOR).params(actor_id=actor.id)
+def build_state_columns(actor: User) -> list[SQLColumnExpression[Any]]:
+    """Return the columns that `build_ticket_state` reads."""
+    party_filters = build_actor_party_filters(actor)
+    party_columns = [party_filters[party].label(label) for party, label in PARTY_LABELS.items()]
+    return [Ticket.status, Ticket.hold_reason, Ticket.work_started_at, *party_columns]
 
 
 def build_ticket_state(row: Mapping[Any, Any]) -> TicketState:
@@ -72,5 +67,5 @@ def build_ticket_state(row: Mapping[Any, Any]) -> TicketState:
 
 
 def fetch_ticket_state(actor: User, ticket: Ticket) -> TicketState:
-    statement = join_actor(select(*STATE_COLUMNS), actor).where(Ticket.id == ticket.id)
+    statement = select(*build_state_columns(actor)).where(Ticket.id == ticket.id)
     return build_ticket_state(db.session.execute(statement).mappings().one())

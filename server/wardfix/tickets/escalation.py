@@ -1,8 +1,8 @@
 """Urgent tickets that nobody has accepted in time."""
 
-from datetime import timedelta
+from datetime import datetime, timedelta
 
-from sqlalchemy import ColumnElement, and_, case, select
+from sqlalchemy import and_, bindparam, case, select
 from sqlalchemy.orm import joinedload
 
 from wardfix.accounts.models import Role
@@ -23,9 +23,15 @@ UNACCEPTED_SINCE = case(
 )
 
 
-def build_overdue_filter() -> ColumnElement[bool]:
-    timeout = timedelta(minutes=get_settings().urgent_accept_timeout_minutes)
-    return and_(IS_URGENT_AND_UNACCEPTED, get_current_time() - timeout >= UNACCEPTED_SINCE)
+def get_overdue_cutoff() -> datetime:
+    return get_current_time() - timedelta(minutes=get_settings().urgent_accept_timeout_minutes)
+
+
+IS_TICKET_OVERDUE = and_(
+    IS_URGENT_AND_UNACCEPTED,
+    bindparam("overdue_cutoff", callable_=get_overdue_cutoff, type_=UNACCEPTED_SINCE.type)
+    >= UNACCEPTED_SINCE,
+)
 
 
 def escalate_overdue_tickets() -> None:
@@ -33,7 +39,7 @@ def escalate_overdue_tickets() -> None:
     tickets = db.session.scalars(
         select(Ticket)
         .options(joinedload(Ticket.asset))
-        .where(build_overdue_filter(), Ticket.escalated_at.is_(None))
+        .where(IS_TICKET_OVERDUE, Ticket.escalated_at.is_(None))
         .with_for_update(key_share=True, of=Ticket, skip_locked=True)
     ).all()
     recipients = list_equipment_staff(Role.ADMIN, Role.APPROVER)

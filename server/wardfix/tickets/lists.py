@@ -4,16 +4,18 @@ import re
 from dataclasses import dataclass
 from datetime import date
 from enum import StrEnum
+from functools import lru_cache
 from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, literal, or_, select
 
 from wardfix.accounts.models import User
+from wardfix.accounts.placeholder import get_actor_parameters, get_actor_placeholder
 from wardfix.assets.models import Asset
 from wardfix.assets.search import build_asset_search_filter
 from wardfix.common.database import db
-from wardfix.common.pagination import Page, SortKey, fetch_page
+from wardfix.common.pagination import Page, PreparedPage, SortKey, fetch_prepared_page, prepare_page
 from wardfix.common.planner import mark_unselective
 from wardfix.settings.queries import get_day_start, get_next_day_start
 from wardfix.tickets.counts import count_required_actions
@@ -60,6 +62,11 @@ class TicketQuery:
     end_date: date | None = None
     search_query: str = ""
 
+    @property
+    def is_cacheable(self) -> bool:
+        """The other fields rarely repeat, or make the statement depend on stored data."""
+        return self == TicketQuery(self.view, self.limit, status=self.status, is_open=self.is_open)
+
 
 def list_tickets(actor: User, query: TicketQuery) -> dict[str, Any]:
     page = fetch_view_page(actor, query)
@@ -73,6 +80,12 @@ def list_tickets(actor: User, query: TicketQuery) -> dict[str, Any]:
 
 
 def fetch_view_page(actor: User, query: TicketQuery) -> Page:
+    prepare = prepare_cached_view_page if query.is_cacheable else prepare_view_page
+    page = prepare(get_actor_placeholder(actor), query)
+    return fetch_prepared_page(page, get_actor_parameters(actor))
+
+
+def prepare_view_page(actor: User, query: TicketQuery) -> PreparedPage:
     statement = select_summaries(actor).where(*build_query_filters(query))
     match query.view:
         case TicketView.MESSAGES:
@@ -83,13 +96,16 @@ def fetch_view_page(actor: User, query: TicketQuery) -> Page:
             statement = statement.join_from(Ticket, TicketParticipant).where(
                 TicketParticipant.user_id == actor.id
             )
-    return fetch_page(
+    return prepare_page(
         statement,
         SORT_KEYS[query.view],
         cursor=query.cursor,
         limit=query.limit,
         is_descending=query.view in HISTORY_VIEWS,
     )
+
+
+prepare_cached_view_page = lru_cache(prepare_view_page)
 
 
 def build_query_filters(query: TicketQuery) -> list[ColumnElement[bool]]:

@@ -8,13 +8,13 @@ from wardfix.accounts.models import User
 from wardfix.accounts.names import select_department_name, select_user_name
 from wardfix.accounts.permissions import build_department_filter
 from wardfix.assets.models import Asset
-from wardfix.tickets.access import STATE_COLUMNS, build_ticket_state, join_actor
-from wardfix.tickets.escalation import build_overdue_filter
+from wardfix.tickets.access import build_state_columns, build_ticket_state
+from wardfix.tickets.escalation import IS_TICKET_OVERDUE
 from wardfix.tickets.models import Ticket
 from wardfix.tickets.transitions import Action, find_available_transitions, get_required_action
 from wardfix.tickets.waiting import MISSING_ROLE
 
-SUMMARY_STATEMENT = select(  # type: ignore[call-overload]
+SUMMARY_STATEMENT = select(
     Ticket.id,
     Ticket.ticket_number,
     Ticket.version,
@@ -40,18 +40,15 @@ SUMMARY_STATEMENT = select(  # type: ignore[call-overload]
     Ticket.created_at,
     Ticket.status_changed_at,
     Ticket.closed_at,
-    *STATE_COLUMNS,
-    # SQLAlchemy walks each statement to compute its cache key, but does not descend into a lambda.
-    lambda: MISSING_ROLE.label("missing_role"),
+    MISSING_ROLE.label("missing_role"),
+    IS_TICKET_OVERDUE.label("is_overdue"),
 ).join(Ticket.asset)
 
 
 def select_summaries(actor: User) -> Select[*tuple[Any, ...]]:
     """Select the tickets that `actor` can see. Pass each row to `build_summary`."""
-    return (
-        join_actor(SUMMARY_STATEMENT, actor)
-        .add_columns(build_overdue_filter().label("is_overdue"))
-        .where(build_department_filter(actor, Ticket.department_id))
+    return SUMMARY_STATEMENT.add_columns(*build_state_columns(actor)).where(
+        build_department_filter(actor, Ticket.department_id)
     )
 
 
