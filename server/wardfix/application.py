@@ -4,7 +4,7 @@ import os
 from collections.abc import Mapping
 from pathlib import Path
 
-from flask import Flask
+from flask import Flask, Response
 from flask_jwt_extended import JWTManager
 from flask_smorest import Api
 from werkzeug.middleware.proxy_fix import ProxyFix
@@ -84,5 +84,12 @@ def create_api_app(environment: Mapping[str, str] = os.environ) -> Flask:
     app.register_blueprint(account_commands.blueprint)
 
     app.before_request(authenticate_request)
+    app.after_request(disable_default_caching)
     register_error_handlers(app)
     return app
+
+
+def disable_default_caching(response: Response) -> Response:
+    """Keep replies out of a shared phone's HTTP cache, which signing out does not clear."""
+    response.headers.setdefault("Cache-Control", "no-store")
+    return response

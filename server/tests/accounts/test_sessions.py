@@ -90,3 +90,7 @@ def test_cleanup_deletes_only_expired_tokens(nurse):
 
     assert count_rows(AccessToken) == 1
     assert current_client.get("/me").status_code == 200
+
+
+def test_reply_is_not_stored_in_an_http_cache(nurse):
+    assert create_client(nurse).get("/me").headers["Cache-Control"] == "no-store"
