@@ -121,6 +121,14 @@ def test_department_labels_continue_on_further_pages(client, ward):
     ]
 
 
+def test_department_labels_leave_out_scrapped_assets(client, ward, asset):
+    AssetFactory(department=ward, status="scrapped")
+
+    [page] = download_labels(client, departmentId=ward.id)
+
+    assert {text for _code_format, text in decode_page(page)} == {asset.asset_no}
+
+
 def test_start_position_skips_used_labels(client):
     AssetFactory.create_batch(2)
 

@@ -5,7 +5,7 @@ from sqlalchemy import select
 
 from wardfix.accounts.models import Department, Role, User
 from wardfix.accounts.permissions import require_role
-from wardfix.assets.models import Asset
+from wardfix.assets.models import Asset, AssetStatus
 from wardfix.assets.queries import build_asset_filter
 from wardfix.common.database import db
 from wardfix.common.errors import NotFoundError, TooLargeError
@@ -30,6 +30,8 @@ def list_labels(actor: User, asset_id: UUID | None = None, **filters: Any) -> li
     matching_ids = select(Asset.id).where(build_asset_filter(actor, **filters))
     if asset_id:
         matching_ids = matching_ids.where(Asset.id == asset_id)
+    elif not filters.get("status"):
+        matching_ids = matching_ids.where(Asset.status != AssetStatus.SCRAPPED)
     statement = (
         select(Asset.asset_no, Asset.name)
         .join(Asset.department)
