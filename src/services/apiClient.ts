@@ -10,12 +10,14 @@ import type { Schemas } from '../types/api';
 import type { paths } from '../types/api.generated';
 
 const REQUEST_TIMEOUT_MS = 15_000;
-const FILE_TRANSFER_TIMEOUT_MS = 60_000;
+const PHOTO_UPLOAD_TIMEOUT_MS = 60_000;
+// Uploading 20 MB at 1 Mbit/s takes 168 s. The documented reverse proxy also waits 300 s.
+const BULK_TRANSFER_TIMEOUT_MS = 300_000;
 
 export const api = createApiClient(REQUEST_TIMEOUT_MS);
-
-/** For uploads and downloads, which need longer on a weak signal. */
-export const fileApi = createApiClient(FILE_TRANSFER_TIMEOUT_MS);
+export const photoApi = createApiClient(PHOTO_UPLOAD_TIMEOUT_MS);
+/** For imports, exports and labels, whose duration grows with the data. */
+export const bulkApi = createApiClient(BULK_TRANSFER_TIMEOUT_MS);
 
 function createApiClient(timeoutMs: number): ReturnType<typeof createClient<paths>> {
   const client = createClient<paths>({
@@ -81,7 +83,7 @@ export function buildUpload<Fields extends object>(
   return { body: { ...fields, file: '' }, bodySerializer: () => formData };
 }
 
-/** `request` is a `fileApi` call with `parseAs: 'arrayBuffer'`. */
+/** `request` is a `bulkApi` call with `parseAs: 'arrayBuffer'`. */
 export async function unwrapFile(
   request: Promise<ApiResult<ArrayBuffer>>,
   name: string,

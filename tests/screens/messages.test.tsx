@@ -13,7 +13,6 @@ import {
   DETAIL_ROUTE,
   emitTicketChange,
   listActions,
-  pressButton,
   RECORD,
 } from '../support/tickets';
 
@@ -121,7 +120,7 @@ test.each([
   };
   await renderMessages([], { summary: { assetRequests: [request], assetRequestCount: 1 } });
 
-  await pressButton('Review');
+  await pressControl('button', 'Review');
 
   await waitFor(() =>
     expect(navigationRef.getCurrentRoute()).toMatchObject({
@@ -134,7 +133,7 @@ test.each([
 test('due maintenance opens Maintenance', async () => {
   await renderMessages([], { summary: { maintenanceCounts: { overdue: 2, today: 1 } } });
 
-  await pressButton(/2 overdue · 1 due today/);
+  await pressControl('button', /2 overdue · 1 due today/);
 
   await waitFor(() => expect(navigationRef.getCurrentRoute().name).toBe('Maintenance'));
 });
@@ -151,7 +150,7 @@ test('Completed lists the tickets of the chosen dates', async () => {
   await pressControl('radio', 'Dates…');
   await fillField('From', '2026-03-01');
   await fillField('To', '2026-03-05');
-  await pressButton('Apply');
+  await pressControl('button', 'Apply');
 
   expect(await screen.findByText(RECORD.workDone)).toBeOnTheScreen();
 });
@@ -159,14 +158,14 @@ test('Completed lists the tickets of the chosen dates', async () => {
 test('a retried dispatch keeps its engineer although the loads have changed', async () => {
   const routes = { [ACTIONS_ROUTE]: () => createErrorResponse(504, 'http_error') };
   const { server } = await renderMessages([SUBMITTED_TICKET], { routes });
-  await pressButton('Dispatch');
+  await pressControl('button', 'Dispatch');
   await screen.findByText('1 open · 1 urgent');
   server.routes['GET /engineers'] = () =>
     buildPage([ENGINEERS[1], { ...ENGINEERS[0], openTicketCount: 2 }]);
-  await pressButton('Dispatch to Priya Nair');
+  await pressControl('button', 'Dispatch to Priya Nair');
   await screen.findByText('2 open');
 
-  await pressButton('Retry');
+  await pressControl('button', 'Retry');
 
   await waitFor(() => expect(listActions(server)).toHaveLength(2));
   expect(listActions(server)[1]).toEqual(listActions(server)[0]);
@@ -179,8 +178,8 @@ test('a conflict closes the dispatch sheet with its message', async () => {
   };
   await renderMessages([SUBMITTED_TICKET], { routes });
 
-  await pressButton('Dispatch');
-  await pressButton('Dispatch to Priya Nair');
+  await pressControl('button', 'Dispatch');
+  await pressControl('button', 'Dispatch to Priya Nair');
 
   expect(await screen.findByText(CONFLICT_MESSAGE)).toBeOnTheScreen();
   expect(screen.queryByText('Dispatch #1042')).toBeNull();
@@ -193,7 +192,7 @@ test('a started job offers its next action although the list fails to reload', a
   server.routes[ACTIONS_ROUTE] = () => buildTicket({ version: 5 });
   server.routes['GET /tickets'] = () => createErrorResponse(500, 'internal_server_error');
 
-  await pressButton('Start work');
+  await pressControl('button', 'Start work');
 
   expect(await screen.findByRole('button', { name: 'Record repair' })).toBeEnabled();
 });
@@ -201,10 +200,10 @@ test('a started job offers its next action although the list fails to reload', a
 test('a dispatched ticket leaves Messages although the list fails to reload', async () => {
   const routes = { [ACTIONS_ROUTE]: () => buildTicket({ version: 5, status: 'dispatched' }) };
   const { server } = await renderMessages([SUBMITTED_TICKET], { routes });
-  await pressButton('Dispatch');
+  await pressControl('button', 'Dispatch');
   server.routes['GET /tickets'] = () => createErrorResponse(500, 'internal_server_error');
 
-  await pressButton('Dispatch to Priya Nair');
+  await pressControl('button', 'Dispatch to Priya Nair');
 
   expect(await screen.findByText('Nothing needs your action.')).toBeOnTheScreen();
 });

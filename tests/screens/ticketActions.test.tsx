@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createErrorResponse } from '../../dev/stand-ins/apiServer';
 import { ADMINISTRATOR } from '../support/builders';
-import { fillField } from '../support/controls';
+import { fillField, pressControl } from '../support/controls';
 import {
   ACTIONS_ROUTE,
   buildTicket,
@@ -11,7 +11,6 @@ import {
   DETAIL_ROUTE,
   emitTicketChange,
   listActions,
-  pressButton,
   RECORD,
   renderTicketDetail,
 } from '../support/tickets';
@@ -29,7 +28,7 @@ test('a stale version reloads the ticket and says so', async () => {
   server.routes[DETAIL_ROUTE] = () =>
     buildTicket({ version: 5, status: 'cancelled', availableActions: [] });
 
-  await pressButton('Accept');
+  await pressControl('button', 'Accept');
 
   expect(await screen.findByText(CONFLICT_MESSAGE)).toBeOnTheScreen();
   expect(await screen.findByRole('heading', { name: 'Cancelled' })).toBeOnTheScreen();
@@ -39,7 +38,7 @@ test('a 403 shows a notice', async () => {
   const routes = { [ACTIONS_ROUTE]: () => createErrorResponse(403, 'forbidden') };
   await renderTicketDetail(DISPATCHED_TICKET, { routes });
 
-  await pressButton('Accept');
+  await pressControl('button', 'Accept');
 
   expect(await screen.findByText('You don’t have permission to do this.')).toBeOnTheScreen();
 });
@@ -48,11 +47,11 @@ test('a retry repeats its request although the status has advanced meanwhile', a
   const routes = { [ACTIONS_ROUTE]: () => createErrorResponse(504, 'http_error') };
   const { server } = await renderTicketDetail(DISPATCHED_TICKET, { routes });
   server.routes[DETAIL_ROUTE] = () => ACCEPTED_TICKET;
-  await pressButton('Accept');
+  await pressControl('button', 'Accept');
   await screen.findByText('Start work');
   server.routes[ACTIONS_ROUTE] = () => ACCEPTED_TICKET;
 
-  await pressButton('Retry');
+  await pressControl('button', 'Retry');
 
   await screen.findByText(/^Job accepted/);
   expect(listActions(server)[1]).toEqual(listActions(server)[0]);
@@ -72,25 +71,25 @@ test('a record that changes during its approval is approved only after a notice'
         : createErrorResponse(409, 'version_conflict'),
   };
   const { server } = await renderTicketDetail(ticket, { user: ADMINISTRATOR, routes });
-  await pressButton('Approve');
+  await pressControl('button', 'Approve');
   server.routes[DETAIL_ROUTE] = () => changedTicket;
   await emitTicketChange();
   await screen.findByText('$9,000.00');
 
-  await pressButton('Approve');
+  await pressControl('button', 'Approve');
   expect(await screen.findByText(CONFLICT_MESSAGE)).toBeOnTheScreen();
-  await pressButton('Approve');
+  await pressControl('button', 'Approve');
 
   expect(await screen.findByText('Repair approved')).toBeOnTheScreen();
 });
 
 test('a quick reason puts the repair on hold', async () => {
   const { server } = await renderTicketDetail(buildTicket());
-  await pressButton('More actions');
-  await pressButton('Put on hold');
+  await pressControl('button', 'More actions');
+  await pressControl('button', 'Put on hold');
 
-  await pressButton('Waiting for parts');
-  await pressButton('Put on hold');
+  await pressControl('button', 'Waiting for parts');
+  await pressControl('button', 'Put on hold');
 
   await screen.findByText('Repair put on hold');
   expect(listActions(server)).toMatchObject([{ type: 'hold', note: 'Waiting for parts' }]);
@@ -111,7 +110,7 @@ test.each([
     const ticket = buildTicket({ availableActions: [type], isSignoffNoteRequired: true });
     const { server } = await renderTicketDetail(ticket, { user: ADMINISTRATOR });
 
-    for (const name of buttonNames) await pressButton(name);
+    for (const name of buttonNames) await pressControl('button', name);
 
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
     expect(listActions(server)).toEqual([]);
@@ -128,9 +127,9 @@ test('a comment appears in the timeline', async () => {
   };
   await renderTicketDetail(ticket, { routes });
 
-  await pressButton('Add comment');
+  await pressControl('button', 'Add comment');
   await fillField('Comment', 'The part arrives on Monday.');
-  await pressButton('Post comment');
+  await pressControl('button', 'Post comment');
 
   expect(await screen.findByText('The part arrives on Monday.')).toBeOnTheScreen();
 });

@@ -3,13 +3,7 @@ import { Linking } from 'react-native';
 
 import { navigationRef } from '../../src/navigation/NavigationRoot';
 import { ADMINISTRATOR, buildAsset } from '../support/builders';
-import {
-  buildTicket,
-  buildTicketEvent,
-  pressButton,
-  RECORD,
-  renderTicketDetail,
-} from '../support/tickets';
+import { buildTicket, buildTicketEvent, RECORD, renderTicketDetail } from '../support/tickets';
 
 test.each([
   ['Sent back: It still opens.', { returnType: 'sent_back', returnReason: 'It still opens.' }],
@@ -39,7 +33,7 @@ test.each([
 test('only the actions that the server allows have a button', async () => {
   await renderTicketDetail(buildTicket({ availableActions: ['transfer'] }));
 
-  await pressButton('More actions');
+  await pressControl('button', 'More actions');
 
   expect(screen.getAllByText('Transfer')).toHaveLength(1);
   expect(screen.queryByText(/Record repair|Put on hold|Cancel ticket/)).toBeNull();
@@ -57,7 +51,7 @@ test('the call button dials the contact extension', async () => {
   const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   await renderTicketDetail(buildTicket({ contactExtension: '#4417' }));
 
-  await pressButton('Call Grace Okafor');
+  await pressControl('button', 'Call Grace Okafor');
 
   expect(openURL).toHaveBeenCalledWith('tel:%234417');
 });
@@ -66,7 +60,7 @@ test('a device that cannot call shows the number to dial', async () => {
   jest.spyOn(Linking, 'openURL').mockRejectedValue(new Error('No handler for tel:'));
   await renderTicketDetail(buildTicket());
 
-  await pressButton('Call Grace Okafor');
+  await pressControl('button', 'Call Grace Okafor');
 
   expect(await screen.findByText(/Dial 4417/)).toBeOnTheScreen();
 });
@@ -77,7 +71,7 @@ test.each([
 ])('the ticket links to %s', async (name, buttonName, params) => {
   await renderTicketDetail(buildTicket({ events: [buildTicketEvent({ pmTaskId: 'task-id' })] }));
 
-  await pressButton(buttonName);
+  await pressControl('button', buttonName);
 
   await waitFor(() => expect(navigationRef.getCurrentRoute()).toMatchObject({ name, params }));
 });

@@ -12,7 +12,6 @@ import {
   DETAIL_ROUTE,
   emitTicketChange,
   listActions,
-  pressButton,
   RECORD,
   renderTicketDetail,
 } from '../support/tickets';
@@ -25,7 +24,7 @@ const COLLEAGUE_EVENT = buildTicketEvent({
 
 async function renderRepairForm(overrides = {}, routes = {}) {
   const app = await renderTicketDetail(buildTicket(overrides), { routes });
-  await pressButton('Record repair');
+  await pressControl('button', 'Record repair');
   await screen.findByLabelText('Work done');
   return app;
 }
@@ -34,9 +33,9 @@ async function finishWithFailedPhoto() {
   const { server } = await renderRepairForm(RECORD);
   const storeUpload = server.routes['POST /media'];
   server.routes['POST /media'] = () => createErrorResponse(500, 'internal_server_error');
-  await pressButton('Add from gallery');
+  await pressControl('button', 'Add from gallery');
   await screen.findByLabelText('Remove photo 1');
-  await pressButton('Finish repair');
+  await pressControl('button', 'Finish repair');
   await screen.findByText(/1 photo didn’t upload/);
   server.routes['POST /media'] = storeUpload;
   return server;
@@ -46,11 +45,11 @@ async function finishWithFailedPhoto() {
 async function reopenWithLocalDraft(overrides) {
   const { server } = await renderRepairForm();
   await fillField('Work done', 'Opened the case.');
-  await pressButton('Back');
+  await pressControl('button', 'Back');
   server.routes[DETAIL_ROUTE] = () => buildTicket({ ...RECORD, version: 9, ...overrides });
   await emitTicketChange();
   await screen.findByText(RECORD.workDone);
-  await pressButton('Record repair');
+  await pressControl('button', 'Record repair');
   await screen.findByDisplayValue('Opened the case.');
 }
 
@@ -61,7 +60,7 @@ function readLocalDraft() {
 test('an empty record names each missing field', async () => {
   await renderRepairForm();
 
-  await pressButton('Finish repair');
+  await pressControl('button', 'Finish repair');
 
   expect(await screen.findByText('Choose a fault category.')).toBeOnTheScreen();
   expect(screen.getByText('Describe the work you did.')).toBeOnTheScreen();
@@ -72,7 +71,7 @@ test('a draft may be incomplete', async () => {
   const { server } = await renderRepairForm();
 
   await fillField('Labour hours', '1,5');
-  await pressButton('Save draft');
+  await pressControl('button', 'Save draft');
 
   await screen.findByText('Your draft is saved');
   expect(listActions(server)).toMatchObject([
@@ -84,7 +83,7 @@ test('the form starts from the previous record', async () => {
   const { server } = await renderRepairForm(RECORD);
 
   await pressControl('radio', 'Cannot be repaired');
-  await pressButton('Finish repair');
+  await pressControl('button', 'Finish repair');
 
   await screen.findByText('Sent for sign-off');
   expect(listActions(server)[0].repair).toEqual({
@@ -99,7 +98,7 @@ test('the form starts from the previous record', async () => {
 test('a suggested part is added at its last price', async () => {
   await renderRepairForm({ partSuggestions: [{ name: 'Main board', unitCost: '5000.01' }] });
 
-  await pressButton('Main board · $5,000.01');
+  await pressControl('button', 'Main board · $5,000.01');
 
   expect(await screen.findByText('1 × $5,000.01')).toBeOnTheScreen();
   expect(screen.getByText('Over the $5,000.00 limit')).toBeOnTheScreen();
@@ -107,18 +106,18 @@ test('a suggested part is added at its last price', async () => {
 
 test('a suggested part fills a blank row', async () => {
   await renderRepairForm({ partSuggestions: [{ name: 'Hinge', unitCost: '9.00' }] });
-  await pressButton('Add part');
+  await pressControl('button', 'Add part');
 
-  await pressButton('Hinge · $9.00');
+  await pressControl('button', 'Hinge · $9.00');
   await screen.findByText('1 × $9.00');
-  await pressButton('Save draft');
+  await pressControl('button', 'Save draft');
 
   expect(await screen.findByText('Your draft is saved')).toBeOnTheScreen();
 });
 
 test('a suggestion completes a partly typed name', async () => {
   await renderRepairForm({ partSuggestions: [{ name: 'Main board', unitCost: '900.00' }] });
-  await pressButton('Add part');
+  await pressControl('button', 'Add part');
 
   await fillField('Part name', 'boa');
   fireEvent.press((await screen.findAllByText('Main board · $900.00'))[0]);
@@ -135,10 +134,10 @@ test.each([
   ['Labour hours', '10000', 'Enter fewer than 10,000 hours.'],
 ])('%s refuses "%s"', async (label, text, expectedMessage) => {
   const { server } = await renderRepairForm(RECORD);
-  await pressButton(/Door latch/);
+  await pressControl('button', /Door latch/);
 
   await fillField(label, text);
-  await pressButton('Save draft');
+  await pressControl('button', 'Save draft');
 
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   expect(listActions(server)).toEqual([]);
@@ -146,22 +145,22 @@ test.each([
 
 test('a removed part stays removed after leaving the screen', async () => {
   await renderRepairForm(RECORD);
-  await pressButton(/Door latch/);
-  await pressButton('Remove part');
+  await pressControl('button', /Door latch/);
+  await pressControl('button', 'Remove part');
 
-  await pressButton('Back');
-  await pressButton('Record repair');
+  await pressControl('button', 'Back');
+  await pressControl('button', 'Record repair');
 
   expect(await screen.findByTestId('repair-total')).toHaveTextContent('$0.00');
 });
 
 test('an incomplete part is still refused after the part above it is removed', async () => {
   await renderRepairForm(RECORD);
-  await pressButton('Add part');
-  await pressButton(/Door latch/);
+  await pressControl('button', 'Add part');
+  await pressControl('button', /Door latch/);
   fireEvent.press(screen.getAllByText('Remove part')[0]);
 
-  await pressButton('Finish repair');
+  await pressControl('button', 'Finish repair');
 
   expect(await screen.findByText('Enter the part’s name.')).toBeOnTheScreen();
 });
@@ -169,7 +168,7 @@ test('an incomplete part is still refused after the part above it is removed', a
 test('an untouched form leaves no local draft', async () => {
   await renderRepairForm(RECORD);
 
-  await pressButton('Back');
+  await pressControl('button', 'Back');
 
   await screen.findByText('Timeline');
   expect(await readLocalDraft()).toBeNull();
@@ -177,9 +176,9 @@ test('an untouched form leaves no local draft', async () => {
 
 test('a finished repair leaves no local draft', async () => {
   await renderRepairForm({ ...RECORD, partSuggestions: [{ name: 'Hinge', unitCost: '9.00' }] });
-  await pressButton('Hinge · $9.00');
+  await pressControl('button', 'Hinge · $9.00');
 
-  await pressButton('Finish repair');
+  await pressControl('button', 'Finish repair');
 
   await screen.findByText('Timeline');
   expect(await readLocalDraft()).toBeNull();
@@ -194,7 +193,7 @@ test('a local draft warns that it replaces a colleague’s later record', async 
 test('a colleague’s later record can replace the local draft', async () => {
   await reopenWithLocalDraft({ events: [COLLEAGUE_EVENT] });
 
-  await pressButton('Use theirs');
+  await pressControl('button', 'Use theirs');
 
   expect(await screen.findByText('2 × $86.00')).toBeOnTheScreen();
   expect(await readLocalDraft()).toMatchObject({ workDone: RECORD.workDone });
@@ -221,11 +220,11 @@ test('a transfer by someone else ends the form and keeps its text', async () => 
 test('a retry after a server error repeats Save draft with the same id', async () => {
   const routes = { [ACTIONS_ROUTE]: () => createErrorResponse(500, 'internal_server_error') };
   const { server } = await renderRepairForm(RECORD, routes);
-  await pressButton('Save draft');
+  await pressControl('button', 'Save draft');
   await screen.findByText('Retry');
   server.routes[ACTIONS_ROUTE] = () => buildTicket(RECORD);
 
-  await pressButton('Retry');
+  await pressControl('button', 'Retry');
 
   await screen.findByText('Your draft is saved');
   expect(listActions(server)[1]).toEqual(listActions(server)[0]);
@@ -234,7 +233,7 @@ test('a retry after a server error repeats Save draft with the same id', async (
 test('retrying a failed photo does not send the record again', async () => {
   const server = await finishWithFailedPhoto();
 
-  await pressButton('Retry');
+  await pressControl('button', 'Retry');
 
   await screen.findByText('Sent for sign-off');
   expect(server.uploadedFiles.size).toBe(1);
@@ -244,7 +243,7 @@ test('retrying a failed photo does not send the record again', async () => {
 test('a failed photo can be left out', async () => {
   const server = await finishWithFailedPhoto();
 
-  await pressButton('Continue without it');
+  await pressControl('button', 'Continue without it');
 
   expect(await screen.findByText('Timeline')).toBeOnTheScreen();
   expect(server.uploadedFiles.size).toBe(0);

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildAsset, ENGINEER, NURSE } from './builders';
 import { getLastSocket } from './fakeSocket';
@@ -101,10 +101,6 @@ export async function renderTicketDetail(ticket, { user = ENGINEER, routes = {} 
 }
 
 /** Uses no async `act`, which would defer the render that tells `DiscardGuard` about a submit. */
-export async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 export function listActions(server) {
   return listRequests(server, ACTIONS_ROUTE).map(({ body }) => body);
 }

@@ -77,7 +77,7 @@ export function TextField<Values extends FieldValues, Name extends FieldPath<Val
 
 const styles = StyleSheet.create({
   multiline: {
-    minHeight: 78,
+    minHeight: 58,
     marginBottom: 30,
     paddingBottom: 0,
     lineHeight: typography.body.lineHeight,

@@ -10,8 +10,7 @@ import {
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { api, buildUpload, unwrapResponse } from '../../services/apiClient';
-import { fetchBulkTransfer } from '../../services/bulkTransfer';
+import { api, buildUpload, bulkApi, unwrapResponse } from '../../services/apiClient';
 import { deleteDraft, readDraft, writeDraft } from '../../services/drafts';
 import type { PickedFile } from '../../types/adapters';
 import type { Schemas } from '../../types/api';
@@ -81,7 +80,7 @@ export function useStartImportJob(): UseMutationResult<ImportJob, Error, ImportR
     async sendRequest({ file, options }, id) {
       const fields = { ...options, id, columnMapping: JSON.stringify(options.columnMapping ?? {}) };
       const upload = buildUpload(fields, await files.openFile(file.uri));
-      return unwrapResponse(api.POST('/asset-imports', { ...upload, fetch: fetchBulkTransfer }));
+      return unwrapResponse(bulkApi.POST('/asset-imports', upload));
     },
     async onSuccess(job, request) {
       const draft: ImportDraft = { ...request, jobId: job.id };

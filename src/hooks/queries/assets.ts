@@ -6,8 +6,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { api, unwrapFile, unwrapResponse } from '../../services/apiClient';
-import { fetchBulkTransfer } from '../../services/bulkTransfer';
+import { api, bulkApi, unwrapFile, unwrapResponse } from '../../services/apiClient';
 import type { QueryFilter, Schemas } from '../../types/api';
 import { useAdapters } from '../useAdapters';
 import { useToday } from '../useHospital';
@@ -103,10 +102,9 @@ export function useExportAssets(): UseMutationResult<void, Error, QueryFilter<'/
   return useMutation({
     meta: { isReadOnly: true },
     async mutationFn(query) {
-      const request = api.GET('/assets/export', {
+      const request = bulkApi.GET('/assets/export', {
         params: { query },
         parseAs: 'arrayBuffer',
-        fetch: fetchBulkTransfer,
       });
       await files.shareFile(await unwrapFile(request, `assets-${today}.xlsx`));
     },

@@ -1,7 +1,6 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import { api, unwrapFile } from '../../services/apiClient';
-import { fetchBulkTransfer } from '../../services/bulkTransfer';
+import { bulkApi, unwrapFile } from '../../services/apiClient';
 import type { QueryFilter } from '../../types/api';
 import { useAdapters } from '../useAdapters';
 
@@ -16,10 +15,9 @@ export function useLabelDownload(
   return useMutation({
     meta: { isReadOnly: true },
     async mutationFn(destination) {
-      const request = api.GET('/assets/labels', {
+      const request = bulkApi.GET('/assets/labels', {
         params: { query },
         parseAs: 'arrayBuffer',
-        fetch: fetchBulkTransfer,
       });
       const file = await unwrapFile(request, 'asset-labels.pdf');
       await (destination === 'print' ? files.printPdf(file) : files.shareFile(file));

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { buildUpload, fileApi, unwrapResponse } from '../../services/apiClient';
+import { buildUpload, photoApi, unwrapResponse } from '../../services/apiClient';
 import { hasErrorCode } from '../../services/apiError';
 import type { Schemas } from '../../types/api';
 import type { LocalPhoto, UploadStatus, UploadStatusById } from '../../types/photos';
@@ -32,7 +32,7 @@ export function usePhotoUploads(): PhotoUploads {
     setStatus(photo, 'uploading');
     try {
       const upload = buildUpload({ ...owner, id: photo.id }, await files.openFile(photo.uri));
-      await unwrapResponse(fileApi.POST('/media', upload));
+      await unwrapResponse(photoApi.POST('/media', upload));
       return null;
     } catch (error) {
       return error as Error;

@@ -1,6 +1,6 @@
 import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 
-import { api, fileApi, unwrapFile, unwrapResponse } from '../../services/apiClient';
+import { api, bulkApi, unwrapFile, unwrapResponse } from '../../services/apiClient';
 import type { Schemas } from '../../types/api';
 import type { DateRange } from '../../utils/dates';
 import { useAdapters } from '../useAdapters';
@@ -21,7 +21,7 @@ export function useExportStatistics(): UseMutationResult<void, Error, DateRange>
     meta: { isReadOnly: true },
     async mutationFn(range) {
       const workbook = await unwrapFile(
-        fileApi.GET('/stats/export', { params: { query: range }, parseAs: 'arrayBuffer' }),
+        bulkApi.GET('/stats/export', { params: { query: range }, parseAs: 'arrayBuffer' }),
         `wardfix-statistics-${range.startDate}-to-${range.endDate}.xlsx`,
       );
       await files.shareFile(workbook);

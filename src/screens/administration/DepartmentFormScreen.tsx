@@ -12,11 +12,11 @@ import { ScrollBody } from '../../components/layout/ScrollBody';
 import { ChoiceRow } from '../../components/ListRow';
 import { MAX_NAME_LENGTH } from '../../constants/limits';
 import { useSaveDepartment } from '../../hooks/queries/departments';
+import { useFormExit } from '../../hooks/useFormExit';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import type { ScreenProps } from '../../navigation/routes';
 import type { Schemas } from '../../types/api';
 import { requireText } from '../../utils/formRules';
-import { useFormExit } from '../tickets/actions/useFormExit';
 
 type DepartmentValues = Required<Schemas['DepartmentUpdate']>;
 

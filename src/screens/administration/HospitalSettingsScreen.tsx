@@ -10,6 +10,7 @@ import { StackScreen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { MAX_NAME_LENGTH } from '../../constants/limits';
 import { useUpdateSettings } from '../../hooks/queries/settings';
+import { useFormExit } from '../../hooks/useFormExit';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useCurrentUser } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
@@ -17,7 +18,6 @@ import type { Schemas } from '../../types/api';
 import { getChangedValues } from '../../utils/changes';
 import { AMOUNT_RULE, requireText } from '../../utils/formRules';
 import { parseAmount } from '../../utils/money';
-import { useFormExit } from '../tickets/actions/useFormExit';
 
 type SettingsValues = Record<keyof Schemas['Settings'], string>;
 

@@ -15,13 +15,13 @@ import { StackScreen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { MAX_NAME_LENGTH } from '../../constants/limits';
 import { useCreateUser, useUpdateUser } from '../../hooks/queries/users';
+import { useFormExit } from '../../hooks/useFormExit';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useCurrentUser } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
 import { getChangedValues } from '../../utils/changes';
 import { requireText } from '../../utils/formRules';
 import { DepartmentField } from '../shared/DepartmentField';
-import { useFormExit } from '../tickets/actions/useFormExit';
 
 const MAX_EMAIL_LENGTH = 254;
 const MAX_EXTENSION_LENGTH = 20;

@@ -9,6 +9,7 @@ import { Field } from '../../components/forms/Field';
 import { QueryBoundary } from '../../components/states/QueryBoundary';
 import { Text } from '../../components/Text';
 import { useAsset, useUpdateAsset } from '../../hooks/queries/assets';
+import { useFormExit } from '../../hooks/useFormExit';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { hasErrorCode } from '../../services/apiError';
 import type { Schemas } from '../../types/api';
@@ -20,7 +21,6 @@ import {
   parseAssetFields,
 } from '../../utils/assetForm';
 import { getChangedValues } from '../../utils/changes';
-import { useFormExit } from '../tickets/actions/useFormExit';
 
 type Asset = Schemas['AssetDetail'];
 

@@ -14,10 +14,10 @@ import { ScrollBody } from '../../components/layout/ScrollBody';
 import { PhotoField } from '../../components/photos/PhotoField';
 import { MAX_DOCUMENT_IMAGE_COUNT } from '../../constants/documents';
 import { usePhotoUploads } from '../../hooks/queries/media';
+import { useFormExit } from '../../hooks/useFormExit';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import type { ScreenProps } from '../../navigation/routes';
 import { formatCount } from '../../utils/text';
-import { useFormExit } from '../tickets/actions/useFormExit';
 
 export function DocumentUploadScreen({
   route: { params },

@@ -9,10 +9,10 @@ import { buildPlanValues, buildSchedule, PLAN_FIELD_MESSAGES, type PlanValues } 
 import { SubmitBar } from '../../components/forms/SubmitBar';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { useUpdateMaintenancePlan } from '../../hooks/queries/maintenancePlans';
+import { useFormExit } from '../../hooks/useFormExit';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import type { Schemas } from '../../types/api';
 import { getChangedValues } from '../../utils/changes';
-import { useFormExit } from '../tickets/actions/useFormExit';
 
 export function EditPlanForm({ plan }: { plan: Schemas['PmPlan'] }): ReactNode {
   const exitForm = useFormExit();

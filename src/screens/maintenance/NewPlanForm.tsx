@@ -13,12 +13,12 @@ import {
   useCreateMaintenancePlan,
   useCreateMaintenancePlanBatch,
 } from '../../hooks/queries/maintenancePlans';
+import { useFormExit } from '../../hooks/useFormExit';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useToday } from '../../hooks/useHospital';
 import type { Schemas } from '../../types/api';
 import type { PlanTarget } from '../../types/maintenance';
 import { formatCount } from '../../utils/text';
-import { useFormExit } from '../tickets/actions/useFormExit';
 
 export function NewPlanForm({ target }: { target: PlanTarget }): ReactNode {
   const navigation = useNavigation();

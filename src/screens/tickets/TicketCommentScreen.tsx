@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { useFormExit } from './actions/useFormExit';
 import { DiscardGuard } from '../../components/forms/DiscardGuard';
 import { SubmitBar } from '../../components/forms/SubmitBar';
 import { TextField } from '../../components/forms/TextField';
@@ -9,6 +8,7 @@ import { StackScreen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { MAX_NOTE_LENGTH } from '../../constants/limits';
 import { useTicketComment } from '../../hooks/queries/ticketActions';
+import { useFormExit } from '../../hooks/useFormExit';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import type { ScreenProps } from '../../navigation/routes';
 import { requireText } from '../../utils/formRules';

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
-import { useFormExit } from './actions/useFormExit';
 import { Card } from '../../components/Card';
 import { DiscardGuard } from '../../components/forms/DiscardGuard';
 import { SubmitBar } from '../../components/forms/SubmitBar';
@@ -13,6 +12,7 @@ import { TicketHeading } from '../../components/tickets/TicketHeading';
 import { PHOTO_TYPE_LABELS } from '../../constants/tickets';
 import { usePhotoUploads } from '../../hooks/queries/media';
 import { useTicket } from '../../hooks/queries/tickets';
+import { useFormExit } from '../../hooks/useFormExit';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import type { ScreenProps } from '../../navigation/routes';
 import type { LocalPhoto } from '../../types/photos';

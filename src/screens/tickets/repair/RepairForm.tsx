@@ -10,6 +10,7 @@ import { UploadFailureBar } from '../../../components/photos/UploadFailureBar';
 import { TICKET_ACTIONS } from '../../../constants/tickets';
 import { usePhotoUploads } from '../../../hooks/queries/media';
 import { useDraftForm } from '../../../hooks/useDraftForm';
+import { useFormExit } from '../../../hooks/useFormExit';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
 import { useCurrentUser } from '../../../hooks/useSession';
 import type { Schemas } from '../../../types/api';
@@ -23,7 +24,6 @@ import {
 } from '../../../utils/ticketRepair';
 import { UnavailableActionBar } from '../actions/UnavailableActionBar';
 import { useFormAction } from '../actions/useFormAction';
-import { useFormExit } from '../actions/useFormExit';
 
 type Ticket = Schemas['Ticket'];
 

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { useToast } from '../../../hooks/useToast';
+import { useToast } from './useToast';
 
 /** Returns a function that confirms a saved form and closes its screen. */
 export function useFormExit(): (successMessage: string) => void {
