@@ -15,6 +15,7 @@ from sqlalchemy import (
     literal,
     or_,
     select,
+    text,
     union_all,
 )
 
@@ -40,6 +41,8 @@ Rows = list[dict[str, Any]]
 
 def compute_statistics(actor: User, date_range: DateRange) -> dict[str, Any]:
     require_role(actor, Role.ADMIN, Role.APPROVER)
+    # Each aggregate scans the whole range, and PostgreSQL's default gives it only two workers.
+    db.session.execute(text("SET LOCAL max_parallel_workers_per_gather = 4"))
     ticket_filter = build_ticket_filter(actor, date_range)
     months = sum_cost_by_month(actor, date_range)
     workloads = sum_workload_by_engineer(ticket_filter)
