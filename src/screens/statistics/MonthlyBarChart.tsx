@@ -14,7 +14,9 @@ const MIN_BAR_HEIGHT = 2;
 const BAR_WIDTH_FRACTION = 0.6;
 const MAX_BAR_WIDTH = 64;
 const BAR_RADIUS = 6;
-const MIN_COLUMN_WIDTH = 42;
+// Twelve months fit on a phone that is 390 points wide.
+const MIN_COLUMN_WIDTH = 27;
+const SCROLLING_COLUMN_WIDTH = 40;
 
 interface Props {
   months: Schemas['MonthCost'][];
@@ -24,10 +26,10 @@ interface Props {
 /** Scrolls sideways from the latest month when `months` do not fit in `width`. */
 export const MonthlyBarChart = memo(function MonthlyBarChart({ months, width }: Props): ReactNode {
   const { colors } = useTheme();
-  const maxColumnCount = Math.floor(width / MIN_COLUMN_WIDTH);
-  const isScrollable = months.length > maxColumnCount;
-  // Half a column at the edge shows that the chart scrolls.
-  const columnWidth = width / (isScrollable ? maxColumnCount + 0.5 : months.length);
+  const isScrollable = months.length * MIN_COLUMN_WIDTH > width;
+  // Only whole columns show, because a label cut from "13k" to "3k" would be misread.
+  const columnCount = isScrollable ? Math.floor(width / SCROLLING_COLUMN_WIDTH) : months.length;
+  const columnWidth = width / columnCount;
   const barWidth = Math.min(columnWidth * BAR_WIDTH_FRACTION, MAX_BAR_WIDTH);
 
   const bars = months.map(({ month, totalCost }, index): barDataItem => ({
@@ -55,13 +57,14 @@ export const MonthlyBarChart = memo(function MonthlyBarChart({ months, width }: 
       barBorderTopLeftRadius={BAR_RADIUS}
       barBorderTopRightRadius={BAR_RADIUS}
       spacing={0}
-      yAxisExtraHeight={typography.caption.lineHeight}
+      yAxisExtraHeight={typography.micro.lineHeight}
       xAxisTextNumberOfLines={isScrollable ? 2 : 1}
       yAxisLabelWidth={0}
       yAxisThickness={0}
       hideAxesAndRules
       disablePress
       disableScroll={!isScrollable}
+      showScrollIndicator={isScrollable}
       scrollToEnd={isScrollable}
       scrollAnimation={false}
     />
@@ -71,7 +74,7 @@ export const MonthlyBarChart = memo(function MonthlyBarChart({ months, width }: 
 /** Columns have a fixed width, so the text does not scale. The card's details sheet does. */
 function ChartLabel({ text }: { text: string }): ReactNode {
   return (
-    <Text variant="caption" allowFontScaling={false} style={styles.label}>
+    <Text variant="micro" allowFontScaling={false} style={styles.label}>
       {text}
     </Text>
   );
