@@ -16,7 +16,7 @@ const FormData = installFormDataPatch(
 Object.assign(globalThis, { FormData, Headers, Request, fetch: expoFetch });
 
 // The client captures the global Request when it loads.
-const { buildUpload, fileApi } = jest.requireActual('../../src/services/apiClient');
+const { buildUpload, photoApi } = jest.requireActual('../../src/services/apiClient');
 
 /** Resolves to the form that a server parses from the bytes of the native request. */
 async function uploadPhoto(fields) {
@@ -27,7 +27,7 @@ async function uploadPhoto(fields) {
   const startRequest = jest
     .spyOn(ExpoFetchModule.NativeRequest.prototype, 'start')
     .mockRejectedValue(new Error('No server'));
-  await expect(fileApi.POST('/media', upload)).rejects.toThrow('No server');
+  await expect(photoApi.POST('/media', upload)).rejects.toThrow('No server');
 
   const [, { headers }, body] = startRequest.mock.lastCall;
   return new Response(Buffer.from(body), { headers }).formData();

@@ -3,6 +3,7 @@ import { Linking } from 'react-native';
 
 import { navigationRef } from '../../src/navigation/NavigationRoot';
 import { ADMINISTRATOR, buildAsset } from '../support/builders';
+import { pressControl } from '../support/controls';
 import { buildTicket, buildTicketEvent, RECORD, renderTicketDetail } from '../support/tickets';
 
 test.each([
