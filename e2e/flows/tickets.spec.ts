@@ -18,7 +18,7 @@ test('a transfer changes the assignee and shows in the timeline', async ({
   await getButton(page, 'Transfer').click();
 
   await expect(getText(page, 'Transferred to Priya Nair')).toBeVisible();
-  await expect(getText(page, 'Priya has the spare keypad.')).toBeVisible();
+  await expect(getText(page, /^Priya has the spare keypad\.$/)).toBeVisible();
   const engineer = await connectApi(ENGINEER);
   expect(await engineer.get(`/tickets/${ticket.id}`)).toMatchObject({
     status: 'dispatched',
