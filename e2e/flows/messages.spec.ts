@@ -8,6 +8,7 @@ import {
   openSegment,
   openTicket,
   pressCardButton,
+  waitUntilStored,
 } from '../support/tickets';
 
 test('a dispatch appears as an accept item on the engineer’s phone with no refresh', async ({
@@ -65,8 +66,7 @@ test('a signed-off ticket moves to Completed', async ({ openApp, connectApi }) =
 test('a pending ticket that was never opened opens offline', async ({ openApp, connectApi }) => {
   const ticket = await createTicket(connectApi, 'in_repair');
   const page = await openApp(ENGINEER);
-  const readStoredCache = () => page.evaluate(() => localStorage.getItem('query-cache') ?? '');
-  await expect.poll(readStoredCache).toContain(ticket.events[0].id);
+  await waitUntilStored(page, ticket);
 
   await goOffline(page);
   await openSegment(page, 'Pending');

@@ -3,7 +3,13 @@ import type { Page } from '@playwright/test';
 import { ENGINEER } from '../support/accounts';
 import { getButton, getText, openTab } from '../support/app';
 import { expect, test } from '../support/fixtures';
-import { createTicket, getCard, openSegment, openTicket } from '../support/tickets';
+import {
+  createTicket,
+  getCard,
+  openSegment,
+  openTicket,
+  waitUntilStored,
+} from '../support/tickets';
 
 /** Restarts the app on a network that does not reach the API. Resolves to a function that ends that. */
 async function restartWithoutServer(page: Page) {
@@ -20,9 +26,7 @@ test('pending tickets and their details show after a cold start offline', async 
 }) => {
   const ticket = await createTicket(connectApi, 'in_repair');
   const page = await openApp(ENGINEER);
-  await expect
-    .poll(() => page.evaluate(() => localStorage.getItem('query-cache') ?? ''))
-    .toContain(ticket.events[0].id);
+  await waitUntilStored(page, ticket);
 
   await restartWithoutServer(page);
   await openSegment(page, 'Pending');

@@ -10,7 +10,5 @@ export const WARD_APPROVER = 'h.lindqvist';
 export const ADMINISTRATOR = 'm.chen';
 /** Daniel Reyes. */
 export const ENGINEER = 'd.reyes';
-/** Priya Nair. */
-export const SECOND_ENGINEER = 'p.nair';
 /** Ruth Adeyemi, head of the equipment department. */
 export const EQUIPMENT_APPROVER = 'r.adeyemi';

@@ -104,3 +104,9 @@ export async function addPart(page: Page, name: string, qty: string, unitCost: s
   }
   await expect(getField(page, 'Part name')).toBeHidden();
 }
+
+/** Waits until the ticket's detail, which alone has its events, is in the offline cache. */
+export async function waitUntilStored(page: Page, ticket: { events: { id: string }[] }) {
+  const readStoredCache = () => page.evaluate(() => localStorage.getItem('query-cache') ?? '');
+  await expect.poll(readStoredCache).toContain(ticket.events[0].id);
+}
