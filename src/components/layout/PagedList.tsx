@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { ScrollBody } from './ScrollBody';
 import { spacing } from '../../constants/theme';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import type { PagedQuery } from '../../hooks/usePagedQuery';
@@ -28,8 +27,10 @@ interface Props<Item> {
   /** Null where `header` is content enough. */
   emptyState: EmptyStateProps | null;
   skeleton?: SkeletonShape;
-  /** Scrolls with the rows, and shows in every state. */
+  /** Scrolls with the rows, and stays mounted in every state. */
   header?: ReactNode;
+  /** Identifies the filter or search. When it changes, the list scrolls to its top. */
+  filterKey?: string;
 }
 
 /** A virtualized list with paging, pull to refresh and its loading, empty, error and offline states. */
@@ -42,32 +43,21 @@ export function PagedList<Item>({
   emptyState,
   skeleton = 'rows',
   header,
+  filterKey,
 }: Props<Item>): ReactNode {
   const refreshControl = usePullToRefresh();
   const bottomInset = useBottomInset();
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [filterKey]);
 
-  if (items === undefined || isAccessError(query.error)) {
-    return (
-      <ScrollBody refreshControl={refreshControl}>
-        {header}
-        <QueryFallback query={query} skeleton={skeleton} />
-      </ScrollBody>
-    );
-  }
-  if (items.length === 0) {
-    return (
-      <ScrollBody refreshControl={refreshControl}>
-        <StaleDataNotice query={query} />
-        {header}
-        {emptyState && <EmptyState {...emptyState} />}
-      </ScrollBody>
-    );
-  }
-
-  const sectionTitles = getSectionTitle ? items.map(getSectionTitle) : [];
+  const hasData = items !== undefined && !isAccessError(query.error);
+  const hasNextPage = hasData && query.hasNextPage;
+  const rows = hasData ? items : [];
+  const sectionTitles = getSectionTitle ? rows.map(getSectionTitle) : [];
   return (
     <FlashList
-      data={items}
+      ref={listRef}
+      data={rows}
       keyExtractor={getKey}
       renderItem={({ item, index }) => {
         const title = sectionTitles[index];
@@ -82,28 +72,34 @@ export function PagedList<Item>({
       }}
       ListHeaderComponent={
         <View style={styles.header}>
-          <StaleDataNotice query={query} />
+          {hasData && <StaleDataNotice query={query} />}
           {header}
           {/* Adds one gap above the first row, only when the header has content. */}
           <View />
         </View>
       }
-      ListFooterComponent={<NextPageStatus query={query} />}
-      onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
+      ListEmptyComponent={
+        hasData ? (
+          emptyState && <EmptyState {...emptyState} />
+        ) : (
+          <QueryFallback query={query} skeleton={skeleton} />
+        )
+      }
+      ListFooterComponent={hasNextPage ? <NextPageStatus query={query} /> : null}
+      onEndReached={() => hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
       onEndReachedThreshold={1}
       // Anchoring would hide a new urgent ticket above the first visible row.
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={{ padding: spacing.screen, paddingBottom: bottomInset + spacing.tiny }}
+      contentContainerStyle={[styles.content, { paddingBottom: bottomInset + spacing.tiny }]}
     />
   );
 }
 
 function NextPageStatus({ query }: { query: PagedQuery<unknown> }): ReactNode {
   const { colors } = useTheme();
-  if (!query.hasNextPage) return null;
   if (query.isFetchingNextPage) {
     return (
       <ActivityIndicator
@@ -125,6 +121,8 @@ function NextPageStatus({ query }: { query: PagedQuery<unknown> }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  // Fills the list's height, so that the empty and error states are centred.
+  content: { flexGrow: 1, padding: spacing.screen },
   header: { gap: spacing.gap },
   row: { gap: spacing.small, paddingBottom: spacing.gap },
   spinner: { padding: spacing.gap },

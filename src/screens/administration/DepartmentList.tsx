@@ -15,7 +15,7 @@ export function DepartmentList({ q }: { q: string | undefined }): ReactNode {
   const query = useDepartments(q);
   return (
     <PagedList
-      key={q}
+      filterKey={q}
       query={query}
       items={query.data}
       getKey={(department) => department.id}

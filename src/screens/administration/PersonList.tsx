@@ -21,7 +21,7 @@ export function PersonList({ q }: { q: string | undefined }): ReactNode {
   const query = useUsers(q);
   return (
     <PagedList
-      key={q}
+      filterKey={q}
       query={query}
       items={query.data}
       getKey={(account) => account.id}

@@ -39,7 +39,7 @@ export function ApprovalsScreen(): ReactNode {
       headerControls={<ChipGroup options={options} value={type} onChange={setType} />}
     >
       <PagedList
-        key={type}
+        filterKey={type}
         query={query}
         items={query.data}
         getKey={(approval) => approval.id}

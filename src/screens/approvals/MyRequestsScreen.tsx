@@ -54,7 +54,7 @@ export function MyRequestsScreen({ navigation }: ScreenProps<'MyRequests'>): Rea
       headerControls={<ChipGroup options={STATUS_OPTIONS} value={status} onChange={setStatus} />}
     >
       <PagedList
-        key={status}
+        filterKey={status}
         query={query}
         items={query.data}
         getKey={(request) => request.id}

@@ -46,7 +46,7 @@ export function ContractsScreen({ navigation }: ScreenProps<'Contracts'>): React
       }
     >
       <PagedList
-        key={search.q}
+        filterKey={search.q}
         query={query}
         items={query.data}
         getKey={(contract) => contract.key}

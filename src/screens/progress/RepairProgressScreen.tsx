@@ -58,8 +58,7 @@ export function RepairProgressScreen({ navigation }: ScreenProps<'RepairProgress
       }
     >
       <PagedList
-        // A new filter or search starts at the first row.
-        key={`${statusFilter}:${search.q}`}
+        filterKey={`${statusFilter}:${search.q}`}
         query={query}
         items={query.data}
         getKey={(ticket) => ticket.id}

@@ -26,8 +26,7 @@ export function AssetList({ filter, onSelect, ...listProps }: Props): ReactNode 
   const query = useAssets(filter);
   return (
     <PagedList
-      // A new filter starts at the first row.
-      key={JSON.stringify(filter)}
+      filterKey={JSON.stringify(filter)}
       query={query}
       items={query.data}
       getKey={(asset) => asset.id}

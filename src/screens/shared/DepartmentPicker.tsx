@@ -98,7 +98,7 @@ function DepartmentOptions({
 
   return (
     <PagedList
-      key={q}
+      filterKey={q}
       query={query}
       items={query.data?.filter(({ id }) => id !== excludedId)}
       getKey={(department) => department.id}
