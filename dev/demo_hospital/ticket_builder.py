@@ -40,6 +40,7 @@ class TicketBuilder:
         self.ticket = Ticket(
             id=uuid4(),
             asset_id=asset.id,
+            asset_model=asset.model,
             department_id=asset.department_id,
             reporter_id=reporter.id,
             description=fault.description,

@@ -21,6 +21,45 @@ def upgrade() -> None:
         "uq_departments_name", "departments", [sa.literal_column("lower(name)")], unique=True
     )
     op.create_table(
+        "monthly_totals",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=False),
+        sa.Column("month_index", sa.Integer(), nullable=True),
+        sa.Column("department_id", sa.Uuid(), nullable=True),
+        sa.Column("engineer_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "fault_category",
+            sa.Enum(
+                "electrical",
+                "mechanical",
+                "software",
+                "consumable",
+                "user_error",
+                "other",
+                name="faultcategory",
+            ),
+            nullable=True,
+        ),
+        sa.Column("accept_bucket", sa.Integer(), nullable=True),
+        sa.Column("repair_bucket", sa.Integer(), nullable=True),
+        sa.Column("ticket_count", sa.Integer(), nullable=False),
+        sa.Column("total_cost", sa.Numeric(), nullable=False),
+        sa.Column("labor_hours", sa.Numeric(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_monthly_totals")),
+    )
+    op.create_index(
+        op.f("ix_monthly_totals_start_date"), "monthly_totals", ["start_date"], unique=False
+    )
+    op.create_index(
+        "uq_monthly_totals_month",
+        "monthly_totals",
+        ["start_date"],
+        unique=True,
+        postgresql_where=sa.text("month_index IS NOT NULL"),
+    )
+    op.create_table(
         "outbox_mails",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("recipient", sa.Text(), nullable=False),
@@ -235,11 +274,14 @@ def upgrade() -> None:
         postgresql_where=sa.text("is_high_risk"),
     )
     op.create_index(
-        op.f("ix_assets_model"),
+        op.f("ix_assets_id"), "assets", ["id"], unique=False, postgresql_include=["search_text"]
+    )
+    op.create_index(
+        op.f("ix_assets_model_name_asset_category"),
         "assets",
-        ["model"],
+        ["model", "name", "asset_category"],
         unique=False,
-        postgresql_include=["id", "name", "asset_category", "status"],
+        postgresql_where=sa.text("status <> 'scrapped'"),
     )
     op.create_index(op.f("ix_assets_name_asset_no"), "assets", ["name", "asset_no"], unique=False)
     op.create_index(
@@ -374,6 +416,7 @@ def upgrade() -> None:
         "asset_requests",
         ["at", "id"],
         unique=False,
+        postgresql_include=["type", "from_dept_id", "requester_id"],
         postgresql_where=sa.text("status = 'pending'"),
     )
     op.create_index(
@@ -417,6 +460,7 @@ def upgrade() -> None:
             "ticket_number", sa.Integer(), sa.Identity(always=False, start=1001), nullable=False
         ),
         sa.Column("asset_id", sa.Uuid(), nullable=False),
+        sa.Column("asset_model", sa.Text(), nullable=True),
         sa.Column("department_id", sa.Uuid(), nullable=False),
         sa.Column("reporter_id", sa.Uuid(), nullable=False),
         sa.Column("description", sa.Text(), nullable=False),
@@ -516,7 +560,11 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'closed'"),
     )
     op.create_index(
-        op.f("ix_tickets_asset_id_created_at"), "tickets", ["asset_id", "created_at"], unique=False
+        op.f("ix_tickets_asset_id_created_at"),
+        "tickets",
+        ["asset_id", "created_at"],
+        unique=False,
+        postgresql_include=["id", "ticket_number", "department_id", "status"],
     )
     op.create_index(
         "ix_tickets_asset_repairs",
@@ -562,11 +610,19 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'closed'"),
     )
     op.create_index(
+        "ix_tickets_model_repairs",
+        "tickets",
+        ["asset_model", "closed_at"],
+        unique=False,
+        postgresql_include=["id"],
+        postgresql_where=sa.text("status = 'closed'"),
+    )
+    op.create_index(
         "ix_tickets_open_assignee",
         "tickets",
         ["assignee_id"],
         unique=False,
-        postgresql_include=["status", "urgency"],
+        postgresql_include=["status", "urgency", "department_id"],
         postgresql_where=sa.text("status NOT IN ('closed', 'cancelled')"),
     )
     op.create_index(
@@ -753,6 +809,13 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["plan_id"], ["pm_plans.id"], name=op.f("fk_pm_tasks_plan_id")),
         sa.ForeignKeyConstraint(["ticket_id"], ["tickets.id"], name=op.f("fk_pm_tasks_ticket_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_pm_tasks")),
+    )
+    op.create_index(
+        op.f("ix_pm_tasks_asset_id_done_at_id"),
+        "pm_tasks",
+        ["asset_id", "done_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'done'"),
     )
     op.create_index(
         op.f("ix_pm_tasks_asset_id_due_date"),

@@ -103,3 +103,20 @@ def test_model_list_counts_all_assets_of_each_matching_model(admin, query, expec
     models = create_client(admin).get(f"/asset-models?q={query}").json["items"]
 
     assert {model["model"]: model["assetCount"] for model in models} == expected_counts
+
+
+def test_model_list_shows_the_most_common_name(admin):
+    AssetFactory(model="VP-700", name="Volumetric pump")
+
+    [model] = create_client(admin).get("/asset-models?q=volumetric").json["items"]
+
+    assert model["assetName"] == "Infusion pump"
+
+
+def test_model_list_continues_after_its_cursor(admin):
+    client = create_client(admin)
+    cursor = client.get("/asset-models?limit=1").json["nextCursor"]
+
+    page = client.get("/asset-models", query_string={"limit": 1, "cursor": cursor}).json
+
+    assert ([model["model"] for model in page["items"]], page["nextCursor"]) == (["VP-700"], None)

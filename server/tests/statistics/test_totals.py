@@ -3,11 +3,14 @@ from decimal import Decimal
 from zoneinfo import ZoneInfo
 
 import hypothesis
+import pytest
 from hypothesis import strategies
 from sqlalchemy import delete, event, update
 
 from tests.support.factories import AssetFactory, EngineerFactory, TicketFactory
 from wardfix.common.database import db
+from wardfix.statistics.models import MonthlyTotal
+from wardfix.statistics.monthly_totals import store_ended_months
 from wardfix.tickets.models import FaultCategory, Ticket
 
 TIME_ZONES = strategies.sampled_from(
@@ -48,7 +51,8 @@ def assert_totals(statistics, tickets):
         assert sum_field(rows, "laborHours") == sum_field(tickets, "labor_hours")
 
 
-def test_each_breakdown_sums_to_the_same_total(get_statistics, settings, nurse):
+@pytest.mark.parametrize("are_months_stored", [False, True])
+def test_each_breakdown_sums_to_the_same_total(get_statistics, settings, nurse, are_months_stored):
     ticket_strategy = build_ticket_strategy(
         AssetFactory.create_batch(3), EngineerFactory.create_batch(3)
     )
@@ -63,9 +67,12 @@ def test_each_breakdown_sums_to_the_same_total(get_statistics, settings, nurse):
     )
     def check_totals(tickets, time_zone, start_date, end_date):
         db.session.execute(delete(Ticket))
+        db.session.execute(delete(MonthlyTotal))
         settings.time_zone = time_zone
         for ticket in tickets:
             TicketFactory(is_closed=True, reporter=nurse, **ticket)
+        if are_months_stored:
+            store_ended_months()
         expected_tickets = [
             ticket
             for ticket in tickets

@@ -72,6 +72,7 @@ class TicketFactory(ModelFactory):
         )
 
     asset = SubFactory(AssetFactory, status=AssetStatus.UNDER_REPAIR)
+    asset_model = SelfAttribute("asset.model")
     department_id = SelfAttribute("asset.department_id")
     reporter = SubFactory(UserFactory)
     description = "Door latch does not close."

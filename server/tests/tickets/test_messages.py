@@ -110,4 +110,4 @@ def test_action_item_names_the_user_who_caused_it(
 
     [item] = list_action_items(getattr(ticket_driver, recipient_role))
 
-    assert item.actor_id == getattr(ticket_driver, actor_role).id
+    assert item["actor_id"] == getattr(ticket_driver, actor_role).id

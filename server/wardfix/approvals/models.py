@@ -48,7 +48,13 @@ class AssetRequest(Base):
             unique=True,
             postgresql_where=PENDING_INDEX_PREDICATE,
         ),
-        Index("ix_asset_requests_pending", "at", "id", postgresql_where=PENDING_INDEX_PREDICATE),
+        Index(
+            "ix_asset_requests_pending",
+            "at",
+            "id",
+            postgresql_include=["type", "from_dept_id", "requester_id"],
+            postgresql_where=PENDING_INDEX_PREDICATE,
+        ),
         Index(None, "requester_id", "at", "id"),
     )
 

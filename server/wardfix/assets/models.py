@@ -4,7 +4,7 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, text
+from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, literal_column, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -51,7 +51,10 @@ class Asset(Base):
         Index(None, "department_id", "status", "name", "asset_no"),
         Index(None, "status", "name", "asset_no"),
         Index(None, "asset_no"),
-        Index(None, "model", postgresql_include=["id", "name", "asset_category", "status"]),
+        Index(
+            None, "model", "name", "asset_category", postgresql_where=text("status <> 'scrapped'")
+        ),
+        Index(None, "id", postgresql_include=["search_text"]),
         Index("ix_assets_serial_no", text("lower(serial_no)")),
         create_search_index(),
         Index("ix_assets_bigrams", text("extract_bigrams(search_text)"), postgresql_using="gin"),
@@ -85,6 +88,10 @@ class Asset(Base):
     department: Mapped[Department] = relationship(lazy="raise")
 
     __mapper_args__ = {"version_id_col": version}  # noqa: RUF012
+
+
+# The status is an SQL literal: the planner ignores a partial index for a bound parameter.
+IS_ASSET_MAINTAINABLE = Asset.status != literal_column("'scrapped'")
 
 
 class AssetCode(Base):

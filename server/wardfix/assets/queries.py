@@ -12,6 +12,7 @@ from wardfix.assets.models import Asset, AssetStatus
 from wardfix.assets.search import build_asset_search_filter, get_asset_sort_key
 from wardfix.common.database import db
 from wardfix.common.pagination import Page, fetch_page
+from wardfix.common.planner import mark_unselective
 from wardfix.tickets.models import IS_TICKET_OPEN, Ticket
 
 ASSET_SUMMARY_STATEMENT = select(
@@ -59,7 +60,10 @@ def build_asset_filter(
     """Match the assets that `actor` can see, narrowed by the fields of `AssetFilterSchema`."""
     conditions = [build_department_filter(actor, Asset.department_id)]
     if q:
-        conditions.append(build_asset_search_filter(q))
+        search_filter = build_asset_search_filter(q)
+        # Reading one department's assets is faster than collecting the whole hospital's matches.
+        is_one_department = department_id is not None or not actor.is_equipment_staff
+        conditions.append(mark_unselective(search_filter) if is_one_department else search_filter)
     if status:
         conditions.append(Asset.status == status)
     if department_id:

@@ -1,12 +1,18 @@
 """The asset search that every list shares."""
 
-from sqlalchemy import ColumnElement, and_, func
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, func, select
 
 from wardfix.assets.models import Asset
+from wardfix.common.database import db
 from wardfix.common.pagination import SortKey
+from wardfix.common.planner import UUID_COUNT, mark_unselective
 from wardfix.common.search import build_search_filter
 
 BIGRAM_LENGTH = 2
+COMMON_SEARCH_ASSET_COUNT = 800
+SAMPLE_DIVISOR = 100
 
 
 def build_asset_search_filter(query: str) -> ColumnElement[bool]:
@@ -18,6 +24,19 @@ def build_asset_search_filter(query: str) -> ColumnElement[bool]:
     # No word has a trigram. This condition is implied, but selects the bigram index.
     word_bigrams = func.extract_bigrams(func.lower(longest_word))
     return and_(search_filter, func.extract_bigrams(Asset.search_text).bool_op("@>")(word_bigrams))
+
+
+def is_common_search(query: str) -> bool:
+    """Estimate whether `query` matches `COMMON_SEARCH_ASSET_COUNT` assets or more.
+
+    The planner misjudges how often words occur together. Ids are random, so a range is a sample.
+    """
+    match_count = COMMON_SEARCH_ASSET_COUNT // SAMPLE_DIVISOR
+    sample_matches = select(Asset.id).where(
+        Asset.id < UUID(int=UUID_COUNT // SAMPLE_DIVISOR),
+        mark_unselective(build_search_filter(Asset.search_text, query)),
+    )
+    return db.session.scalar(sample_matches.offset(match_count - 1).limit(1)) is not None
 
 
 def get_asset_sort_key(query: str | None) -> SortKey:

@@ -4,6 +4,7 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
+    CTE,
     ColumnElement,
     CompoundSelect,
     Select,
@@ -11,6 +12,9 @@ from sqlalchemy import (
     any_,
     false,
     func,
+    select,
+    true,
+    tuple_,
     union_all,
 )
 
@@ -31,8 +35,20 @@ def build_lookup_filter(
 
 
 def mark_unselective(condition: ColumnElement[bool]) -> ColumnElement[bool]:
-    """The planner assumes that half of all rows pass a COALESCE, so it scans in sort order."""
+    """The planner uses no index for a COALESCE, and assumes that half of all rows pass it."""
     return func.coalesce(condition, false())
+
+
+def select_distinct_by_index(statement: Select[*tuple[Any, ...]]) -> CTE:
+    """Like `statement.distinct()`, but with one index lookup for each distinct row.
+
+    DISTINCT reads every duplicate. The selected columns must lead an index and hold no NULL.
+    """
+    columns = statement.selected_columns
+    first_row = statement.order_by(*columns).limit(1)
+    rows = first_row.cte(recursive=True)
+    next_row = first_row.where(tuple_(*columns) > tuple_(*rows.c)).lateral()
+    return rows.union_all(select(next_row).join_from(rows, next_row, true()))
 
 
 def partition_by_id(

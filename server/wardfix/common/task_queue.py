@@ -48,6 +48,7 @@ def configure_task_queue(app: Flask) -> None:
             "wardfix.maintenance",
             "wardfix.media",
             "wardfix.notifications",
+            "wardfix.statistics",
             "wardfix.tickets",
         ]
     )

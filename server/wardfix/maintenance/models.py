@@ -45,6 +45,7 @@ class PmPlanBatch(Base):
 
 
 OPEN_INDEX_PREDICATE = text("status = 'due'")
+DONE_INDEX_PREDICATE = text("status = 'done'")
 
 
 class PmTask(Base):
@@ -63,7 +64,8 @@ class PmTask(Base):
             postgresql_where=OPEN_INDEX_PREDICATE,
         ),
         Index(None, "asset_id", "due_date", postgresql_include=["done_at"]),
-        Index("ix_pm_tasks_done", "done_at", "id", postgresql_where=text("status = 'done'")),
+        Index("ix_pm_tasks_done", "done_at", "id", postgresql_where=DONE_INDEX_PREDICATE),
+        Index(None, "asset_id", "done_at", "id", postgresql_where=DONE_INDEX_PREDICATE),
     )
 
     id: Mapped[UuidPrimaryKey]

@@ -10,12 +10,12 @@ from wardfix.accounts.locks import lock_assignments_shared
 from wardfix.accounts.models import Role, User
 from wardfix.accounts.permissions import require_role
 from wardfix.assets.access import lock_visible_asset
-from wardfix.assets.models import Asset, AssetStatus
+from wardfix.assets.models import IS_ASSET_MAINTAINABLE, Asset, AssetStatus
 from wardfix.common.database import db
 from wardfix.common.errors import ConflictError, InvalidInputError
 from wardfix.common.idempotency import find_repeated_record
 from wardfix.maintenance.models import IS_TASK_OPEN, PmPlan, PmPlanBatch, PmTask
-from wardfix.maintenance.queries import IS_ASSET_MAINTAINABLE, get_plan
+from wardfix.maintenance.queries import get_plan
 from wardfix.tickets.assignment import require_active_engineer
 
 # One array parameter holds any number of ids, while an IN list is limited to 65,535.

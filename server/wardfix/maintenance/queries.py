@@ -4,17 +4,16 @@ from functools import lru_cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Date, Select, and_, bindparam, case, func, not_, select
+from sqlalchemy import ColumnElement, Date, Select, and_, bindparam, case, not_, select
 
-from wardfix.accounts.models import Role, User
+from wardfix.accounts.models import User
 from wardfix.accounts.names import select_department_name, select_user_name
 from wardfix.accounts.permissions import (
     build_department_filter,
     require_equipment_staff,
-    require_role,
 )
 from wardfix.accounts.placeholder import get_actor_parameters, get_actor_placeholder
-from wardfix.assets.models import Asset, AssetStatus
+from wardfix.assets.models import IS_ASSET_MAINTAINABLE, Asset
 from wardfix.assets.search import build_asset_search_filter, get_asset_sort_key
 from wardfix.common.database import db
 from wardfix.common.errors import NotFoundError
@@ -33,7 +32,6 @@ from wardfix.maintenance.permissions import build_closable_filter, build_visibil
 from wardfix.settings.queries import get_today
 from wardfix.tickets.models import Ticket
 
-IS_ASSET_MAINTAINABLE = Asset.status != AssetStatus.SCRAPPED
 # Evaluated at each execution, so that a cached statement stays correct after midnight.
 TODAY = bindparam("today", callable_=get_today, type_=Date)
 
@@ -100,25 +98,6 @@ def select_plans() -> Select[*tuple[Any, ...]]:
         open_task_id.label("open_task_id"),
         and_(PmPlan.active, PmPlan.next_due < TODAY).label("is_overdue"),
     ).join_from(PmPlan, Asset, Asset.id == PmPlan.asset_id)
-
-
-def list_asset_models(actor: User, query: str, **paging: Any) -> Page:
-    """List the models of which at least one asset matches `query`, counting all their assets."""
-    require_role(actor, Role.ADMIN)
-    statement = (
-        select(
-            Asset.model,
-            func.mode().within_group(Asset.name).label("asset_name"),
-            func.mode().within_group(Asset.asset_category).label("asset_category"),
-            func.count().label("asset_count"),
-        )
-        .where(Asset.model.is_not(None), IS_ASSET_MAINTAINABLE)
-        .group_by(Asset.model)
-    )
-    if query:
-        models = select(Asset.model).where(IS_ASSET_MAINTAINABLE, build_asset_search_filter(query))
-        statement = statement.where(build_lookup_filter(Asset.model, models.distinct()))
-    return fetch_page(statement, [Asset.model], **paging)
 
 
 def list_tasks(actor: User, **query: Any) -> Page:

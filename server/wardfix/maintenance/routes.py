@@ -6,7 +6,7 @@ from flask_smorest import Blueprint
 from wardfix.accounts.authentication import get_actor
 from wardfix.common.database import db
 from wardfix.common.pagination import Page
-from wardfix.maintenance import plan_operations, queries, schemas, task_operations
+from wardfix.maintenance import asset_models, plan_operations, queries, schemas, task_operations
 from wardfix.maintenance.models import PmPlanBatch
 
 blueprint = Blueprint("maintenance", __name__)
@@ -62,7 +62,7 @@ def create_plan_batch(payload: dict[str, Any]) -> PmPlanBatch:
 @blueprint.response(200, schemas.AssetModelPageSchema)
 def list_asset_models(parameters: dict[str, Any]) -> Page:
     """List asset models, each with its number of assets that are not scrapped."""
-    return queries.list_asset_models(get_actor(), **parameters)
+    return asset_models.list_asset_models(get_actor(), **parameters)
 
 
 @blueprint.get("/pm-tasks")

@@ -1,11 +1,14 @@
 """The range of hospital-local days that statistics cover."""
 
 from calendar import monthrange
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
-from datetime import date, timedelta
+from datetime import date, datetime, timedelta
+
+from sqlalchemy import ARRAY, ColumnElement, DateTime, Grouping, literal
 
 from wardfix.common.errors import InvalidInputError
-from wardfix.settings.queries import get_today
+from wardfix.settings.queries import get_day_start, get_today
 
 DEFAULT_MONTH_COUNT = 12
 MAX_MONTH_COUNT = 120
@@ -46,3 +49,8 @@ def split_by_month(date_range: DateRange) -> list[DateRange]:
         months.append(DateRange(start_date, min(month_end, date_range.end_date)))
         start_date = month_end + timedelta(days=1)
     return months
+
+
+def build_day_start_array(days: Iterable[date]) -> ColumnElement[Sequence[datetime]]:
+    """Comparing with these instants is much faster than a time zone conversion of every row."""
+    return Grouping(literal(list(map(get_day_start, days)), ARRAY(DateTime(timezone=True))))

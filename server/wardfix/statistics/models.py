@@ -1,10 +1,50 @@
-"""Covering indexes for the statistics queries."""
+"""The stored totals and the covering indexes that statistics read."""
 
-from sqlalchemy import Index, text
+from datetime import date
+from decimal import Decimal
+from uuid import UUID
+
+from sqlalchemy import BigInteger, Identity, Index, Numeric, text
+from sqlalchemy.orm import Mapped, mapped_column
 
 from wardfix.assets.models import Asset
+from wardfix.common.database import Base
 from wardfix.maintenance.models import PmTask
-from wardfix.tickets.models import CLOSED_INDEX_PREDICATE, Ticket
+from wardfix.tickets.models import CLOSED_INDEX_PREDICATE, FaultCategory, Ticket
+
+
+class MonthlyTotal(Base):
+    """One row of `select_ticket_totals` for the whole hospital and an ended month.
+
+    The rows are derived from tickets. Deleting all of them only makes statistics slower.
+    """
+
+    __tablename__ = "monthly_totals"
+    __table_args__ = (
+        Index(
+            "uq_monthly_totals_month",
+            "start_date",
+            unique=True,
+            postgresql_where=text("month_index IS NOT NULL"),
+        ),
+    )
+
+    id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
+    time_zone: Mapped[str]
+    start_date: Mapped[date] = mapped_column(index=True)
+    end_date: Mapped[date]
+
+    month_index: Mapped[int | None]
+    department_id: Mapped[UUID | None]
+    engineer_id: Mapped[UUID | None]
+    fault_category: Mapped[FaultCategory | None]
+    accept_bucket: Mapped[int | None]
+    repair_bucket: Mapped[int | None]
+
+    ticket_count: Mapped[int]
+    total_cost: Mapped[Decimal] = mapped_column(Numeric)
+    labor_hours: Mapped[Decimal] = mapped_column(Numeric)
+
 
 AGGREGATED_TICKET_COLUMNS = [
     "asset_id",

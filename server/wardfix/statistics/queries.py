@@ -1,65 +1,63 @@
-"""Aggregates closed tickets and maintenance tasks. docs/statistics.md defines each figure."""
+"""Computes the figures of a date range. docs/statistics.md defines each one."""
 
+from decimal import Decimal
+from operator import itemgetter
 from typing import Any
 
 from sqlalchemy import (
     BigInteger,
     ColumnElement,
-    Date,
-    Executable,
     and_,
     cast,
     desc,
     extract,
     func,
-    literal,
-    or_,
     select,
     text,
-    union_all,
+    true,
 )
 
-from wardfix.accounts.models import Department, Role, User
+from wardfix.accounts.models import Role, User
 from wardfix.accounts.permissions import build_department_filter, require_role
 from wardfix.assets.models import Asset
 from wardfix.common.database import db
 from wardfix.common.planner import partition_by_id
-from wardfix.maintenance.models import PmTask
-from wardfix.settings.queries import get_day_start, get_next_day_start, get_settings, get_today
-from wardfix.statistics.date_range import DateRange, split_by_month
+from wardfix.statistics.breakdowns import Rows, fetch_breakdowns
+from wardfix.statistics.date_range import DateRange, get_month_index, split_by_month
 from wardfix.statistics.models import ACCEPT_DURATION, REPAIR_DURATION
-from wardfix.tickets.models import IS_TICKET_CLOSED, Ticket
+from wardfix.statistics.on_time_tasks import count_on_time_tasks
+from wardfix.statistics.totals import BUCKET_BOUNDS, build_closed_filter
+from wardfix.tickets.models import Ticket
 
 COSTLIEST_ASSET_COUNT = 10
-
-TICKET_COUNT = func.count().label("ticket_count")
-TOTAL_COST = func.coalesce(func.sum(Ticket.total_cost), 0).label("total_cost")
-LABOR_HOURS = func.coalesce(func.sum(Ticket.labor_hours), 0).label("labor_hours")
-
-Rows = list[dict[str, Any]]
+EMPTY_MONTH = {"ticket_count": 0, "total_cost": Decimal(0)}
 
 
 def compute_statistics(actor: User, date_range: DateRange) -> dict[str, Any]:
     require_role(actor, Role.ADMIN, Role.APPROVER)
-    # Each aggregate scans the whole range, and PostgreSQL's default gives it only two workers.
+    # With PostgreSQL's defaults, these aggregates get two workers and sort instead of hashing.
     db.session.execute(text("SET LOCAL max_parallel_workers_per_gather = 4"))
+    db.session.execute(text("SET LOCAL work_mem = '32MB'"))
     ticket_filter = build_ticket_filter(actor, date_range)
-    months = sum_cost_by_month(actor, date_range)
-    workloads = sum_workload_by_engineer(ticket_filter)
-    ticket_count = sum(month["ticket_count"] for month in months)
+    breakdowns = fetch_breakdowns(actor, date_range)
+    months = breakdowns["month_index"]
     return {
         "start_date": date_range.start_date,
         "end_date": date_range.end_date,
         "department_name": None if actor.is_equipment_staff else actor.department.name,
-        "ticket_count": ticket_count,
+        "ticket_count": sum(month["ticket_count"] for month in months),
         "total_cost": sum(month["total_cost"] for month in months),
-        "labor_hours": sum(workload["labor_hours"] for workload in workloads),
-        "median_accept_seconds": find_median_seconds(ACCEPT_DURATION, ticket_filter, ticket_count),
-        "median_repair_seconds": find_median_seconds(REPAIR_DURATION, ticket_filter, ticket_count),
-        "cost_by_month": months,
-        "cost_by_department": sum_cost_by_department(ticket_filter),
-        "workload_by_engineer": workloads,
-        "faults_by_category": count_faults_by_category(ticket_filter),
+        "labor_hours": sum(month["labor_hours"] for month in months),
+        "median_accept_seconds": find_median_seconds(
+            ACCEPT_DURATION, ticket_filter, count_by_key(breakdowns, "accept_bucket")
+        ),
+        "median_repair_seconds": find_median_seconds(
+            REPAIR_DURATION, ticket_filter, count_by_key(breakdowns, "repair_bucket")
+        ),
+        "cost_by_month": fill_empty_months(months, date_range),
+        "cost_by_department": sort_descending(breakdowns["department_id"], "total_cost"),
+        "workload_by_engineer": sort_descending(breakdowns["engineer_id"], "ticket_count"),
+        "faults_by_category": sort_descending(breakdowns["fault_category"], "ticket_count"),
         "costliest_assets": list_costliest_assets(actor, ticket_filter),
         **count_on_time_tasks(actor, date_range),
     }
@@ -67,70 +65,34 @@ def compute_statistics(actor: User, date_range: DateRange) -> dict[str, Any]:
 
 def build_ticket_filter(actor: User, date_range: DateRange) -> ColumnElement[bool]:
     return and_(
-        IS_TICKET_CLOSED,
-        Ticket.closed_at >= get_day_start(date_range.start_date),
-        Ticket.closed_at < get_next_day_start(date_range.end_date),
-        build_department_filter(actor, Ticket.department_id),
+        build_closed_filter(date_range), build_department_filter(actor, Ticket.department_id)
     )
 
 
-def sum_cost_by_month(actor: User, date_range: DateRange) -> Rows:
-    # One index range per month yields a row for an empty month, and converts no row's time zone.
-    statements = [
-        select(literal(f"{month.start_date:%Y-%m}").label("month"), TICKET_COUNT, TOTAL_COST).where(
-            build_ticket_filter(actor, month)
-        )
+def fill_empty_months(months: Rows, date_range: DateRange) -> Rows:
+    rows_by_index = {row["month_index"]: row for row in months}
+    return [
+        {
+            "month": f"{month.start_date:%Y-%m}",
+            **rows_by_index.get(get_month_index(month.start_date), EMPTY_MONTH),
+        }
         for month in split_by_month(date_range)
     ]
-    return fetch_rows(union_all(*statements).order_by("month"))
-
-
-def sum_cost_by_department(ticket_filter: ColumnElement[bool]) -> Rows:
-    totals = (
-        select(Ticket.department_id, TICKET_COUNT, TOTAL_COST)
-        .where(ticket_filter)
-        .group_by(Ticket.department_id)
-        .subquery()
-    )
-    return fetch_rows(
-        select(totals, Department.name.label("department_name"))
-        .join_from(totals, Department, Department.id == totals.c.department_id)
-        .order_by(totals.c.total_cost.desc(), Department.name)
-    )
-
-
-def sum_workload_by_engineer(ticket_filter: ColumnElement[bool]) -> Rows:
-    totals = (
-        select(Ticket.assignee_id.label("engineer_id"), TICKET_COUNT, LABOR_HOURS)
-        .where(ticket_filter)
-        .group_by(Ticket.assignee_id)
-        .subquery()
-    )
-    return fetch_rows(
-        select(totals, User.name.label("engineer_name"))
-        .join_from(totals, User, User.id == totals.c.engineer_id)
-        .order_by(totals.c.ticket_count.desc(), User.name, User.id)
-    )
-
-
-def count_faults_by_category(ticket_filter: ColumnElement[bool]) -> Rows:
-    return fetch_rows(
-        select(Ticket.fault_category, TICKET_COUNT)
-        .where(ticket_filter)
-        .group_by(Ticket.fault_category)
-        .order_by(TICKET_COUNT.desc(), Ticket.fault_category)
-    )
 
 
 def list_costliest_assets(actor: User, ticket_filter: ColumnElement[bool]) -> Rows:
-    sums = select(Ticket.asset_id, TICKET_COUNT, TOTAL_COST).group_by(Ticket.asset_id)
+    sums = select(
+        Ticket.asset_id,
+        func.count().label("ticket_count"),
+        func.sum(Ticket.total_cost).label("total_cost"),
+    ).group_by(Ticket.asset_id)
     totals = (
         partition_by_id(sums.where(ticket_filter), Ticket.asset_id)
         .order_by(desc("total_cost"), "asset_id")
         .limit(COSTLIEST_ASSET_COUNT)
         .subquery()
     )
-    return fetch_rows(
+    rows = db.session.execute(
         select(
             totals,
             Asset.asset_no,
@@ -142,56 +104,37 @@ def list_costliest_assets(actor: User, ticket_filter: ColumnElement[bool]) -> Ro
         .where(totals.c.total_cost > 0)
         .order_by(totals.c.total_cost.desc(), Asset.id)
     )
+    return [row._asdict() for row in rows]
 
 
 def find_median_seconds(
-    duration: ColumnElement[Any], ticket_filter: ColumnElement[bool], ticket_count: int
+    duration: ColumnElement[Any],
+    ticket_filter: ColumnElement[bool],
+    ticket_counts_by_bucket: dict[int, int],
 ) -> int | None:
-    """Read the middle one or two rows in index order; `percentile_cont` would sort every row."""
-    if ticket_count == 0:
-        return None
-    middle_rows = (
-        select(duration.label("duration"))
-        .where(ticket_filter)
-        .order_by(duration)
-        .offset((ticket_count - 1) // 2)
-        .limit(1 if ticket_count % 2 else 2)
-        .subquery()
-    )
-    return db.session.scalar(
-        select(cast(extract("epoch", func.avg(middle_rows.c.duration)), BigInteger))
-    )
+    """Read the middle one or two rows in index order, starting at the bucket that holds them."""
+    ticket_count = sum(ticket_counts_by_bucket.values())
+    offset = (ticket_count - 1) // 2
+    for bucket, bucket_ticket_count in ticket_counts_by_bucket.items():
+        if offset < bucket_ticket_count:
+            middle_rows = (
+                select(duration.label("duration"))
+                .where(ticket_filter, duration >= BUCKET_BOUNDS[bucket - 1] if bucket else true())
+                .order_by(duration)
+                .offset(offset)
+                .limit(1 if ticket_count % 2 else 2)
+                .subquery()
+            )
+            median = func.avg(middle_rows.c.duration)
+            return db.session.scalar(select(cast(extract("epoch", median), BigInteger)))
+        offset -= bucket_ticket_count
+    return None
 
 
-def count_on_time_tasks(actor: User, date_range: DateRange) -> dict[str, dict[str, int]]:
-    done_date = cast(func.timezone(get_settings().time_zone, PmTask.done_at), Date)
-    is_high_risk = Asset.id.is_not(None).label("is_high_risk")
-    statement = (
-        select(
-            is_high_risk,
-            func.count().label("task_count"),
-            func.count().filter(done_date <= PmTask.due_date).label("on_time_count"),
-        )
-        .outerjoin_from(PmTask, Asset, and_(Asset.id == PmTask.asset_id, Asset.is_high_risk))
-        .where(
-            PmTask.due_date.between(date_range.start_date, date_range.end_date),
-            or_(PmTask.due_date < get_today(), PmTask.done_at.is_not(None)),
-        )
-        .group_by(is_high_risk)
-    )
-    if not actor.is_equipment_staff:
-        own_asset_ids = select(Asset.id).where(Asset.department_id == actor.department_id)
-        statement = statement.where(PmTask.asset_id.in_(own_asset_ids))
-    groups = fetch_rows(statement)
-    return {
-        "maintenance": sum_task_counts(groups),
-        "high_risk_maintenance": sum_task_counts([row for row in groups if row["is_high_risk"]]),
-    }
+def count_by_key(breakdowns: dict[str, Rows], key: str) -> dict[int, int]:
+    return {row[key]: row["ticket_count"] for row in breakdowns[key]}
 
 
-def sum_task_counts(groups: Rows) -> dict[str, int]:
-    return {key: sum(row[key] for row in groups) for key in ("task_count", "on_time_count")}
-
-
-def fetch_rows(statement: Executable) -> Rows:
-    return [dict(row) for row in db.session.execute(statement).mappings()]
+def sort_descending(rows: Rows, column_name: str) -> Rows:
+    """The sort is stable, so equal rows stay in the order of their names."""
+    return sorted(rows, key=itemgetter(column_name), reverse=True)

@@ -1,15 +1,14 @@
 """The ticket figures behind badges, group headings and local notifications."""
 
 from dataclasses import dataclass
-from datetime import datetime
-from uuid import UUID
+from typing import Any
 
 from sqlalchemy import func, select
 
 from wardfix.accounts.models import User
 from wardfix.assets.models import Asset
 from wardfix.common.database import db
-from wardfix.tickets.models import Ticket, Urgency
+from wardfix.tickets.models import Ticket
 from wardfix.tickets.transitions import AWAITED_TRANSITIONS, Action
 from wardfix.tickets.waiting import (
     build_messages_filter,
@@ -25,18 +24,6 @@ class TicketViewCounts:
     message_count: int
     pending_count: int
     repair_approval_count: int
-
-
-@dataclass(frozen=True)
-class ActionItem:
-    ticket_id: UUID
-    ticket_number: int
-    status_changed_at: datetime
-    asset_name: str
-    urgency: Urgency
-    # The user whose action put the ticket in Messages.
-    actor_id: UUID
-    required_action: Action
 
 
 def count_ticket_views(actor: User) -> TicketViewCounts:
@@ -62,11 +49,11 @@ def count_required_actions(actor: User) -> dict[Action, int]:
     return {Action(label): count for label, count in row.items()}
 
 
-def list_action_items(actor: User) -> list[ActionItem]:
+def list_action_items(actor: User) -> list[dict[str, Any]]:
     """Return the newest items of the actor's Messages."""
     rows = db.session.execute(
         select(
-            Ticket.id,
+            Ticket.id.label("ticket_id"),
             Ticket.ticket_number,
             Ticket.status,
             Ticket.status_changed_at,
@@ -79,14 +66,6 @@ def list_action_items(actor: User) -> list[ActionItem]:
         .limit(MAX_ACTION_ITEM_COUNT)
     )
     return [
-        ActionItem(
-            ticket_id=row.id,
-            ticket_number=row.ticket_number,
-            status_changed_at=row.status_changed_at,
-            asset_name=row.asset_name,
-            urgency=row.urgency,
-            actor_id=row.actor_id,
-            required_action=AWAITED_TRANSITIONS[row.status].action,
-        )
-        for row in rows
+        {**row, "required_action": AWAITED_TRANSITIONS[row["status"]].action}
+        for row in rows.mappings()
     ]

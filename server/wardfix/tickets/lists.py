@@ -1,6 +1,5 @@
 """The four ticket lists."""
 
-import re
 from dataclasses import dataclass
 from datetime import date
 from enum import StrEnum
@@ -8,24 +7,27 @@ from functools import lru_cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, literal, or_, select
+from sqlalchemy import ColumnElement, Select, select
 
 from wardfix.accounts.models import User
+from wardfix.accounts.permissions import build_department_filter
 from wardfix.accounts.placeholder import get_actor_parameters, get_actor_placeholder
-from wardfix.assets.models import Asset
-from wardfix.assets.search import build_asset_search_filter
-from wardfix.common.database import db
-from wardfix.common.pagination import Page, PreparedPage, SortKey, fetch_prepared_page, prepare_page
-from wardfix.common.planner import mark_unselective
+from wardfix.assets.search import is_common_search
+from wardfix.common.pagination import (
+    Page,
+    PreparedPage,
+    SortKey,
+    fetch_prepared_page,
+    prepare_page,
+    select_page,
+)
+from wardfix.common.planner import build_lookup_filter
 from wardfix.settings.queries import get_day_start, get_next_day_start
 from wardfix.tickets.counts import count_required_actions
 from wardfix.tickets.models import IS_TICKET_OPEN, Ticket, TicketParticipant, TicketStatus, Urgency
+from wardfix.tickets.search import build_index_search_filter, build_scan_search_filter
 from wardfix.tickets.summaries import build_summary, select_summaries
 from wardfix.tickets.waiting import build_messages_filter, build_pending_filter
-
-# Nine digits always fit the integer column.
-TICKET_NUMBER_PATTERN = re.compile(r"#?([0-9]{1,9})")
-MAX_SEARCH_ASSET_ID_COUNT = 500
 
 CREATION_SORT_KEY: SortKey = (Ticket.created_at, Ticket.ticket_number)
 PRIORITY_SORT_KEY: SortKey = (Ticket.urgency != Urgency.URGENT, *CREATION_SORT_KEY)
@@ -67,6 +69,14 @@ class TicketQuery:
         """The other fields rarely repeat, or make the statement depend on stored data."""
         return self == TicketQuery(self.view, self.limit, status=self.status, is_open=self.is_open)
 
+    @property
+    def paging(self) -> dict[str, Any]:
+        return {
+            "cursor": self.cursor,
+            "limit": self.limit,
+            "is_descending": self.view in HISTORY_VIEWS,
+        }
+
 
 def list_tickets(actor: User, query: TicketQuery) -> dict[str, Any]:
     page = fetch_view_page(actor, query)
@@ -86,26 +96,41 @@ def fetch_view_page(actor: User, query: TicketQuery) -> Page:
 
 
 def prepare_view_page(actor: User, query: TicketQuery) -> PreparedPage:
-    statement = select_summaries(actor).where(*build_query_filters(query))
-    match query.view:
-        case TicketView.MESSAGES:
-            statement = statement.where(build_messages_filter(actor))
-        case TicketView.PENDING:
-            statement = statement.where(build_pending_filter(actor))
-        case TicketView.COMPLETED:
-            statement = statement.join_from(Ticket, TicketParticipant).where(
-                TicketParticipant.user_id == actor.id
-            )
-    return prepare_page(
-        statement,
-        SORT_KEYS[query.view],
-        cursor=query.cursor,
-        limit=query.limit,
-        is_descending=query.view in HISTORY_VIEWS,
-    )
+    statement = filter_by_view(select_summaries(actor), actor, query)
+    if query.search_query:
+        statement = statement.where(build_ticket_search_filter(actor, query))
+    return prepare_page(statement, SORT_KEYS[query.view], **query.paging)
 
 
 prepare_cached_view_page = lru_cache(prepare_view_page)
+
+
+def build_ticket_search_filter(actor: User, query: TicketQuery) -> ColumnElement[bool]:
+    if query.view not in HISTORY_VIEWS or is_common_search(query.search_query):
+        return build_scan_search_filter(query.search_query)
+    # Choosing the page from an index first avoids reading and joining every matching ticket.
+    matches = select(Ticket.ticket_number).where(
+        build_index_search_filter(query.search_query),
+        build_department_filter(actor, Ticket.department_id),
+    )
+    page = select_page(filter_by_view(matches, actor, query), SORT_KEYS[query.view], **query.paging)
+    return build_lookup_filter(Ticket.ticket_number, page)
+
+
+def filter_by_view(
+    statement: Select[*tuple[Any, ...]], actor: User, query: TicketQuery
+) -> Select[*tuple[Any, ...]]:
+    """Apply every field of `query` except its search and paging."""
+    filters = build_query_filters(query)
+    match query.view:
+        case TicketView.MESSAGES:
+            filters.append(build_messages_filter(actor))
+        case TicketView.PENDING:
+            filters.append(build_pending_filter(actor))
+        case TicketView.COMPLETED:
+            statement = statement.join_from(Ticket, TicketParticipant)
+            filters.append(TicketParticipant.user_id == actor.id)
+    return statement.where(*filters)
 
 
 def build_query_filters(query: TicketQuery) -> list[ColumnElement[bool]]:
@@ -122,21 +147,4 @@ def build_query_filters(query: TicketQuery) -> list[ColumnElement[bool]]:
         filters.append(date_column >= get_day_start(query.start_date))
     if query.end_date:
         filters.append(date_column < get_next_day_start(query.end_date))
-    if query.search_query:
-        filters.append(build_ticket_search_filter(query))
     return filters
-
-
-def build_ticket_search_filter(query: TicketQuery) -> ColumnElement[bool]:
-    matches_asset = build_asset_search_filter(query.search_query)
-    if query.view in HISTORY_VIEWS:
-        # The planner misjudges how often words occur together, so the matches are counted first.
-        statement = select(Asset.id).where(matches_asset).limit(MAX_SEARCH_ASSET_ID_COUNT + 1)
-        asset_ids = db.session.scalars(statement).all()
-        if len(asset_ids) <= MAX_SEARCH_ASSET_ID_COUNT:
-            matches_asset = Ticket.asset_id == any_(literal(asset_ids, ARRAY(Uuid)))
-        else:
-            matches_asset = mark_unselective(matches_asset)
-    if number_match := TICKET_NUMBER_PATTERN.fullmatch(query.search_query):
-        return or_(matches_asset, Ticket.ticket_number == int(number_match[1]))
-    return matches_asset

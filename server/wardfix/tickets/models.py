@@ -106,7 +106,7 @@ class Ticket(Base):
         Index(
             "ix_tickets_open_assignee",
             "assignee_id",
-            postgresql_include=["status", "urgency"],
+            postgresql_include=["status", "urgency", "department_id"],
             postgresql_where=OPEN_INDEX_PREDICATE,
         ),
         Index(
@@ -133,7 +133,19 @@ class Ticket(Base):
             postgresql_include=["id", "total_cost"],
             postgresql_where=CLOSED_INDEX_PREDICATE,
         ),
-        Index(None, "asset_id", "created_at"),
+        Index(
+            "ix_tickets_model_repairs",
+            "asset_model",
+            "closed_at",
+            postgresql_include=["id"],
+            postgresql_where=CLOSED_INDEX_PREDICATE,
+        ),
+        Index(
+            None,
+            "asset_id",
+            "created_at",
+            postgresql_include=["id", "ticket_number", "department_id", "status"],
+        ),
         Index(None, "created_at", "ticket_number"),
         Index(None, "status", "created_at", "ticket_number"),
         Index(None, "department_id", "created_at", "ticket_number"),
@@ -143,6 +155,8 @@ class Ticket(Base):
     id: Mapped[UuidPrimaryKey]
     ticket_number: Mapped[int] = mapped_column(Identity(start=1001), unique=True)
     asset_id: Mapped[UUID] = mapped_column(ForeignKey("assets.id"))
+    # The asset's model at the time of the report, which indexes the repairs of one model.
+    asset_model: Mapped[str | None]
     department_id: Mapped[UUID] = mapped_column(ForeignKey("departments.id"))
     reporter_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     description: Mapped[str]

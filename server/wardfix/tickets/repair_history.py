@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from datetime import timedelta
 
-from sqlalchemy import RowMapping, Subquery, case, func, select, true
+from sqlalchemy import RowMapping, case, func, select
 
 from wardfix.accounts.models import User
 from wardfix.accounts.permissions import build_department_filter
@@ -14,7 +14,6 @@ from wardfix.tickets.models import IS_TICKET_CLOSED, Part, Ticket
 REPEAT_FAULT_PERIOD = timedelta(days=90)
 MAX_EARLIER_REPAIR_COUNT = 5
 MAX_SUGGESTION_COUNT = 20
-SUGGESTION_ASSET_COUNT = 1000
 SUGGESTION_TICKET_COUNT = 30
 
 
@@ -49,7 +48,14 @@ def count_recent_repairs(ticket: Ticket) -> int:
 
 def list_part_suggestions(asset: Asset) -> list[Part]:
     """Return the latest use of each part in the recent repairs of the asset's model."""
-    recent_tickets = select_recent_model_repairs(asset)
+    recent_tickets = (
+        select(Ticket.id, Ticket.closed_at)
+        .where(Ticket.asset_model == asset.model if asset.model else Ticket.asset_id == asset.id)
+        .where(IS_TICKET_CLOSED)
+        .order_by(Ticket.closed_at.desc())
+        .limit(SUGGESTION_TICKET_COUNT)
+        .subquery()
+    )
     parts = db.session.scalars(
         select(Part)
         .join(recent_tickets, recent_tickets.c.id == Part.ticket_id)
@@ -59,27 +65,3 @@ def list_part_suggestions(asset: Asset) -> list[Part]:
     for part in parts:
         latest_parts.setdefault(part.name.casefold(), part)
     return list(latest_parts.values())[:MAX_SUGGESTION_COUNT]
-
-
-def select_recent_model_repairs(asset: Asset) -> Subquery:
-    """Each step is bounded: a plain join would scan every ticket for a model with no repairs."""
-    model_assets = (
-        select(Asset.id)
-        .where(Asset.model == asset.model if asset.model else Asset.id == asset.id)
-        .limit(SUGGESTION_ASSET_COUNT)
-        .subquery()
-    )
-    asset_repairs = (
-        select(Ticket.id, Ticket.closed_at)
-        .where(Ticket.asset_id == model_assets.c.id, IS_TICKET_CLOSED)
-        .order_by(Ticket.closed_at.desc())
-        .limit(MAX_EARLIER_REPAIR_COUNT)
-        .lateral()
-    )
-    return (
-        select(asset_repairs)
-        .join_from(model_assets, asset_repairs, true())
-        .order_by(asset_repairs.c.closed_at.desc())
-        .limit(SUGGESTION_TICKET_COUNT)
-        .subquery()
-    )

@@ -62,6 +62,7 @@ def open_ticket(
     if asset.status == AssetStatus.SCRAPPED:
         raise ConflictError("asset_scrapped", f"Asset {asset.id} has status scrapped.")
     ticket.asset = asset
+    ticket.asset_model = asset.model
     ticket.department_id = asset.department_id
     ticket.reporter_id = actor.id
     ticket.previous_asset_status = asset.status

@@ -80,7 +80,7 @@ class TicketPageSchema(PageSchema):
     )
 
 
-class TicketActionItemSchema(ResponseSchema):
+class TicketActionItemSchema(RowSchema):
     ticket_id = fields.UUID()
     ticket_number = fields.Integer()
     required_action = fields.String(validate=validate.OneOf(REQUIRED_ACTIONS))
