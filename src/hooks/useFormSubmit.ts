@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import {
+  type Control,
   type FieldPath,
   type FieldValues,
   type UseFormReturn,
@@ -13,6 +14,13 @@ interface FormSubmit {
   isSubmitting: boolean;
   /** The last failure, unless it is shown under a field. */
   error: Error | null;
+}
+
+const submittingControls = new WeakSet<object>();
+
+/** Unlike `formState.isSubmitting`, this changes at once and not with the next render. */
+export function isFormSubmitting<Values extends FieldValues>(control: Control<Values>): boolean {
+  return submittingControls.has(control);
 }
 
 /**
@@ -43,7 +51,9 @@ export function useFormSubmit<Values extends FieldValues>(
 
   async function submit(): Promise<void> {
     // The keyboard's return key stays enabled while the button is busy.
-    if (!isSubmitting) await validateAndSend();
+    if (isFormSubmitting(form.control)) return;
+    submittingControls.add(form.control);
+    await validateAndSend().finally(() => submittingControls.delete(form.control));
   }
 
   return { submit, isSubmitting, error };

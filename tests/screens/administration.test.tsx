@@ -190,8 +190,7 @@ test('a new department appears in the list', async () => {
   await pressControl('button', 'Add department');
 
   await fillField('Name', 'Renal unit');
-  // An async `act` would defer the render that tells `DiscardGuard` about the submission.
-  fireEvent.press(screen.getByText('Save'));
+  await pressControl('button', 'Save');
 
   expect(await screen.findByText('Renal unit')).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createErrorResponse } from '../../dev/stand-ins/apiServer';
 import { ADMINISTRATOR } from '../support/builders';
@@ -129,8 +129,7 @@ test('a comment appears in the timeline', async () => {
 
   await pressControl('button', 'Add comment');
   await fillField('Comment', 'The part arrives on Monday.');
-  // An async act() would delay the render that releases the discard guard until after the reply.
-  fireEvent.press(screen.getByRole('button', { name: 'Post comment' }));
+  await pressControl('button', 'Post comment');
 
   expect(await screen.findByText('The part arrives on Monday.')).toBeOnTheScreen();
 });

@@ -100,7 +100,6 @@ export async function renderTicketDetail(ticket, { user = ENGINEER, routes = {} 
   return app;
 }
 
-/** Uses no async `act`, which would defer the render that tells `DiscardGuard` about a submit. */
 export function listActions(server) {
   return listRequests(server, ACTIONS_ROUTE).map(({ body }) => body);
 }

@@ -2,6 +2,7 @@ import { type NavigationAction, useNavigation, usePreventRemove } from '@react-n
 import { type ReactNode, useState } from 'react';
 import { type Control, type FieldValues, useFormState } from 'react-hook-form';
 
+import { isFormSubmitting } from '../../hooks/useFormSubmit';
 import { ConfirmSheet } from '../sheets/ConfirmSheet';
 
 /**
@@ -14,9 +15,12 @@ export function DiscardGuard<Values extends FieldValues>({
   control: Control<Values>;
 }): ReactNode {
   const navigation = useNavigation();
-  const { isDirty, isSubmitting } = useFormState({ control });
+  const { isDirty } = useFormState({ control });
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(isDirty && !isSubmitting, ({ data }) => setBlockedAction(data.action));
+  usePreventRemove(isDirty, ({ data: { action } }) => {
+    if (isFormSubmitting(control)) navigation.dispatch(action);
+    else setBlockedAction(action);
+  });
 
   if (!blockedAction) return null;
   return (
