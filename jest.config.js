@@ -6,6 +6,12 @@ function createProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/tests'],
+    // `findBy` and `waitFor` advance this clock, so no test depends on the machine's speed or date.
+    fakeTimers: {
+      enableGlobally: true,
+      now: Date.parse('2027-01-12T12:00:00Z'),
+      doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate'],
+    },
     setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
     // This package ships untranspiled code too.
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>

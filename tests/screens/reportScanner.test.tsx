@@ -48,12 +48,10 @@ test('a burst of camera callbacks sends one lookup', async () => {
 
 test('a label that stays in view does not reopen its dismissed result', async () => {
   const { server } = await renderScanner(() => createErrorResponse(404, 'asset_not_found'));
-  const frozenClock = jest.spyOn(Date, 'now').mockReturnValue(Date.now());
   await scanCodes(CODE);
   await pressControl('button', 'Scan another');
 
   await scanCodes(CODE, 'another-label');
-  frozenClock.mockRestore();
 
   expect(await screen.findByText('Code another-label')).toBeOnTheScreen();
   expect(listRequests(server, LOOKUP_ROUTE)).toHaveLength(1);

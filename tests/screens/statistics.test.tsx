@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createErrorResponse } from '../../dev/stand-ins/apiServer';
 import { ADMINISTRATOR } from '../support/builders';
@@ -129,12 +129,8 @@ test('the bar chart labels a month without cost', async () => {
     }),
   );
   const chart = await screen.findByLabelText(/^Bar chart/);
-  // The chart library starts animation timers on mount.
-  jest.useFakeTimers();
 
   fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 330 } } });
-  act(() => jest.runOnlyPendingTimers());
-  jest.useRealTimers();
 
   expect(chart).toHaveTextContent('0Nov1.3kDec');
 });

@@ -6,7 +6,7 @@ import { api, unwrapResponse } from '../../src/services/apiClient';
 import { setCredentials } from '../../src/services/credentials';
 
 const fetchProfile = () => unwrapResponse(api.GET('/me'));
-const waitForHealthCheck = () => new Promise((resolve) => setTimeout(resolve));
+const waitForHealthCheck = () => jest.advanceTimersByTimeAsync(0);
 
 function answerProfileRequests(handleRequest) {
   globalThis.fetch = async (request, options) =>

@@ -4,6 +4,7 @@ import {
   MAX_PERSISTED_CHARACTERS,
   serializeCache,
 } from '../../src/services/cachePersistence';
+import { flushCacheWrites } from '../support/timers';
 
 const LARGE_TEXT = 'x'.repeat(MAX_PERSISTED_CHARACTERS * 0.6);
 
@@ -55,7 +56,7 @@ test('a pending write does not undo the clearing of the cache', async () => {
   const runningWrite = persister.persistClient(client);
   const pendingWrite = persister.persistClient(client);
 
-  await Promise.all([runningWrite, pendingWrite, clearStoredCache()]);
+  await Promise.all([runningWrite, pendingWrite, clearStoredCache(), flushCacheWrites()]);
 
   expect((await persister.restoreClient()).clientState.queries).toEqual([]);
 });

@@ -5,14 +5,12 @@ import { startLiveRefetch } from '../../src/services/liveRefetch';
 let queryClient, liveRefetch;
 
 beforeEach(() => {
-  jest.useFakeTimers();
   queryClient = new QueryClient();
   liveRefetch = startLiveRefetch(queryClient);
 });
 
 afterEach(() => {
   liveRefetch.stop();
-  jest.useRealTimers();
 });
 
 /** Mounts a loaded query and returns its query function. */

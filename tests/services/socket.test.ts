@@ -6,7 +6,6 @@ import { getLastSocket } from '../support/fakeSocket';
 let listeners, socket, closeSocket;
 
 beforeEach(() => {
-  jest.useFakeTimers();
   globalThis.fetch = async () => Response.json({});
   listeners = { onConnectionChange: jest.fn(), onDataChange: jest.fn(), onReconnect: jest.fn() };
   closeSocket = openSocket('access-token', listeners);
@@ -16,7 +15,6 @@ beforeEach(() => {
 
 afterEach(() => {
   closeSocket();
-  jest.useRealTimers();
 });
 
 function refuseConnection(reason) {

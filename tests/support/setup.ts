@@ -1,9 +1,9 @@
 // Replaces native modules with the mocks that their libraries ship.
 import 'react-native-gesture-handler/jestSetup';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { timeoutManager } from '@tanstack/react-query';
 import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 
+import { flushCacheWrites } from './timers';
 import { setApiReachable } from '../../src/services/connectivity';
 import { setCredentials } from '../../src/services/credentials';
 
@@ -13,7 +13,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
-jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/mock'));
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('./bottomSheetMock'));
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
@@ -29,23 +29,8 @@ jest.mock('socket.io-client', () => jest.requireActual('./fakeSocket'));
 jest.mock('@shopify/flash-list', () => ({
   FlashList: jest.requireActual('react-native').FlatList,
 }));
-// A throttled write would store one test's cache during the next test.
-jest.mock('@tanstack/query-async-storage-persister', () => ({
-  createAsyncStoragePersister: (options) =>
-    jest
-      .requireActual('@tanstack/query-async-storage-persister')
-      .createAsyncStoragePersister({ ...options, throttleTime: 0 }),
-}));
 
 configure({ asyncUtilTimeout: 10_000 });
-
-// The cache's seven-day expiry timers must not keep the test process alive.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
-  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
-  clearTimeout: (timeout) => clearTimeout(timeout),
-  clearInterval: (interval) => clearInterval(interval),
-});
 
 beforeEach(async () => {
   await AsyncStorage.clear();
@@ -55,4 +40,8 @@ beforeEach(async () => {
 
 // The library's own cleanup first yields to the event loop, where the app's pending effects and
 // requests update it outside `act`. The `pure` entry point lets this hook be registered before it.
-afterEach(() => cleanupAsync());
+afterEach(async () => {
+  await cleanupAsync();
+  // A pending write would store this test's cache during the next test.
+  await flushCacheWrites();
+});

@@ -1,12 +1,10 @@
 import { formatDate, getRecentMonthsRange, getToday } from '../../src/utils/dates';
 
-afterEach(() => jest.useRealTimers());
-
 test.each([
   ['Pacific/Auckland', '2027-02-01'],
   ['America/Los_Angeles', '2027-01-31'],
 ])('today in %s follows that zone', (timeZone, expectedDate) => {
-  jest.useFakeTimers({ now: new Date('2027-01-31T23:30:00Z') });
+  jest.setSystemTime(new Date('2027-01-31T23:30:00Z'));
 
   expect(getToday(timeZone)).toBe(expectedDate);
 });
