@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import {
   createNavigationContainerRef,
   DefaultTheme,
@@ -8,6 +7,7 @@ import {
 import { hideAsync } from 'expo-splash-screen';
 import type { PropsWithChildren, ReactNode } from 'react';
 
+import { SheetProvider } from '../components/sheets/SheetProvider';
 import { useTheme } from '../hooks/useTheme';
 
 export const navigationRef = createNavigationContainerRef();
@@ -28,7 +28,7 @@ export function NavigationRoot({ children }: PropsWithChildren): ReactNode {
   };
   return (
     <NavigationContainer ref={navigationRef} theme={theme} onReady={hideAsync}>
-      <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+      <SheetProvider>{children}</SheetProvider>
     </NavigationContainer>
   );
 }

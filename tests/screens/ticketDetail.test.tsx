@@ -36,8 +36,10 @@ test('only the actions that the server allows have a button', async () => {
 
   await pressControl('button', 'More actions');
 
-  expect(screen.getAllByText('Transfer')).toHaveLength(1);
-  expect(screen.queryByText(/Record repair|Put on hold|Cancel ticket/)).toBeNull();
+  // The footer is behind the open menu.
+  const options = { includeHiddenElements: true };
+  expect(screen.getAllByText('Transfer', options)).toHaveLength(1);
+  expect(screen.queryByText(/Record repair|Put on hold|Cancel ticket/, options)).toBeNull();
 });
 
 test('an approver sees the cost against the purchase price', async () => {

@@ -17,6 +17,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useSheetRegistration } from './SheetProvider';
 import { radii, spacing } from '../../constants/theme';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { IconButton } from '../IconButton';
@@ -44,6 +45,7 @@ function PresentedSheet({ title, subtitle, footer, onClose, children }: Props): 
   const insets = useSafeAreaInsets();
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
   const modalRef = useRef<BottomSheetModal>(null);
+  useSheetRegistration();
 
   useEffect(() => {
     const modal = modalRef.current;
