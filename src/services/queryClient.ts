@@ -12,10 +12,14 @@ declare module '@tanstack/react-query' {
       persistence?: 'always' | 'never';
       /** Skips live and periodic refetches, for a query that is costly or is being edited. */
       ignoresLiveUpdates?: boolean;
+      /** Only a write with `changesProfile` outdates this query. */
+      isProfile?: boolean;
     };
     mutationMeta: {
       /** For a lookup or download, which outdates no query. */
       isReadOnly?: boolean;
+      /** For a write that can change the signed-in user's account, department or hospital. */
+      changesProfile?: boolean;
     };
   }
 }
@@ -25,8 +29,11 @@ export function createQueryClient(): QueryClient {
     // A write can show on many screens, so it marks every query stale. Only the focused screen and
     // the action summary refetch at once.
     mutationCache: new MutationCache({
-      onSettled(_data, _error, _variables, _context, mutation) {
-        if (!mutation.meta?.isReadOnly) void queryClient.invalidateQueries();
+      onSettled(_data, _error, _variables, _context, { meta }) {
+        if (meta?.isReadOnly) return;
+        void queryClient.invalidateQueries({
+          predicate: (query) => meta?.changesProfile || !query.meta?.isProfile,
+        });
       },
     }),
     defaultOptions: {

@@ -71,7 +71,7 @@ export function useProfileSync(): void {
     queryKey: PROFILE_QUERY_KEY,
     queryFn: () => unwrapResponse(api.GET('/me')),
     initialData: isNewSession ? session?.user : undefined,
-    meta: { persistence: 'never', ignoresLiveUpdates: true },
+    meta: { persistence: 'never', ignoresLiveUpdates: true, isProfile: true },
   });
   useEffect(() => {
     if (profile) updateProfile(profile);

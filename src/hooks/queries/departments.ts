@@ -28,5 +28,6 @@ export function useSaveDepartment(
             })
           : api.POST('/departments', { body: { ...body, id } }),
       ),
+    meta: { changesProfile: true },
   });
 }

@@ -21,6 +21,7 @@ export function useUpdateSettings(): UseMutationResult<
   return useMutation({
     mutationFn: (body) => unwrapResponse(api.PATCH('/settings', { body })),
     onSuccess: (settings) => queryClient.setQueryData(PROFILE_QUERY_KEY, { ...user, settings }),
+    meta: { changesProfile: true },
   });
 }
 

@@ -49,6 +49,7 @@ export function useUpdateUser(): UseMutationResult<Account, Error, UserUpdate> {
         api.PATCH('/users/{user_id}', { params: { path: { user_id: userId } }, body }),
       ),
     onSuccess: (account) => queryClient.setQueryData(['user', account.id], account),
+    meta: { changesProfile: true },
   });
 }
 
