@@ -1,7 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useFonts } from 'expo-font';
-import { preventAutoHideAsync } from 'expo-splash-screen';
+import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
 import { useColorScheme } from 'react-native';
@@ -20,7 +20,7 @@ import { ThemeContext } from './hooks/useTheme';
 import { AuthNavigator } from './navigation/AuthNavigator';
 import { MainNavigator } from './navigation/MainNavigator';
 import type { SignInAccessory } from './screens/auth/SignInScreen';
-import { getPersistOptions } from './services/cachePersistence';
+import { clearStoredCache, getPersistOptions } from './services/cachePersistence';
 import { startConnectivityMonitor } from './services/connectivity';
 import { startLinkListener } from './services/incomingLinks';
 import { createQueryClient } from './services/queryClient';
@@ -50,7 +50,7 @@ export function App({ adapters, signInAccessory }: AppProps): ReactNode {
             <ThemeContext value={theme}>
               <ToastProvider>
                 <SessionProvider>
-                  <CrashBoundary>
+                  <CrashBoundary onCrash={prepareRestart}>
                     <SessionScreens signInAccessory={signInAccessory} />
                   </CrashBoundary>
                 </SessionProvider>
@@ -61,6 +61,13 @@ export function App({ adapters, signInAccessory }: AppProps): ReactNode {
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );
+}
+
+function prepareRestart(): void {
+  // After an error in the first screen, no navigator would hide the splash screen.
+  void hideAsync();
+  // A stored response that caused the error would cause it again on every start.
+  void clearStoredCache();
 }
 
 function SessionScreens({ signInAccessory }: Pick<AppProps, 'signInAccessory'>): ReactNode {

@@ -1,12 +1,15 @@
-import { hideAsync } from 'expo-splash-screen';
 import { Component, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { EmptyState } from './EmptyState';
 import { useTheme } from '../../hooks/useTheme';
 
+interface Props extends PropsWithChildren {
+  onCrash: () => void;
+}
+
 /** Offers a restart after a rendering error, which would otherwise close the app. */
-export class CrashBoundary extends Component<PropsWithChildren, { hasCrashed: boolean }> {
+export class CrashBoundary extends Component<Props, { hasCrashed: boolean }> {
   state = { hasCrashed: false };
 
   static getDerivedStateFromError(): { hasCrashed: boolean } {
@@ -14,8 +17,7 @@ export class CrashBoundary extends Component<PropsWithChildren, { hasCrashed: bo
   }
 
   componentDidCatch(): void {
-    // After an error in the first screen, no navigator would hide the splash screen.
-    void hideAsync();
+    this.props.onCrash();
   }
 
   render(): ReactNode {
