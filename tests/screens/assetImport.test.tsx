@@ -116,6 +116,17 @@ test('the answer about ambiguous prices is sent with the import', async () => {
   expect(listUploads(server)[2]).toMatchObject({ dryRun: 'false', decimalSeparator: 'comma' });
 });
 
+test('the answer about the language of the file is sent as its code page', async () => {
+  const ambiguousDryRun = { status: 'failed', errorCode: 'ambiguous_code_page' };
+  const { server } = await chooseFile([ambiguousDryRun, VALID_DRY_RUN]);
+
+  await pressControl('radio', /Cyrillic/);
+  await pressControl('button', 'Continue');
+
+  await screen.findByText('Import 2 assets');
+  expect(listUploads(server)[1]).toMatchObject({ codePage: 'cp1251' });
+});
+
 test('Back returns from a reopened step to the review', async () => {
   await chooseFile([VALID_DRY_RUN]);
   await pressControl('button', /^Columns/);

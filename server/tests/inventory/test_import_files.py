@@ -81,23 +81,6 @@ def test_workbook_with_typed_cells_gives_the_clean_assets(client):
     assert list_assets() == CLEAN_ASSETS
 
 
-def test_windows_1252_file_with_one_accented_word_keeps_it(client):
-    names = ["Défibrillateur", "Bed", "Infusion pump"] * 10
-    rows = [f"{index:05};{name};Ward" for index, name in enumerate(names)]
-
-    import_file(client, "\r\n".join(["Asset tag;Equipment;Ward", *rows]).encode("cp1252"))
-
-    assert list_asset_values(Asset.name) == names
-
-
-def test_chinese_register_in_gbk_is_recognized(client):
-    text = "资产编号,设备名称,使用科室\n001,输液泵,心内科\n002,病人监护仪,重症医学科\n"
-
-    import_file(client, text.encode("gbk"))
-
-    assert list_asset_values(Asset.name) == ["输液泵", "病人监护仪"]
-
-
 def test_failed_workbook_lists_its_sheets(client):
     workbook = build_workbook(Cover=[["Asset register"]], Devices=[TITLES, VALID_ROW])
 

@@ -11,6 +11,7 @@ from wardfix.common.schemas import convert_to_camel_case
 from wardfix.inventory.importing.limits import MAX_FILE_BYTES
 from wardfix.inventory.importing.pipeline import AssetImporter
 from wardfix.inventory.importing.types import (
+    CodePage,
     DateOrder,
     DecimalSeparator,
     ImportErrorCode,
@@ -22,6 +23,7 @@ from wardfix.inventory.schemas import ImportOptionsSchema
 
 PREVIEW_KEYS = ("asset_no", "name", "department_name", "status", "purchase_date", "price")
 RESOLVING_FLAGS = {
+    ImportErrorCode.AMBIGUOUS_CODE_PAGE: "--code-page",
     ImportErrorCode.AMBIGUOUS_DATE_ORDER: "--date-order",
     ImportErrorCode.AMBIGUOUS_DECIMAL_SEPARATOR: "--decimal-separator",
     ImportErrorCode.MISSING_COLUMNS: "--column-mapping and --sheet-name",
@@ -32,6 +34,11 @@ RESOLVING_FLAGS = {
 @click.command("import-assets")
 @click.argument("file", type=click.File("rb"))
 @click.option("--dry-run", is_flag=True, help="Show the result and save nothing.")
+@click.option(
+    "--code-page",
+    type=click.Choice(list(map(str, CodePage))),
+    help="The Windows encoding of a CSV file that is not UTF-8.",
+)
 @click.option(
     "--date-order",
     type=click.Choice(list(map(str, DateOrder))),

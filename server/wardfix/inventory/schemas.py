@@ -10,6 +10,7 @@ from wardfix.common.schemas import CamelCaseSchema, IdempotentRequestSchema, Res
 from wardfix.common.uploads import create_file_field
 from wardfix.inventory.importing import limits
 from wardfix.inventory.importing.types import (
+    CodePage,
     DateOrder,
     DecimalSeparator,
     ImportErrorCode,
@@ -46,6 +47,7 @@ def describe_field(description: str) -> dict[str, str]:
 
 class ImportOptionsSchema(CamelCaseSchema):
     dry_run = fields.Boolean(load_default=False)
+    code_page = fields.Enum(CodePage, by_value=True)
     date_order = fields.Enum(DateOrder, by_value=True)
     decimal_separator = fields.Enum(DecimalSeparator, by_value=True)
     column_mapping = ColumnMapping(

@@ -36,7 +36,7 @@ export function QuestionStep({ draft, job, name }: StepProps & { name: QuestionN
           titleVariant="heading"
           subtitle={
             job.errorValue &&
-            `Row ${job.errorRowNumber} has “${job.errorValue}”, which can be read two ways.`
+            `Row ${job.errorRowNumber} has “${job.errorValue}”, which can be read in more than one way.`
           }
         />
         {answers.map(({ value, label, description }) => (

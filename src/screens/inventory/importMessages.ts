@@ -15,6 +15,8 @@ const JOB_ERROR_MESSAGES: Record<NonNullable<ImportJob['errorCode']>, string> = 
     'This file names more than 500 new departments. Check which column is the department.',
   unreadable_file: 'This isn’t an Excel or CSV file, or it is damaged.',
   password_protected: 'This workbook has a password. Save a copy without one and import that.',
+  ambiguous_code_page: 'The letters in this file depend on its language.',
+  wrong_code_page: 'This file isn’t in the language that you chose. Choose another above.',
   malformed_csv: 'A quotation mark is never closed, or a cell is far too long.',
   sheet_not_found: 'The workbook has no such sheet.',
   no_rows: 'There are no assets in this file or sheet.',

@@ -3,17 +3,44 @@ import type { ImportJob, ImportOptions } from '../../hooks/queries/assetImports'
 import type { IconName } from '../../types/icons';
 import { formatCount } from '../../utils/text';
 
-export type QuestionName = 'dateOrder' | 'decimalSeparator' | 'createDepartments';
+export type QuestionName = 'codePage' | 'dateOrder' | 'decimalSeparator' | 'createDepartments';
 
 interface Question<Value> {
   /** Names the option once it is answered. */
   label: string;
   icon: IconName;
   getTitle: (job: ImportJob) => string;
-  answers: { value: Value; label: string; description: string }[];
+  answers: { value: Value; label: string; description?: string }[];
 }
 
 export const QUESTIONS: { [Name in QuestionName]: Question<ImportOptions[Name]> } = {
+  codePage: {
+    label: 'Language',
+    icon: 'language-outline',
+    getTitle: () => 'Which language is the file in?',
+    answers: [
+      {
+        value: 'cp1252',
+        label: 'Western European',
+        description: 'Such as English, French, German or Spanish',
+      },
+      {
+        value: 'cp1250',
+        label: 'Central European',
+        description: 'Such as Polish, Czech, Hungarian or Romanian',
+      },
+      {
+        value: 'cp1251',
+        label: 'Cyrillic',
+        description: 'Such as Russian, Ukrainian or Bulgarian',
+      },
+      { value: 'cp1257', label: 'Baltic', description: 'Estonian, Latvian or Lithuanian' },
+      { value: 'cp1253', label: 'Greek' },
+      { value: 'cp1254', label: 'Turkish' },
+      { value: 'cp1256', label: 'Arabic' },
+      { value: 'cp1255', label: 'Hebrew' },
+    ],
+  },
   dateOrder: {
     label: 'Dates',
     icon: 'calendar-outline',

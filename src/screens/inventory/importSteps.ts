@@ -24,6 +24,8 @@ export function getImportStep(job: ImportJob, options: ImportOptions): ImportSte
     case 'missing_columns':
     case 'column_not_found':
       return 'columns';
+    case 'ambiguous_code_page':
+      return 'codePage';
     case 'ambiguous_date_order':
       return 'dateOrder';
     case 'ambiguous_decimal_separator':

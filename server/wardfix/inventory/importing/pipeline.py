@@ -14,16 +14,18 @@ from sqlalchemy.exc import IntegrityError
 from wardfix.common.database import db
 from wardfix.inventory.importing import columns, limits, staging, writes
 from wardfix.inventory.importing.checks import check_staged_rows
+from wardfix.inventory.importing.csv_files import open_csv
 from wardfix.inventory.importing.departments import DepartmentResolver
 from wardfix.inventory.importing.rows import ParsedRow, RowParser, read_data_rows, read_first_rows
 from wardfix.inventory.importing.summary import summarize_staged_rows
-from wardfix.inventory.importing.tables import Row, Table, create_file_error, open_table
+from wardfix.inventory.importing.tables import Row, Table, create_file_error
 from wardfix.inventory.importing.types import (
     ImportErrorCode,
     ImportFileError,
     ImportOptions,
     ImportResult,
 )
+from wardfix.inventory.importing.workbook_files import is_workbook, open_workbook
 
 BATCH_ROW_COUNT = 2000
 IMPORT_LOCK_NAME = "asset_import"
@@ -59,8 +61,14 @@ class AssetImporter:
         return self.result
 
     def stage_file(self, content: bytes) -> list[Batch]:
+        if len(content) > limits.MAX_FILE_BYTES:
+            raise create_file_error(ImportErrorCode.FILE_TOO_LARGE)
         with ExitStack() as stack:
-            table = self.choose_table(lambda name: stack.enter_context(open_table(content, name)))
+            table = (
+                self.choose_sheet(lambda name: stack.enter_context(open_workbook(content, name)))
+                if is_workbook(content)
+                else open_csv(content, self.options.code_page)
+            )
             self.result.sheet_name = table.sheet_name
             header_row = self.read_header(table)
             self.count_rows(read_data_rows(table, header_row))
@@ -73,7 +81,7 @@ class AssetImporter:
             parser.detect_notations(read_data_rows(table, header_row))
             return self.stage_rows(map(parser.parse_row, read_data_rows(table, header_row)))
 
-    def choose_table(self, open_sheet: Callable[[str | None], Table]) -> Table:
+    def choose_sheet(self, open_sheet: Callable[[str | None], Table]) -> Table:
         """Without `sheet_name`, prefer the first sheet with known titles to a cover sheet."""
         first_table = open_sheet(self.options.sheet_name)
         self.result.sheet_names = first_table.sheet_names

@@ -43,6 +43,19 @@ class DecimalSeparator(StrEnum):
     COMMA = auto()
 
 
+class CodePage(StrEnum):
+    """The single-byte Windows encodings, which a file's bytes do not tell apart."""
+
+    CENTRAL_EUROPEAN = "cp1250"
+    CYRILLIC = "cp1251"
+    WESTERN_EUROPEAN = "cp1252"
+    GREEK = "cp1253"
+    TURKISH = "cp1254"
+    HEBREW = "cp1255"
+    ARABIC = "cp1256"
+    BALTIC = "cp1257"
+
+
 class ImportErrorCode(StrEnum):
     FILE_TOO_LARGE = auto()
     WORKBOOK_TOO_LARGE = auto()
@@ -51,6 +64,8 @@ class ImportErrorCode(StrEnum):
     TOO_MANY_DEPARTMENTS = auto()
     UNREADABLE_FILE = auto()
     PASSWORD_PROTECTED = auto()
+    AMBIGUOUS_CODE_PAGE = auto()
+    WRONG_CODE_PAGE = auto()
     MALFORMED_CSV = auto()
     SHEET_NOT_FOUND = auto()
     NO_ROWS = auto()
@@ -108,6 +123,7 @@ class ImportFileError(Exception):
 @dataclass(frozen=True)
 class ImportOptions:
     dry_run: bool = False
+    code_page: CodePage | None = None
     date_order: DateOrder | None = None
     decimal_separator: DecimalSeparator | None = None
     # By `ImportColumn.name`. None ignores a column that would be recognised.

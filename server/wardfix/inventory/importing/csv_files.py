@@ -1,0 +1,84 @@
+"""Reads a CSV file as a table."""
+
+import csv
+import io
+from collections.abc import Iterator
+from functools import partial
+
+import chardet
+import clevercsv
+
+from wardfix.inventory.importing import limits
+from wardfix.inventory.importing.cells import quote_cell
+from wardfix.inventory.importing.tables import Row, Table, create_file_error
+from wardfix.inventory.importing.types import CodePage, ImportErrorCode, ImportFileError
+
+DELIMITERS = [",", ";", "\t", "|"]
+DIALECT_SAMPLE_LENGTH = 8192
+# What spreadsheets save. With every encoding allowed, a short file often matches a rare one.
+ENCODINGS = ["utf-8", "utf-8-sig", "utf-16", "gb18030", "big5", "cp932", "cp949", *CodePage]
+# A cp1252 file can also be detected as one of these: its "£" is "Ł" in cp1250.
+AMBIGUOUS_ENCODINGS = set(CodePage) - {CodePage.WESTERN_EUROPEAN}
+
+
+def open_csv(content: bytes, code_page: CodePage | None) -> Table:
+    encoding = code_page or detect_encoding(content)
+    try:
+        text = content.decode(encoding)
+    except UnicodeDecodeError as error:
+        raise create_file_error(ImportErrorCode.WRONG_CODE_PAGE) from error
+    table = Table(partial(read_csv_rows, text, detect_delimiter(text)))
+    if code_page is None and encoding in AMBIGUOUS_ENCODINGS:
+        require_ascii_cells(table, encoding)
+    return table
+
+
+def detect_encoding(content: bytes) -> str:
+    encoding = chardet.detect(
+        content,
+        max_bytes=limits.MAX_FILE_BYTES,
+        include_encodings=ENCODINGS,
+        no_match_encoding=None,
+        compat_names=False,
+    )["encoding"]
+    if encoding is None:
+        raise create_file_error(ImportErrorCode.UNREADABLE_FILE)
+    return encoding
+
+
+def detect_delimiter(text: str) -> str:
+    # The detector raises an exception on NUL, which is a row error later.
+    sample = text[:DIALECT_SAMPLE_LENGTH].replace("\0", "")
+    dialect = clevercsv.Detector().detect(sample, delimiters=DELIMITERS)
+    return str(dialect.delimiter) if dialect and dialect.delimiter else ","
+
+
+def require_ascii_cells(table: Table, encoding: str) -> None:
+    """Refuse the first cell whose letters depend on the code page."""
+    for row_number, cells in table.read_rows():
+        for cell in cells:
+            if not str(cell).isascii():
+                text = quote_cell(cell)
+                message = (
+                    f"File is not UTF-8, so row {row_number} is ambiguous without codePage."
+                    f" In {encoding}, its value is {text!r}."
+                )
+                raise ImportFileError(
+                    ImportErrorCode.AMBIGUOUS_CODE_PAGE, message, row_number, text
+                )
+
+
+def read_csv_rows(text: str, delimiter: str) -> Iterator[Row]:
+    lines = io.StringIO(text, newline=None)
+    # Without `strict`, an unclosed quote would silently merge the rows after it into one cell.
+    reader = csv.reader(lines, delimiter=delimiter, skipinitialspace=True, strict=True)
+    row_number = 0
+    try:
+        for row_number, cells in enumerate(reader, start=1):
+            if any(cells[limits.MAX_COLUMN_COUNT :]):
+                raise create_file_error(ImportErrorCode.TOO_MANY_COLUMNS)
+            if any(cells):
+                yield row_number, list(cells[: limits.MAX_COLUMN_COUNT])
+    except csv.Error as error:
+        message = f"Row {row_number + 1} has an unbalanced quote or an oversized cell: {error}."
+        raise ImportFileError(ImportErrorCode.MALFORMED_CSV, message, row_number + 1) from error
