@@ -10,6 +10,7 @@ import { buildImportJob } from '../support/importBuilders';
 import { listRequests, renderApp } from '../support/renderApp';
 
 const UPLOAD_ROUTE = 'POST /asset-imports';
+const FIRST_RERUN_ROUTE = 'POST /asset-imports/job-0/reruns';
 const VALID_DRY_RUN = {};
 const RUNNING_IMPORT = { dryRun: false, status: 'running', savedRowCount: 1 };
 const INVALID_DRY_RUN = {
@@ -22,15 +23,17 @@ const INVALID_DRY_RUN = {
   ],
 };
 
-/** Chooses a file. The server answers each upload with the next entry of `jobOverrides`. */
+/** Chooses a file. The server answers each new job with the next of `jobOverrides`. */
 async function chooseFile(jobOverrides, byteCount = 1000) {
   const jobs = jobOverrides.map((overrides, index) =>
     buildImportJob({ id: `job-${index}`, ...overrides }),
   );
   const remainingJobs = [...jobs];
+  const startJob = () => remainingJobs.shift();
   const routes = {
     ...Object.fromEntries(jobs.map((job) => [`GET /asset-imports/${job.id}`, () => job])),
-    [UPLOAD_ROUTE]: () => remainingJobs.shift(),
+    ...Object.fromEntries(jobs.map((job) => [`POST /asset-imports/${job.id}/reruns`, startJob])),
+    [UPLOAD_ROUTE]: startJob,
   };
   const app = await renderApp({ user: ADMINISTRATOR, screenName: 'AssetImport', routes });
   app.adapters.files.pickFile.mockResolvedValue({ uri: 'file:///a.csv', name: 'a.csv', byteCount });
@@ -45,6 +48,14 @@ async function reopenScreen() {
 
 function listUploads(server) {
   return listRequests(server, UPLOAD_ROUTE).map((request) => request.body);
+}
+
+function getRerunBody(server, jobId) {
+  return listRequests(server, `POST /asset-imports/${jobId}/reruns`)[0].body;
+}
+
+function expireStoredFile(server) {
+  server.routes[FIRST_RERUN_ROUTE] = () => createErrorResponse(409, 'import_file_expired');
 }
 
 test.each([
@@ -98,7 +109,7 @@ test('mapping a field to a column unmaps its previous column', async () => {
   await pressControl('button', 'Continue');
 
   await screen.findByText('Import 2 assets');
-  expect(JSON.parse(listUploads(server)[1].columnMapping)).toMatchObject({
+  expect(JSON.parse(getRerunBody(server, 'job-0').columnMapping)).toMatchObject({
     Tag: null,
     'Inv.': 'assetNo',
   });
@@ -113,7 +124,10 @@ test('the answer about ambiguous prices is sent with the import', async () => {
   await pressControl('button', 'Import 2 assets');
 
   await screen.findByText('2 assets imported');
-  expect(listUploads(server)[2]).toMatchObject({ dryRun: 'false', decimalSeparator: 'comma' });
+  expect(getRerunBody(server, 'job-1')).toMatchObject({
+    dryRun: 'false',
+    decimalSeparator: 'comma',
+  });
 });
 
 test('the answer about the language of the file is sent as its code page', async () => {
@@ -124,7 +138,7 @@ test('the answer about the language of the file is sent as its code page', async
   await pressControl('button', 'Continue');
 
   await screen.findByText('Import 2 assets');
-  expect(listUploads(server)[1]).toMatchObject({ codePage: 'cp1251' });
+  expect(getRerunBody(server, 'job-0')).toMatchObject({ codePage: 'cp1251' });
 });
 
 test('Back returns from a reopened step to the review', async () => {
@@ -142,24 +156,44 @@ test('a malformed file is explained with its row number', async () => {
   expect(await screen.findByText(/^Row 12: A quotation mark is never closed/)).toBeOnTheScreen();
 });
 
-test('retrying a failed upload repeats its request id', async () => {
+test('the import does not upload the file again', async () => {
+  const { server } = await chooseFile([VALID_DRY_RUN, { dryRun: false }]);
+
+  await pressControl('button', 'Import 2 assets');
+
+  await screen.findByText('2 assets imported');
+  expect(listUploads(server)).toHaveLength(1);
+});
+
+test('a file that the server has deleted is uploaded again', async () => {
+  const { server } = await chooseFile([VALID_DRY_RUN, { dryRun: false }]);
+  expireStoredFile(server);
+
+  await pressControl('button', 'Import 2 assets');
+
+  await screen.findByText('2 assets imported');
+  expect(listUploads(server)).toMatchObject([{ dryRun: 'true' }, { dryRun: 'false' }]);
+});
+
+test('retrying a failed import request repeats its request id', async () => {
   const { server } = await chooseFile([VALID_DRY_RUN, { dryRun: false }]);
   await screen.findByText('Import 2 assets');
-  server.routes[UPLOAD_ROUTE] = jest
-    .fn(server.routes[UPLOAD_ROUTE])
+  server.routes[FIRST_RERUN_ROUTE] = jest
+    .fn(server.routes[FIRST_RERUN_ROUTE])
     .mockReturnValueOnce(createErrorResponse(502, 'bad_gateway'));
 
   await pressControl('button', 'Import 2 assets');
   await pressControl('button', 'Retry');
 
   await screen.findByText('2 assets imported');
-  const [, failedUpload, repeatedUpload] = listUploads(server);
-  expect(repeatedUpload.id).toBe(failedUpload.id);
+  const [failedRequest, repeatedRequest] = listRequests(server, FIRST_RERUN_ROUTE);
+  expect(repeatedRequest.body.id).toBe(failedRequest.body.id);
 });
 
-test('a file that the phone has deleted must be chosen again', async () => {
-  const { adapters } = await chooseFile([VALID_DRY_RUN]);
+test('a file that the server and the phone have deleted must be chosen again', async () => {
+  const { server, adapters } = await chooseFile([VALID_DRY_RUN]);
   await screen.findByText('Import 2 assets');
+  expireStoredFile(server);
   adapters.files.openFile.mockRejectedValue(new Error('File is missing.'));
 
   await pressControl('button', 'Import 2 assets');

@@ -22,9 +22,7 @@ UNFINISHED_STATUSES = (AssetImportStatus.QUEUED, AssetImportStatus.RUNNING)
 class AssetImport(Base):
     __tablename__ = "asset_imports"
     __table_args__ = (
-        CheckConstraint(
-            "(content IS NOT NULL) = (status IN ('queued', 'running'))", name="content"
-        ),
+        CheckConstraint("content IS NOT NULL OR status IN ('succeeded', 'failed')", name="content"),
     )
 
     id: Mapped[UuidPrimaryKey]
@@ -32,7 +30,7 @@ class AssetImport(Base):
     created_at: Mapped[CreationTime]
     status: Mapped[AssetImportStatus] = mapped_column(default=AssetImportStatus.QUEUED)
     attempt_count: Mapped[int] = mapped_column(default=0)
-    # The uploaded file. Stored here, it is deleted by the transaction that ends the job.
+    # The uploaded file, until `delete_expired_import_files` deletes it.
     content: Mapped[bytes | None] = mapped_column(deferred=True)
     # As `ImportOptionsSchema` and `ImportResultSchema` serialize them.
     options: Mapped[dict[str, Any]] = mapped_column(JSONB)

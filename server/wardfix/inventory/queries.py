@@ -18,11 +18,16 @@ MAX_LABEL_COUNT = 1000
 
 def get_asset_import(actor: User, import_id: UUID) -> dict[str, Any]:
     require_role(actor, Role.ADMIN)
+    job = get_job(import_id)
+    result = ImportResultSchema().load(job.result)
+    return {**result, "id": job.id, "status": job.status, "dry_run": job.options["dryRun"]}
+
+
+def get_job(import_id: UUID) -> AssetImport:
     job = db.session.get(AssetImport, import_id)
     if job is None:
         raise NotFoundError("asset_import_not_found", f"No asset import has id {import_id}.")
-    result = ImportResultSchema().load(job.result)
-    return {**result, "id": job.id, "status": job.status, "dry_run": job.options["dryRun"]}
+    return job
 
 
 def list_labels(actor: User, asset_id: UUID | None = None, **filters: Any) -> list[Label]:

@@ -14,7 +14,12 @@ from wardfix.inventory.export import build_asset_sheet
 from wardfix.inventory.importing.limits import MAX_FILE_BYTES
 from wardfix.inventory.labels.sheet import render_label_sheets
 from wardfix.inventory.labels.stock import LABEL_STOCKS, PaperSize
-from wardfix.inventory.schemas import AssetImportCreateSchema, AssetImportSchema, LabelQuerySchema
+from wardfix.inventory.schemas import (
+    AssetImportCreateSchema,
+    AssetImportRerunSchema,
+    AssetImportSchema,
+    LabelQuerySchema,
+)
 from wardfix.settings.queries import get_today
 
 PDF_MEDIA_TYPE = "application/pdf"
@@ -29,6 +34,16 @@ blueprint = Blueprint("inventory", __name__)
 def create_asset_import(payload: dict[str, Any]) -> dict[str, Any]:
     """Queue the import of a CSV file or an Excel workbook."""
     job = operations.create_asset_import(get_actor(), **payload)
+    db.session.commit()
+    return queries.get_asset_import(get_actor(), job.id)
+
+
+@blueprint.post("/asset-imports/<uuid:import_id>/reruns")
+@blueprint.arguments(AssetImportRerunSchema())
+@blueprint.response(202, AssetImportSchema)
+def rerun_asset_import(payload: dict[str, Any], import_id: UUID) -> dict[str, Any]:
+    """Queue a new import of an earlier import's file, or 409 `import_file_expired`."""
+    job = operations.rerun_asset_import(get_actor(), import_id, **payload)
     db.session.commit()
     return queries.get_asset_import(get_actor(), job.id)
 

@@ -63,6 +63,10 @@ class ImportOptionsSchema(CamelCaseSchema):
     skip_invalid_rows = fields.Boolean()
 
 
+class AssetImportRerunSchema(IdempotentRequestSchema, ImportOptionsSchema):
+    pass
+
+
 class AssetImportCreateSchema(IdempotentRequestSchema, ImportOptionsSchema):
     file = create_file_field()
 

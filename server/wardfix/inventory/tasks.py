@@ -12,11 +12,7 @@ from sqlalchemy.exc import OperationalError
 from wardfix.common.clock import get_current_time
 from wardfix.common.database import db
 from wardfix.common.task_queue import celery
-from wardfix.inventory.importing.types import (
-    ImportErrorCode,
-    ImportOptions,
-    ImportResult,
-)
+from wardfix.inventory.importing.types import ImportErrorCode, ImportOptions, ImportResult
 from wardfix.inventory.models import UNFINISHED_STATUSES, AssetImport, AssetImportStatus
 from wardfix.inventory.schemas import ImportOptionsSchema, ImportResultSchema
 
@@ -24,6 +20,8 @@ logger = logging.getLogger(__name__)
 
 SWEEP_INTERVAL = timedelta(seconds=30)
 MAX_ATTEMPT_COUNT = 3
+FILE_RETENTION = timedelta(days=1)
+FILE_CLEANUP_INTERVAL = timedelta(hours=1)
 
 
 @celery.task
@@ -32,7 +30,6 @@ def run_asset_import(import_id: str) -> None:
         result = attempt_import(job)
         job.result = ImportResultSchema().dump(result)
         job.status = AssetImportStatus.FAILED if result.error_code else AssetImportStatus.SUCCEEDED
-        job.content = None
     db.session.commit()
 
 
@@ -51,7 +48,22 @@ def resume_asset_imports() -> None:
         run_asset_import(str(import_id))
 
 
+@celery.task
+def delete_expired_import_files() -> None:
+    db.session.execute(
+        update(AssetImport)
+        .values(content=None)
+        .where(
+            AssetImport.content.is_not(None),
+            AssetImport.status.not_in(UNFINISHED_STATUSES),
+            AssetImport.created_at < get_current_time() - FILE_RETENTION,
+        )
+    )
+    db.session.commit()
+
+
 celery.add_periodic_task(SWEEP_INTERVAL.total_seconds(), resume_asset_imports.s())
+celery.add_periodic_task(FILE_CLEANUP_INTERVAL.total_seconds(), delete_expired_import_files.s())
 
 
 def lock_unfinished_job(import_id: UUID) -> AssetImport | None:

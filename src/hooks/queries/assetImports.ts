@@ -1,5 +1,4 @@
-// The server keeps no file between jobs, so each dry run and the import upload it again. A draft
-// holds the file, its options and the latest job, so that the wizard resumes after it is left.
+// A draft holds the file, its options and the latest job, so the wizard resumes after it is left.
 import {
   useIsMutating,
   useMutation,
@@ -11,6 +10,7 @@ import {
 import { useEffect } from 'react';
 
 import { api, buildUpload, bulkApi, unwrapResponse } from '../../services/apiClient';
+import { hasErrorCode } from '../../services/apiError';
 import { deleteDraft, readDraft, writeDraft } from '../../services/drafts';
 import type { PickedFile } from '../../types/adapters';
 import type { Schemas } from '../../types/api';
@@ -23,28 +23,25 @@ import { useCurrentUser } from '../useSession';
 const POLL_INTERVAL_MS = 700;
 const DRAFT_KEY = 'asset-import';
 const DRAFT_QUERY_KEY = ['asset-import-draft'];
-const UPLOAD_MUTATION_KEY = ['asset-import-upload'];
+const START_MUTATION_KEY = ['asset-import-start'];
 
 export type ImportJob = Schemas['AssetImport'];
 export type ImportField = ImportJob['missingFields'][number];
 /** Fields by column name. Null ignores the column. */
 export type ColumnMapping = Record<string, ImportField | null>;
 
-export interface ImportOptions extends Omit<
-  Schemas['AssetImportCreate'],
-  'id' | 'file' | 'columnMapping'
-> {
+export interface ImportOptions extends Omit<Schemas['AssetImportRerun'], 'id' | 'columnMapping'> {
   columnMapping?: ColumnMapping;
 }
 
 export interface ImportRequest {
   file: PickedFile;
   options: ImportOptions;
+  /** The latest job of `file`, if it has been uploaded. */
+  jobId?: string;
 }
 
-export interface ImportDraft extends ImportRequest {
-  jobId: string;
-}
+export type ImportDraft = Required<ImportRequest>;
 
 export function isJobFinished({ status }: ImportJob): boolean {
   return status === 'succeeded' || status === 'failed';
@@ -70,16 +67,18 @@ export function useDiscardImportDraft(): () => void {
   }).mutate;
 }
 
-/** Uploads the file, and makes the queued job the draft's job. */
+/** Queues the draft's next job. Uploads the file only if the server does not have it. */
 export function useStartImportJob(): UseMutationResult<ImportJob, Error, ImportRequest> {
   const userId = useCurrentUser().id;
   const queryClient = useQueryClient();
   const { files } = useAdapters();
   return useIdempotentMutation({
-    mutationKey: UPLOAD_MUTATION_KEY,
-    async sendRequest({ file, options }, id) {
-      const fields = { ...options, id, columnMapping: JSON.stringify(options.columnMapping ?? {}) };
-      const upload = buildUpload(fields, await files.openFile(file.uri));
+    mutationKey: START_MUTATION_KEY,
+    async sendRequest({ file, options, jobId }, id) {
+      const body = { ...options, id, columnMapping: JSON.stringify(options.columnMapping ?? {}) };
+      const job = jobId && (await rerunJob(jobId, body));
+      if (job) return job;
+      const upload = buildUpload(body, await files.openFile(file.uri));
       return unwrapResponse(bulkApi.POST('/asset-imports', upload));
     },
     async onSuccess(job, request) {
@@ -91,9 +90,23 @@ export function useStartImportJob(): UseMutationResult<ImportJob, Error, ImportR
   });
 }
 
-/** Also true for an upload that began before the screen was left and opened again. */
-export function useIsImportUploading(): boolean {
-  return useIsMutating({ mutationKey: UPLOAD_MUTATION_KEY }) > 0;
+/** Resolves to null if the server has deleted the file of `jobId`. */
+async function rerunJob(
+  jobId: string,
+  body: Schemas['AssetImportRerun'],
+): Promise<ImportJob | null> {
+  const params = { path: { import_id: jobId } };
+  try {
+    return await unwrapResponse(api.POST('/asset-imports/{import_id}/reruns', { params, body }));
+  } catch (error) {
+    if (hasErrorCode(error, 'import_file_expired')) return null;
+    throw error;
+  }
+}
+
+/** Also true for a request that began before the screen was left and opened again. */
+export function useIsImportJobStarting(): boolean {
+  return useIsMutating({ mutationKey: START_MUTATION_KEY }) > 0;
 }
 
 /** Polls the job until it has finished. */
@@ -116,7 +129,7 @@ export function useImportCompletion(): void {
   const queryClient = useQueryClient();
   const discardDraft = useDiscardImportDraft();
   useEffect(() => {
-    // The job commits after its upload has settled, so that mutation invalidated too early.
+    // The job commits after its request has settled, so that mutation invalidated too early.
     void queryClient.invalidateQueries();
     return () => discardDraft();
   }, [queryClient, discardDraft]);

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 
 import { FileCard } from './FileCard';
 import { buildDryRun, type StepProps } from './importSteps';
-import { UploadBar } from './UploadBar';
+import { StartJobBar } from './StartJobBar';
 import { Badge } from '../../components/Badge';
 import { RowGroup } from '../../components/Card';
 import { ScrollBody } from '../../components/layout/ScrollBody';
@@ -37,7 +37,7 @@ export function ColumnsStep({ draft, job }: StepProps): ReactNode {
           {missingLabels.length > 0 && (
             <Notice message={`Still needed: ${missingLabels.join(', ')}`} />
           )}
-          <UploadBar
+          <StartJobBar
             label="Continue"
             isDisabled={missingLabels.length > 0}
             getRequest={() => buildDryRun(draft, { columnMapping })}

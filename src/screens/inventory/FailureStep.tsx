@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { FileCard } from './FileCard';
 import { describeJobError } from './importMessages';
 import { buildDryRun, type EditableStep, type StepProps } from './importSteps';
-import { UploadBar } from './UploadBar';
+import { StartJobBar } from './StartJobBar';
 import { Button } from '../../components/Button';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { EmptyState } from '../../components/states/EmptyState';
@@ -26,7 +26,7 @@ export function FailureStep({ draft, job, onEdit }: Props): ReactNode {
     <ScrollBody
       footer={
         isRetryable ? (
-          <UploadBar label="Check the file again" getRequest={() => buildDryRun(draft)} />
+          <StartJobBar label="Check the file again" getRequest={() => buildDryRun(draft)} />
         ) : (
           <Button label="Choose another file" onPress={discardDraft} />
         )

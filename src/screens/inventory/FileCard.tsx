@@ -14,7 +14,7 @@ import { spacing } from '../../constants/theme';
 import {
   isJobFinished,
   useDiscardImportDraft,
-  useIsImportUploading,
+  useIsImportJobStarting,
   useStartImportJob,
 } from '../../hooks/queries/assetImports';
 import { useToast } from '../../hooks/useToast';
@@ -30,8 +30,8 @@ interface Props extends StepProps {
 /** The chosen file, and how it is being read. */
 export function FileCard({ draft, job, onEdit }: Props): ReactNode {
   const discardDraft = useDiscardImportDraft();
-  const isUploading = useIsImportUploading();
-  const canDiscard = !isUploading && (job.dryRun || isJobFinished(job));
+  const isStarting = useIsImportJobStarting();
+  const canDiscard = !isStarting && (job.dryRun || isJobFinished(job));
   const mappedColumnCount = job.columns.filter((column) => column.field).length;
 
   return (
@@ -83,7 +83,7 @@ function WorksheetRow({ draft, job }: StepProps): ReactNode {
   function selectWorksheet(sheetName: string): void {
     if (sheetName === job.sheetName) return;
     startJob.mutate(
-      { file: draft.file, options: { sheetName, dryRun: true } },
+      { ...draft, options: { sheetName, dryRun: true } },
       { onError: (error) => toast.showError(describeError(error)) },
     );
   }
@@ -117,7 +117,7 @@ function OptionRow({
   text: string;
   onPress: () => void;
 }): ReactNode {
-  const isUploading = useIsImportUploading();
+  const isStarting = useIsImportJobStarting();
   return (
     <ListRow
       title={label}
@@ -126,7 +126,7 @@ function OptionRow({
           {text}
         </Text>
       }
-      onPress={isUploading ? undefined : onPress}
+      onPress={isStarting ? undefined : onPress}
     />
   );
 }

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
 import { describeFileError } from './importMessages';
-import { UploadBar } from './UploadBar';
+import { StartJobBar } from './StartJobBar';
 import { RowGroup } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { ScrollBody } from '../../components/layout/ScrollBody';
@@ -32,7 +32,7 @@ export function FileStep(): ReactNode {
       footer={
         <>
           {errorMessage && <Notice tone="red" message={errorMessage} />}
-          <UploadBar label="Choose a file" getRequest={pickFile} />
+          <StartJobBar label="Choose a file" busyLabel="Sending the file" getRequest={pickFile} />
         </>
       }
     >

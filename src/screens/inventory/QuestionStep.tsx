@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { FileCard } from './FileCard';
 import { type QuestionName, QUESTIONS } from './importQuestions';
 import { buildDryRun, type StepProps } from './importSteps';
-import { UploadBar } from './UploadBar';
+import { StartJobBar } from './StartJobBar';
 import { Card, RowGroup } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { ScrollBody } from '../../components/layout/ScrollBody';
@@ -21,7 +21,7 @@ export function QuestionStep({ draft, job, name }: StepProps & { name: QuestionN
   return (
     <ScrollBody
       footer={
-        <UploadBar
+        <StartJobBar
           label="Continue"
           isDisabled={answer === undefined}
           getRequest={() => buildDryRun(draft, { [name]: answer })}

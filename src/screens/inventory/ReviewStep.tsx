@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { FileCard } from './FileCard';
 import { ImportCounts, PreviewRows, RowErrors } from './ImportReport';
 import type { EditableStep, StepProps } from './importSteps';
-import { UploadBar } from './UploadBar';
+import { StartJobBar } from './StartJobBar';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { ChoiceRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
@@ -35,13 +35,13 @@ export function ReviewStep({ draft, job, onEdit }: Props): ReactNode {
               onPress={() => setSkipInvalidRows(!skipInvalidRows)}
             />
           )}
-          <UploadBar
+          <StartJobBar
             label={
               changeCount > 0 ? `Import ${formatCount(changeCount, 'asset')}` : 'Nothing to import'
             }
             isDisabled={changeCount === 0 || (hasInvalidRows && !skipInvalidRows)}
             getRequest={() => ({
-              file: draft.file,
+              ...draft,
               options: { ...draft.options, skipInvalidRows, dryRun: false },
             })}
           />

@@ -41,9 +41,6 @@ export function getImportStep(job: ImportJob, options: ImportOptions): ImportSte
 }
 
 /** A dry run of the draft's file, with `changes` to its options. */
-export function buildDryRun(
-  { file, options }: ImportDraft,
-  changes: ImportOptions = {},
-): ImportRequest {
-  return { file, options: { ...options, ...changes, dryRun: true } };
+export function buildDryRun(draft: ImportDraft, changes: ImportOptions = {}): ImportRequest {
+  return { ...draft, options: { ...draft.options, ...changes, dryRun: true } };
 }

@@ -5,20 +5,26 @@ import { SubmitBar } from '../../components/forms/SubmitBar';
 import { Notice } from '../../components/Notice';
 import {
   type ImportRequest,
-  useIsImportUploading,
+  useIsImportJobStarting,
   useStartImportJob,
 } from '../../hooks/queries/assetImports';
 import { ApiError } from '../../services/apiError';
 
 interface Props extends Pick<ButtonProps, 'label' | 'isDisabled'> {
-  /** Returning null uploads nothing. */
+  busyLabel?: string;
+  /** Returning null starts nothing. */
   getRequest: () => ImportRequest | Promise<ImportRequest | null>;
 }
 
-/** The footer of a wizard step. Its button uploads the file and starts the next job. */
-export function UploadBar({ getRequest, ...button }: Props): ReactNode {
+/** The footer of a wizard step. Its button starts the next job. */
+export function StartJobBar({
+  label,
+  busyLabel = label,
+  isDisabled,
+  getRequest,
+}: Props): ReactNode {
   const { mutate, variables: lastRequest, error } = useStartImportJob();
-  const isUploading = useIsImportUploading();
+  const isStarting = useIsImportJobStarting();
   // The phone may have deleted its cached copy of the file since the draft was saved.
   const isFileUnreadable = error !== null && !(error instanceof ApiError);
 
@@ -34,9 +40,9 @@ export function UploadBar({ getRequest, ...button }: Props): ReactNode {
       )}
       <SubmitBar
         primary={{
-          ...button,
-          label: isUploading ? 'Sending the file' : button.label,
-          isBusy: isUploading,
+          label: isStarting ? busyLabel : label,
+          isDisabled,
+          isBusy: isStarting,
           onPress: startJob,
         }}
         error={isFileUnreadable ? null : error}
