@@ -14,25 +14,31 @@ const CONTRACT = {
   documents: [],
 };
 
-async function renderTwoPageInvoice() {
+async function renderInvoice(pageCount = 2) {
   const params = { asset: buildAsset() };
   const { server, adapters } = await renderApp({
     user: ADMINISTRATOR,
     screenName: 'DocumentUpload',
     params,
   });
-  adapters.images.pickImages.mockResolvedValue(['file:///page-1.jpg', 'file:///page-2.jpg']);
+  adapters.images.pickImages.mockResolvedValue(
+    Array.from({ length: pageCount }, (_, index) => `file:///page-${index}.jpg`),
+  );
   await pressControl('radio', 'Invoice');
   await pressControl('button', 'Add from gallery');
   return server;
 }
 
-function failSecondUpload(server) {
+function failSecondUpload(server, status = 500, code = 'internal_error') {
   const storeUpload = server.routes['POST /media'];
   server.routes['POST /media'] = (request) =>
     listRequests(server, 'POST /media').length === 2
-      ? createErrorResponse(500, 'internal_error')
+      ? createErrorResponse(status, code)
       : storeUpload(request);
+}
+
+function listUploadIds(server) {
+  return listRequests(server, 'POST /media').map(({ body }) => body.id);
 }
 
 function renderContracts(user, contract = CONTRACT) {
@@ -51,7 +57,7 @@ test('an upload needs an asset, a type and an image', async () => {
 });
 
 test('the upload is disabled offline, with a notice', async () => {
-  await renderTwoPageInvoice();
+  await renderInvoice();
 
   await act(async () => setApiReachable(false));
 
@@ -60,21 +66,39 @@ test('the upload is disabled offline, with a notice', async () => {
 });
 
 test('a retry uploads only the failed image, under the same id', async () => {
-  const server = await renderTwoPageInvoice();
+  const server = await renderInvoice();
   failSecondUpload(server);
   await pressControl('button', 'Upload');
 
   await pressControl('button', 'Retry');
 
   await screen.findByText('2 images uploaded');
-  const [, failedId, ...retriedIds] = listRequests(server, 'POST /media').map(
-    ({ body }) => body.id,
-  );
+  const [, failedId, ...retriedIds] = listUploadIds(server);
   expect(retriedIds).toEqual([failedId]);
 });
 
+test('a retried page is uploaded before the page after it', async () => {
+  const server = await renderInvoice(3);
+  failSecondUpload(server);
+  await pressControl('button', 'Upload');
+
+  await pressControl('button', 'Retry');
+
+  await screen.findByText('3 images uploaded');
+  const [, failedId, nextId] = listUploadIds(server);
+  expect(nextId).toBe(failedId);
+});
+
+test('a page that the server refuses does not block the page after it', async () => {
+  failSecondUpload(await renderInvoice(3), 422, 'invalid_image');
+
+  await pressControl('button', 'Upload');
+
+  expect(await screen.findByText(/2 of 3 uploaded/)).toBeOnTheScreen();
+});
+
 test('the document type cannot change once an image is uploaded', async () => {
-  failSecondUpload(await renderTwoPageInvoice());
+  failSecondUpload(await renderInvoice());
 
   await pressControl('button', 'Upload');
 
@@ -83,7 +107,7 @@ test('the document type cannot change once an image is uploaded', async () => {
 });
 
 test('the document type cannot change after an upload with an unknown result', async () => {
-  const server = await renderTwoPageInvoice();
+  const server = await renderInvoice();
   server.routes['POST /media'] = () => createErrorResponse(504, 'gateway_timeout');
 
   await pressControl('button', 'Upload');
@@ -93,7 +117,7 @@ test('the document type cannot change after an upload with an unknown result', a
 });
 
 test('continuing without a failed image closes the form', async () => {
-  failSecondUpload(await renderTwoPageInvoice());
+  failSecondUpload(await renderInvoice());
   await pressControl('button', 'Upload');
 
   await pressControl('button', 'Continue without it');

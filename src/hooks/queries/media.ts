@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { buildUpload, photoApi, unwrapResponse } from '../../services/apiClient';
-import { hasErrorCode } from '../../services/apiError';
+import { hasErrorCode, isRetryableError } from '../../services/apiError';
 import type { Schemas } from '../../types/api';
 import type { LocalPhoto, UploadStatus, UploadStatusById } from '../../types/photos';
 import { useAdapters } from '../useAdapters';
@@ -17,6 +17,14 @@ export interface PhotoUploads {
   /** The failures of the last finished run. */
   failedCount: number;
   error: Error | null;
+}
+
+/** Whether the photos after the one that failed with `error` must wait for a retry. */
+function isBlockingError(error: Error, { ownerType }: PhotoOwner): boolean {
+  // A document's pages sort by upload time, so none may arrive before an earlier one.
+  if (ownerType === 'asset_doc') return isRetryableError(error);
+  // Without a signal, each further photo would keep the form busy for its whole timeout.
+  return hasErrorCode(error, 'timeout');
 }
 
 export function usePhotoUploads(): PhotoUploads {
@@ -48,9 +56,8 @@ export function usePhotoUploads(): PhotoUploads {
       const errors: Error[] = [];
       for (const photo of photos) setStatus(photo, 'waiting');
       for (const photo of photos) {
-        // Without a signal, each further photo would keep the form busy for its whole timeout.
-        const timeoutError = errors.find((error) => hasErrorCode(error, 'timeout'));
-        const error = timeoutError ?? (await uploadPhoto(photo, owner));
+        const blockingError = errors.find((error) => isBlockingError(error, owner));
+        const error = blockingError ?? (await uploadPhoto(photo, owner));
         if (error) errors.push(error);
         setStatus(photo, error ? 'failed' : 'uploaded');
       }
