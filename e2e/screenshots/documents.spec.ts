@@ -11,6 +11,10 @@ test('contracts and document upload', async ({ openApp }) => {
   const page = await openApp(ADMINISTRATOR);
   const list = { name: 'documents/contracts', path: '/contracts', rowName: /SC-/ };
   await captureListStates(page, list, () => openFromMe(page, 'Contracts'));
+  await page.getByPlaceholder('Contract number or asset').fill('SC-9999');
+  await expect(getText(page, 'No matching contracts')).toBeVisible();
+  await captureScreen(page, 'documents/contracts-no-matches');
+  await page.getByPlaceholder('Contract number or asset').clear();
   await getButton(page, 'SC-0412 1 of 3').click();
   await captureScreen(page, 'documents/viewer');
   await getButton(page, 'Remove').click();
@@ -35,6 +39,12 @@ test('contracts and document upload', async ({ openApp }) => {
   await releaseRequests();
   await expect(getButton(page, 'Retry')).toBeVisible();
   await captureScreen(page, 'documents/upload-failed');
-  await goOffline(page);
+  const goOnline = await goOffline(page);
   await captureScreen(page, 'documents/upload-offline');
+
+  await goOnline();
+  await page.route('**/media', (route) => route.continue(), { times: 1 });
+  await getButton(page, 'Upload').click();
+  await expect(getText(page, /1 of 2 uploaded/)).toBeVisible();
+  await captureScreen(page, 'documents/upload-partial');
 });

@@ -8,9 +8,10 @@ import {
   openFromMe,
 } from '../support/administration';
 import { getButton, getText } from '../support/app';
+import { PUMP_ASSET_NO } from '../support/assets';
 import { captureScreen } from '../support/capture';
 import { test } from '../support/fixtures';
-import { failRequests, goOffline, replaceResponses } from '../support/network';
+import { failRequests, goOffline, holdRequests, replaceResponses } from '../support/network';
 
 const RUNNING_JOB = buildImportJob({
   status: 'running',
@@ -19,6 +20,11 @@ const RUNNING_JOB = buildImportJob({
   processedRowCount: 5000,
   savedRowCount: 2000,
 });
+// Node cannot encode cp1251, so the name is given as the Latin-1 letters of its bytes.
+const CP1251_CSV = Buffer.from(
+  `Asset number;Name;Department;Price\n${PUMP_ASSET_NO};Èíôóçèîííûé íàñîñ;ICU;4.250\n`,
+  'latin1',
+);
 
 test('import wizard and labels', async ({ openApp }) => {
   const page = await openApp(ADMINISTRATOR);
@@ -45,8 +51,10 @@ test('import wizard and labels', async ({ openApp }) => {
   await page.getByRole('tab', { name: 'Preview' }).click();
   await getText(page, 'Bladder scanner').scrollIntoViewIfNeeded();
   await captureScreen(page, 'inventory/import-preview');
+  await getButton(page, /2 answers/).click();
+  await captureScreen(page, 'inventory/import-answers');
 
-  const restoreResponses = await replaceResponses(page, /^\/asset-imports\/.+/, RUNNING_JOB);
+  const restoreResponses = await replaceResponses(page, /^\/asset-imports\/[^/]+$/, RUNNING_JOB);
   await getButton(page, 'Import 2 assets').click();
   await getText(page, '70% done').waitFor();
   await captureScreen(page, 'inventory/import-progress');
@@ -61,7 +69,39 @@ test('import wizard and labels', async ({ openApp }) => {
   await page.getByRole('radio', { name: 'Label 5' }).click();
   await captureScreen(page, 'inventory/labels');
   await failRequests(page, '/assets/labels', 413, 'too_many_labels');
+  const releaseRequests = await holdRequests(page, '/assets/labels');
   await getButton(page, 'Print').click();
+  await captureScreen(page, 'inventory/labels-submitting');
+  await releaseRequests();
   await getText(page, /more than 1,000/).waitFor();
   await captureScreen(page, 'inventory/labels-too-many');
+  await goOffline(page);
+  await captureScreen(page, 'inventory/labels-offline');
+});
+
+test('import of a Cyrillic file that updates an asset', async ({ openApp }) => {
+  const page = await openApp(ADMINISTRATOR);
+  await openFromMe(page, 'Import assets');
+  const stopFailing = await failRequests(page, '/asset-imports');
+  const releaseRequests = await holdRequests(page, '/asset-imports');
+  await chooseImportFile(page, 'prices.csv', CP1251_CSV);
+  await getText(page, 'Sending the file').waitFor();
+  await captureScreen(page, 'inventory/import-file-submitting');
+  await releaseRequests();
+  await getButton(page, 'Retry').waitFor();
+  await captureScreen(page, 'inventory/import-file-error');
+  await stopFailing();
+  await getButton(page, 'Retry').click();
+
+  await getText(page, 'Cyrillic').waitFor();
+  await captureScreen(page, 'inventory/import-language');
+  await answerImportQuestion(page, /^Cyrillic/);
+  await getText(page, 'Decimal comma').waitFor();
+  await captureScreen(page, 'inventory/import-decimal-separator');
+  await answerImportQuestion(page, /^Decimal comma/);
+  await getText(page, 'Инфузионный насос').waitFor();
+  await captureScreen(page, 'inventory/import-update-preview');
+  await getButton(page, 'Import 1 asset').click();
+  await getButton(page, 'View assets').waitFor();
+  await captureScreen(page, 'inventory/import-update-result');
 });

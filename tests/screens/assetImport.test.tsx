@@ -141,6 +141,26 @@ test('the answer about the language of the file is sent as its code page', async
   expect(getRerunBody(server, 'job-0')).toMatchObject({ codePage: 'cp1251' });
 });
 
+test('an answer can be reopened from the review', async () => {
+  await chooseFile([{ status: 'failed', errorCode: 'ambiguous_date_order' }, VALID_DRY_RUN]);
+  await pressControl('radio', /Day first/);
+  await pressControl('button', 'Continue');
+
+  await pressControl('button', /1 answer/);
+  await pressControl('button', /^Dates/);
+
+  expect(screen.getByRole('radio', { name: /Day first/ })).toBeChecked();
+});
+
+test('an import that creates no asset does not offer labels', async () => {
+  await chooseFile([VALID_DRY_RUN, { dryRun: false, createdCount: 0, updatedCount: 2 }]);
+
+  await pressControl('button', 'Import 2 assets');
+
+  await screen.findByText('View assets');
+  expect(screen.queryByText('Print labels')).toBeNull();
+});
+
 test('Back returns from a reopened step to the review', async () => {
   await chooseFile([VALID_DRY_RUN]);
   await pressControl('button', /^Columns/);

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { FileCard } from './FileCard';
 import { describeJobError } from './importMessages';
-import { buildDryRun, type EditableStep, type StepProps } from './importSteps';
+import { buildDryRun, type EditableStepProps } from './importSteps';
 import { StartJobBar } from './StartJobBar';
 import { Button } from '../../components/Button';
 import { ScrollBody } from '../../components/layout/ScrollBody';
@@ -10,11 +10,7 @@ import { EmptyState } from '../../components/states/EmptyState';
 import { useDiscardImportDraft } from '../../hooks/queries/assetImports';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 
-interface Props extends StepProps {
-  onEdit: (step: EditableStep) => void;
-}
-
-export function FailureStep({ draft, job, onEdit }: Props): ReactNode {
+export function FailureStep({ draft, job, onEdit }: EditableStepProps): ReactNode {
   const discardDraft = useDiscardImportDraft();
   const message = describeJobError(job);
   // An import follows a dry run that accepted the file, so the file is not why it failed.

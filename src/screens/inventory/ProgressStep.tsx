@@ -27,7 +27,7 @@ export function ProgressStep({ draft, job }: StepProps): ReactNode {
           subtitle={
             job.status === 'queued' ? 'Waiting for the server' : `${formatPercent(fraction)} done`
           }
-          trailing={<ActivityIndicator aria-hidden color={colors.blue} />}
+          trailing={isOnline && <ActivityIndicator aria-hidden color={colors.blue} />}
         />
         <ProgressBar fraction={fraction} />
       </Card>

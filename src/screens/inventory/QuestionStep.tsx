@@ -43,6 +43,7 @@ export function QuestionStep({ draft, job, name }: StepProps & { name: QuestionN
           <ChoiceRow
             key={label}
             title={label}
+            titleVariant="heading"
             subtitle={description}
             isChecked={value === answer}
             onPress={() => setAnswer(value)}

@@ -17,33 +17,42 @@ export function ResultStep({ job }: StepProps): ReactNode {
   const navigation = useNavigation();
   const { haptics } = useAdapters();
   const title = `${formatCount(job.createdCount + job.updatedCount, 'asset')} imported`;
+  const hasNewAssets = job.createdCount > 0;
   useImportCompletion();
   useAnnouncement(title);
   useEffect(() => {
     haptics.signalSuccess();
   }, [haptics]);
 
+  const printLabelsAction = {
+    label: 'Print labels',
+    onPress: () => navigation.navigate('Labels', { filter: {}, description: 'All assets' }),
+  };
+  const viewAssetsAction = {
+    label: 'View assets',
+    needsConnection: false,
+    onPress: () => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Assets' })),
+  };
+
   return (
     <ScrollBody
       footer={
-        <ActionBar
-          primary={{
-            label: 'Print labels',
-            onPress: () => navigation.navigate('Labels', { filter: {}, description: 'All assets' }),
-          }}
-          secondary={{
-            label: 'View assets',
-            needsConnection: false,
-            onPress: () => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Assets' })),
-          }}
-        />
+        hasNewAssets ? (
+          <ActionBar primary={printLabelsAction} secondary={viewAssetsAction} />
+        ) : (
+          <ActionBar primary={viewAssetsAction} />
+        )
       }
     >
       <EmptyState
         icon="checkmark-circle-outline"
         tone="green"
         title={title}
-        message="Put a label on each new asset, so that staff can report a fault by scanning it."
+        message={
+          hasNewAssets
+            ? 'Put a label on each new asset, so that staff can report a fault by scanning it.'
+            : 'Each asset’s change history shows what was updated.'
+        }
       />
       <ImportCounts job={job} />
       {job.sheetNames.length > 1 && (

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 
 import { FileCard } from './FileCard';
 import { ImportCounts, PreviewRows, RowErrors } from './ImportReport';
-import type { EditableStep, StepProps } from './importSteps';
+import type { EditableStepProps } from './importSteps';
 import { StartJobBar } from './StartJobBar';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { ChoiceRow } from '../../components/ListRow';
@@ -11,11 +11,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { formatCount } from '../../utils/text';
 
-interface Props extends StepProps {
-  onEdit: (step: EditableStep) => void;
-}
-
-export function ReviewStep({ draft, job, onEdit }: Props): ReactNode {
+export function ReviewStep({ draft, job, onEdit }: EditableStepProps): ReactNode {
   const hasInvalidRows = job.invalidRowCount > 0;
   const changeCount = job.createdCount + job.updatedCount;
   const [skipInvalidRows, setSkipInvalidRows] = useState(false);

@@ -13,7 +13,8 @@ const JOB_ERROR_MESSAGES: Record<NonNullable<ImportJob['errorCode']>, string> = 
   too_many_columns: 'This file has more than 256 columns. Delete the ones you don’t need.',
   too_many_departments:
     'This file names more than 500 new departments. Check which column is the department.',
-  unreadable_file: 'This isn’t an Excel or CSV file, or it is damaged.',
+  unreadable_file:
+    'This file is damaged or of another type. If Excel opens it, save it there as a workbook (.xlsx).',
   password_protected: 'This workbook has a password. Save a copy without one and import that.',
   ambiguous_code_page: 'The letters in this file depend on its language.',
   wrong_code_page: 'This file isn’t in the language that you chose. Choose another above.',

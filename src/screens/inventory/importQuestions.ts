@@ -1,6 +1,7 @@
 // The import options that a file cannot settle, which the wizard asks about.
 import type { ImportJob, ImportOptions } from '../../hooks/queries/assetImports';
 import type { IconName } from '../../types/icons';
+import { listOptions } from '../../utils/options';
 import { formatCount } from '../../utils/text';
 
 export type QuestionName = 'codePage' | 'dateOrder' | 'decimalSeparator' | 'createDepartments';
@@ -46,8 +47,8 @@ export const QUESTIONS: { [Name in QuestionName]: Question<ImportOptions[Name]> 
     icon: 'calendar-outline',
     getTitle: () => 'How are the dates written?',
     answers: [
-      { value: 'dmy', label: 'Day first', description: '03/04/2021 is 3 April 2021' },
-      { value: 'mdy', label: 'Month first', description: '03/04/2021 is March 4, 2021' },
+      { value: 'dmy', label: 'Day first', description: '31 December is 31/12' },
+      { value: 'mdy', label: 'Month first', description: 'December 31 is 12/31' },
     ],
   },
   decimalSeparator: {
@@ -69,3 +70,13 @@ export const QUESTIONS: { [Name in QuestionName]: Question<ImportOptions[Name]> 
     ],
   },
 };
+
+/** The questions that `options` answers, each with the text of its answer. */
+export function listAnswers(
+  options: ImportOptions,
+): { name: QuestionName; label: string; text: string }[] {
+  return listOptions(QUESTIONS).flatMap(({ value: name, label }) => {
+    const answer = QUESTIONS[name].answers.find(({ value }) => value === options[name]);
+    return answer ? [{ name, label, text: answer.label }] : [];
+  });
+}

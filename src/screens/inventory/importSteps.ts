@@ -16,6 +16,10 @@ export interface StepProps {
   job: ImportJob;
 }
 
+export interface EditableStepProps extends StepProps {
+  onEdit: (step: EditableStep) => void;
+}
+
 /** The step that the outcome of `job`, which ran with `options`, leads to. */
 export function getImportStep(job: ImportJob, options: ImportOptions): ImportStep {
   if (!isJobFinished(job)) return 'progress';
