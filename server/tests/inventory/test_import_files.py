@@ -1,4 +1,5 @@
 import json
+import re
 from datetime import date
 from decimal import Decimal
 from io import BytesIO
@@ -64,6 +65,11 @@ def test_sample_file_gives_the_clean_assets(client, file_name):
         pytest.param(f"sep=;\n{CLEAN_TEXT.replace(',', ';')}".encode(), id="separator line"),
         pytest.param((CLEAN_TEXT + CLEAN_TEXT.splitlines()[0]).encode(), id="repeated header"),
         pytest.param(f"{CLEAN_TEXT}Total,,,,,16378.33".encode(), id="total row"),
+        pytest.param(f"{CLEAN_TEXT},,Cardiology Total,,,3927.83".encode(), id="subtotal row"),
+        pytest.param(f"{CLEAN_TEXT},,,,,16378.33".encode(), id="sum without a label"),
+        pytest.param(f"{CLEAN_TEXT}---,---,---".encode(), id="separator row"),
+        pytest.param(re.sub(r"[^,\n]+", r'="\g<0>"', CLEAN_TEXT).encode(), id="text formulas"),
+        pytest.param(CLEAN_TEXT.replace("00417", "'00417").encode(), id="apostrophe prefix"),
     ],
 )
 def test_other_csv_form_gives_the_clean_assets(client, content):
@@ -79,6 +85,37 @@ def test_workbook_with_typed_cells_gives_the_clean_assets(client):
 
     assert job["headerRowNumber"] == 4
     assert list_assets() == CLEAN_ASSETS
+
+
+def test_vertically_merged_cell_applies_to_each_of_its_rows(client):
+    rows = [
+        [*TITLES, "Status"],
+        [1, "Bed", "ICU", "Disposed"],
+        [2, "Bed", "ICU"],
+        [3, "Bed", "ICU"],
+    ]
+    workbook = build_workbook(Assets=[[None, *row] for row in [[], *rows]])
+    workbook["Assets"].merge_cells("E3:E4")
+
+    import_file(client, save_workbook(workbook))
+
+    assert list_asset_values(Asset.status) == ["scrapped", "scrapped", "in_use"]
+
+
+def test_second_row_of_a_merged_header_is_not_an_asset(client):
+    workbook = build_workbook(Assets=[[*TITLES, "Service"], [None, None, None, "Due"], VALID_ROW])
+    for column_letter in "ABC":
+        workbook["Assets"].merge_cells(f"{column_letter}1:{column_letter}2")
+
+    import_file(client, save_workbook(workbook))
+
+    assert list_asset_values(Asset.asset_no) == ["EQ-1"]
+
+
+def test_asset_named_like_a_total_is_imported(client):
+    import_file(client, build_csv("Name,Tag,Ward", "Bilirubin total,1,Laboratory"))
+
+    assert list_asset_values(Asset.name) == ["Bilirubin total"]
 
 
 def test_failed_workbook_lists_its_sheets(client):
@@ -150,6 +187,7 @@ def test_unclosed_quote_names_its_row(client):
         pytest.param(build_csv(HEADER), "no_rows", id="header only"),
         pytest.param(build_xlsx(), "no_rows", id="empty sheet"),
         pytest.param(bytes(range(256)) * 8, "unreadable_file", id="binary"),
+        pytest.param(b"<html><table><tr><td>Name", "unreadable_file", id="html"),
         pytest.param(build_xlsx(TITLES)[:900], "unreadable_file", id="truncated xlsx"),
         pytest.param(b"\xd0\xcf\x11\xe0" + bytes(900), "unreadable_file", id="truncated xls"),
         pytest.param(build_csv(HEADER + ",x" * 300), "too_many_columns", id="wide csv"),

@@ -1,7 +1,7 @@
 """Turns a cell into text, and checks the text of the fields that need no notation."""
 
 import re
-from datetime import date
+from datetime import date, time, timedelta
 
 from wardfix.assets.models import AssetStatus
 from wardfix.common.fields import MAX_NAME_LENGTH, UNSTORABLE_CHARACTER_PATTERN
@@ -17,13 +17,12 @@ from wardfix.inventory.importing.vocabulary import (
 ZERO_WIDTH_CHARACTERS = "\u200b\u200e\u200f\u2060\ufeff"
 REPLACEMENT_CHARACTER = "\ufffd"
 BLANK_PATTERN = re.compile(
-    r"[-–—?.]*|#?n[/.]?a\.?|nan|none|null|nil|unknown|tb[cd]|not (applicable|available|known)",
+    r"[-–—?./ $£€¥]*|#?n[/.]?a\.?|nan|none|null|\\N|nil|unknown|tb[cd]"
+    r"|not (applicable|available|known)",
     re.IGNORECASE,
 )
 SPREADSHEET_ERROR_PATTERN = re.compile(r"#(REF!|VALUE!|DIV/0!|NAME\?|NUM!|NULL!|SPILL!|##+)")
 SCIENTIFIC_NOTATION_PATTERN = re.compile(r"\d([.,]\d+)?e\+\d+", re.IGNORECASE)
-# Exporters write ="00417" to stop a spreadsheet from dropping the zeros.
-TEXT_FORMULA_PATTERN = re.compile(r'="(.+)"')
 
 
 class CellError(Exception):
@@ -52,6 +51,8 @@ def is_blank(text: str) -> bool:
 
 
 def parse_text(cell: Cell) -> str:
+    if isinstance(cell, date | time | timedelta):
+        raise CellError(RowErrorCode.CONVERTED_TO_DATE)
     text = format_cell(cell)
     if len(text) > MAX_NAME_LENGTH:
         raise CellError(RowErrorCode.TOO_LONG)
@@ -64,15 +65,16 @@ def parse_text(cell: Cell) -> str:
 
 def parse_identifier(zero_padding_width: int, cell: Cell) -> str:
     """Refuse an identifier that a spreadsheet has converted, because the original is lost."""
-    if isinstance(cell, date):
-        raise CellError(RowErrorCode.CONVERTED_TO_DATE)
     text = parse_text(cell)
     if SCIENTIFIC_NOTATION_PATTERN.fullmatch(text):
         raise CellError(RowErrorCode.SCIENTIFIC_NOTATION)
     if isinstance(cell, int | float) and len(text) < zero_padding_width:
         raise CellError(RowErrorCode.LEADING_ZEROS_NOT_STORED)
-    formula_match = TEXT_FORMULA_PATTERN.fullmatch(text)
-    return formula_match[1] if formula_match else text
+    return text
+
+
+def parse_department_name(cell: Cell) -> str:
+    return " ".join(parse_text(cell).split())
 
 
 def parse_status(cell: Cell) -> AssetStatus:

@@ -83,7 +83,7 @@ def create_column_names(titles: Sequence[Cell]) -> list[str]:
 
 
 def list_samples(rows: Sequence[Row], column_index: int) -> list[str]:
-    values = (quote_cell(cells[column_index]) for _, cells in rows if column_index < len(cells))
+    values = (quote_cell(cells[column_index]) for _, cells in rows)
     return list(dict.fromkeys(filter(None, values)))[:SAMPLE_VALUE_COUNT]
 
 

@@ -2,8 +2,10 @@
 
 import csv
 import io
+import re
 from collections.abc import Iterator
 from functools import partial
+from itertools import filterfalse
 
 import chardet
 import clevercsv
@@ -17,8 +19,10 @@ DELIMITERS = [",", ";", "\t", "|"]
 DIALECT_SAMPLE_LENGTH = 8192
 # What spreadsheets save. With every encoding allowed, a short file often matches a rare one.
 ENCODINGS = ["utf-8", "utf-8-sig", "utf-16", "gb18030", "big5", "cp932", "cp949", *CodePage]
-# A cp1252 file can also be detected as one of these: its "£" is "Ł" in cp1250.
-AMBIGUOUS_ENCODINGS = set(CodePage) - {CodePage.WESTERN_EUROPEAN}
+# Some systems export HTML or XML under the name of a workbook.
+MARKUP_PATTERN = re.compile(r"\s*<(\?xml|!doctype|html|table|meta|style|div)", re.IGNORECASE)
+# Exporters write ="00417" or '00417 to stop a spreadsheet from dropping the zeros.
+ESCAPED_TEXT_PATTERN = re.compile(r"""="(.*)"|'(\d+)""")
 
 
 def open_csv(content: bytes, code_page: CodePage | None) -> Table:
@@ -27,9 +31,11 @@ def open_csv(content: bytes, code_page: CodePage | None) -> Table:
         text = content.decode(encoding)
     except UnicodeDecodeError as error:
         raise create_file_error(ImportErrorCode.WRONG_CODE_PAGE) from error
+    if MARKUP_PATTERN.match(text):
+        raise create_file_error(ImportErrorCode.UNREADABLE_FILE)
     table = Table(partial(read_csv_rows, text, detect_delimiter(text)))
-    if code_page is None and encoding in AMBIGUOUS_ENCODINGS:
-        require_ascii_cells(table, encoding)
+    if code_page is None and encoding in list(CodePage):
+        check_code_page(table, encoding)
     return table
 
 
@@ -53,18 +59,19 @@ def detect_delimiter(text: str) -> str:
     return str(dialect.delimiter) if dialect and dialect.delimiter else ","
 
 
-def require_ascii_cells(table: Table, encoding: str) -> None:
-    """Refuse the first cell whose letters depend on the code page."""
+def check_code_page(table: Table, detected_code_page: str) -> None:
+    """Refuse a cell that reads differently in cp1252, which the detector can mistake for others."""
     for row_number, cells in table.read_rows():
-        for cell in cells:
-            if not str(cell).isascii():
-                text = quote_cell(cell)
+        for text in filterfalse(str.isascii, map(str, cells)):
+            content = text.encode(detected_code_page)
+            if content.decode(CodePage.WESTERN_EUROPEAN, errors="replace") != text:
+                value = quote_cell(text)
                 message = (
                     f"File is not UTF-8, so row {row_number} is ambiguous without codePage."
-                    f" In {encoding}, its value is {text!r}."
+                    f" In {detected_code_page}, its value is {value!r}."
                 )
                 raise ImportFileError(
-                    ImportErrorCode.AMBIGUOUS_CODE_PAGE, message, row_number, text
+                    ImportErrorCode.AMBIGUOUS_CODE_PAGE, message, row_number, value
                 )
 
 
@@ -78,7 +85,12 @@ def read_csv_rows(text: str, delimiter: str) -> Iterator[Row]:
             if any(cells[limits.MAX_COLUMN_COUNT :]):
                 raise create_file_error(ImportErrorCode.TOO_MANY_COLUMNS)
             if any(cells):
-                yield row_number, list(cells[: limits.MAX_COLUMN_COUNT])
+                yield row_number, list(map(unescape_text, cells[: limits.MAX_COLUMN_COUNT]))
     except csv.Error as error:
         message = f"Row {row_number + 1} has an unbalanced quote or an oversized cell: {error}."
         raise ImportFileError(ImportErrorCode.MALFORMED_CSV, message, row_number + 1) from error
+
+
+def unescape_text(cell: str) -> str:
+    match = cell.startswith(("=", "'")) and ESCAPED_TEXT_PATTERN.fullmatch(cell)
+    return "".join(match.groups("")) if match else cell

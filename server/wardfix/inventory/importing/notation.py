@@ -9,7 +9,7 @@ import unicodedata
 from collections.abc import Callable
 from contextlib import suppress
 from dataclasses import dataclass, field
-from datetime import date
+from datetime import date, timedelta
 from decimal import Decimal
 from functools import lru_cache
 from typing import Generic, TypeVar
@@ -26,7 +26,13 @@ NotationT = TypeVar("NotationT")
 ValueT = TypeVar("ValueT")
 
 TIME_SUFFIX_PATTERN = re.compile(r"[t ]\d{1,2}:\d\d(:\d\d(\.\d+)?)?\s?([ap]m|z|utc|[+-][\d:]+)?$")
-COMPACT_DATE_PATTERN = re.compile(r"(\d{4})(\d\d)(\d\d)")
+WEEKDAY_PREFIX_PATTERN = re.compile(r"^(mon|tue|wed|thu|fri|sat|sun)[a-z]*")
+COMPACT_DATE_PATTERN = re.compile(r"(\d{4})(\d\d)(\d\d)|(\d\d?)([a-z]{3})(\d\d|\d{4})")
+# A date cell that has lost its format. Other numbers, such as the year 2019, are not read as one.
+SERIAL_DATE_PATTERN = re.compile(r"([2-6]\d{4})([.,]\d+)?")
+SERIAL_DATE_EPOCH = date(1899, 12, 30)
+# What databases and spreadsheets write for an unknown date.
+NULL_DATE_PATTERN = re.compile(r"[-/.:0]+|(0?[01][-/.]){2}1900|1900-01-0[01]|1899-12-3[01]")
 DATE_SEPARATOR_PATTERN = re.compile(r"(?:(?<=\d)(?:st|nd|rd|th))?[-/.,\s年月日]+")
 MONTH_NUMBERS = {"sept": "9"} | {
     name.lower(): str(number)
@@ -36,14 +42,17 @@ MONTH_NUMBERS = {"sept": "9"} | {
 # As in POSIX: 68 is 2068 and 69 is 1969.
 TWO_DIGIT_YEAR_PIVOT = 69
 
-CURRENCY = "|".join([*list_currencies(), r"[A-Z]{0,2}\$", "[£¥\u20a0-\u20c0元]", r"kr\.?|Rs\.?|zł"])
-CURRENCY_PATTERN = re.compile(rf"^(?:{CURRENCY})|(?:{CURRENCY})$")
+CURRENCY_SYMBOLS = r"[A-Z]{0,2}\$|[£¥\u20a0-\u20c0元]|(?:kr|R[sM]?|zł|Kč|Ft|TL|lei|руб|грн|лв)\.?"
+CURRENCY = "|".join([*list_currencies(), CURRENCY_SYMBOLS])
+# The group is the number. A dash can stand for zero decimals: 3.900,-
+PRICE_PATTERN = re.compile(rf"(?:{CURRENCY})??\s*([\d.,\s'’]*\d)(?:[.,][-–]+)?\s*(?:{CURRENCY})??")
+EXPONENT_PATTERN = re.compile(r"\d\.\d+e\+?\d\d?", re.IGNORECASE)
 # Groups of two digits are for the Indian system: 12,34,567.
 AMOUNT_PATTERNS = {
     DecimalSeparator.POINT: re.compile(
-        r"(\d+|[1-9]\d{0,2}(?:[,\s'’]\d{2,3})*[,\s'’]\d{3})(?:\.(\d+))?"
+        r"(\d*|[1-9]\d{0,2}(?:[,\s'’]\d{2,3})*[,\s'’]\d{3})(?:\.(\d+))?"
     ),
-    DecimalSeparator.COMMA: re.compile(r"(\d+|[1-9]\d{0,2}(?:[.\s'’]\d{3})+)(?:,(\d+))?"),
+    DecimalSeparator.COMMA: re.compile(r"(\d*|[1-9]\d{0,2}(?:[.\s'’]\d{3})+)(?:,(\d+))?"),
 }
 
 
@@ -105,9 +114,18 @@ def normalize_cell(cell: Cell) -> str:
     return unicodedata.normalize("NFKC", quote_cell(cell))
 
 
+def normalize_date(cell: Cell) -> str:
+    """Return the cell's text in lower case, without a weekday or a time."""
+    return WEEKDAY_PREFIX_PATTERN.sub("", TIME_SUFFIX_PATTERN.sub("", normalize_cell(cell).lower()))
+
+
+def is_null_date(cell: Cell) -> bool:
+    return NULL_DATE_PATTERN.fullmatch(normalize_date(cell)) is not None
+
+
 @lru_cache(maxsize=16_384)
 def interpret_date(cell: Cell) -> dict[DateOrder, date]:
-    parts = split_date(normalize_cell(cell).lower())
+    parts = split_date(normalize_date(cell))
     if len(parts) != 3:
         return {}
     interpretations = {}
@@ -118,9 +136,10 @@ def interpret_date(cell: Cell) -> dict[DateOrder, date]:
 
 
 def split_date(text: str) -> list[str]:
-    text = TIME_SUFFIX_PATTERN.sub("", text)
+    if serial_match := SERIAL_DATE_PATTERN.fullmatch(text):
+        text = str(SERIAL_DATE_EPOCH + timedelta(days=int(serial_match[1])))
     if compact_match := COMPACT_DATE_PATTERN.fullmatch(text):
-        return list(compact_match.groups())
+        return list(filter(None, compact_match.groups()))
     return [part for part in DATE_SEPARATOR_PATTERN.split(text) if part]
 
 
@@ -140,12 +159,18 @@ def build_date(parts: list[str], order: DateOrder) -> date:
 
 
 def interpret_amount(cell: Cell) -> dict[DecimalSeparator, Decimal]:
-    text = CURRENCY_PATTERN.sub("", normalize_cell(cell)).strip()
+    text = normalize_cell(cell)
+    # 1.23E+06 is refused, because a cell format has rounded away its last digits.
+    if EXPONENT_PATTERN.fullmatch(text) and "E" not in str(Decimal(text)):
+        return dict.fromkeys(DecimalSeparator, Decimal(text))
+    price_match = PRICE_PATTERN.fullmatch(text)
+    if not price_match:
+        return {}
     interpretations = {}
     for separator, pattern in AMOUNT_PATTERNS.items():
         # A workbook's numeric cell has the same value in every notation.
         cell_pattern = pattern if isinstance(cell, str) else AMOUNT_PATTERNS[DecimalSeparator.POINT]
-        if match := cell_pattern.fullmatch(text):
+        if match := cell_pattern.fullmatch(price_match[1]):
             integer_digits = "".join(filter(str.isdecimal, match[1]))
             interpretations[separator] = Decimal(f"{integer_digits}.{match[2] or 0}")
     return interpretations

@@ -3,6 +3,7 @@
 from collections.abc import Callable, Iterator
 from contextlib import ExitStack
 from dataclasses import dataclass, field
+from functools import partial
 from itertools import chain, islice
 from typing import NamedTuple
 from uuid import UUID
@@ -16,7 +17,12 @@ from wardfix.inventory.importing import columns, limits, staging, writes
 from wardfix.inventory.importing.checks import check_staged_rows
 from wardfix.inventory.importing.csv_files import open_csv
 from wardfix.inventory.importing.departments import DepartmentResolver
-from wardfix.inventory.importing.rows import ParsedRow, RowParser, read_data_rows, read_first_rows
+from wardfix.inventory.importing.row_selection import (
+    read_asset_rows,
+    read_data_rows,
+    read_first_rows,
+)
+from wardfix.inventory.importing.rows import ParsedRow, RowParser
 from wardfix.inventory.importing.summary import summarize_staged_rows
 from wardfix.inventory.importing.tables import Row, Table, create_file_error
 from wardfix.inventory.importing.types import (
@@ -71,15 +77,16 @@ class AssetImporter:
             )
             self.result.sheet_name = table.sheet_name
             header_row = self.read_header(table)
-            self.count_rows(read_data_rows(table, header_row))
             columns.check_columns(self.result.columns, self.options.column_mapping)
+            read_rows = partial(read_asset_rows, table, header_row, self.result.columns)
+            self.count_rows(read_rows())
 
             _, titles = header_row
             parser = RowParser(
                 self.result.columns, len(titles), table.zero_padding_width, self.options
             )
-            parser.detect_notations(read_data_rows(table, header_row))
-            return self.stage_rows(map(parser.parse_row, read_data_rows(table, header_row)))
+            parser.detect_notations(read_rows())
+            return self.stage_rows(map(parser.parse_row, read_rows()))
 
     def choose_sheet(self, open_sheet: Callable[[str | None], Table]) -> Table:
         """Without `sheet_name`, prefer the first sheet with known titles to a cover sheet."""
@@ -102,6 +109,8 @@ class AssetImporter:
         samples = list(islice(read_data_rows(table, header_row), limits.HEADER_SEARCH_ROW_COUNT))
         self.result.columns = columns.build_columns(titles, samples, self.options.column_mapping)
         self.result.missing_fields = columns.list_missing_fields(self.result.columns)
+        if not samples:
+            raise create_file_error(ImportErrorCode.NO_ROWS)
         return header_row
 
     def count_rows(self, rows: Iterator[Row]) -> None:

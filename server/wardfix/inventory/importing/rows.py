@@ -1,9 +1,9 @@
 """Turns the data rows of a table into typed values and row errors."""
 
-from collections.abc import Callable, Iterable, Iterator, Sequence
+from collections.abc import Callable, Iterable, Sequence
 from dataclasses import dataclass
+from datetime import date
 from functools import partial
-from itertools import islice
 from typing import Any, NamedTuple
 
 from wardfix.inventory.importing.cells import (
@@ -11,18 +11,18 @@ from wardfix.inventory.importing.cells import (
     format_cell,
     is_blank,
     parse_boolean,
+    parse_department_name,
     parse_identifier,
     parse_status,
     parse_text,
     quote_cell,
 )
-from wardfix.inventory.importing.limits import HEADER_SEARCH_ROW_COUNT
 from wardfix.inventory.importing.notation import (
     create_amount_parser,
     create_date_parser,
-    interpret_amount,
+    is_null_date,
 )
-from wardfix.inventory.importing.tables import Cell, Row, Table
+from wardfix.inventory.importing.tables import Cell, Row
 from wardfix.inventory.importing.types import (
     ImportColumn,
     ImportErrorCode,
@@ -31,7 +31,7 @@ from wardfix.inventory.importing.types import (
     ImportOptions,
     RowErrorCode,
 )
-from wardfix.inventory.importing.vocabulary import TOTAL_LABELS, find_category
+from wardfix.inventory.importing.vocabulary import find_category
 
 DATE_FIELDS = (ImportField.PURCHASE_DATE, ImportField.WARRANTY_END)
 IDENTIFIER_FIELDS = (ImportField.ASSET_NO, ImportField.BARCODE, ImportField.SERIAL_NO)
@@ -47,30 +47,9 @@ class RowError(NamedTuple):
 @dataclass(frozen=True)
 class ParsedRow:
     row_number: int
-    # Blank and invalid cells have no entry.
+    # A blank or invalid cell has no entry, or None.
     values: dict[ImportField, Any]
     errors: list[RowError]
-
-
-def read_filled_rows(table: Table) -> Iterator[Row]:
-    return ((number, cells) for number, cells in table.read_rows() if any(map(format_cell, cells)))
-
-
-def read_first_rows(table: Table) -> list[Row]:
-    return list(islice(read_filled_rows(table), HEADER_SEARCH_ROW_COUNT))
-
-
-def read_data_rows(table: Table, header_row: Row) -> Iterator[Row]:
-    """Yield the rows below the header, except a report's totals and repeated headers."""
-    header_row_number, titles = header_row
-    for row_number, cells in read_filled_rows(table):
-        if row_number > header_row_number and cells != titles and not is_total_row(cells):
-            yield row_number, cells
-
-
-def is_total_row(cells: Sequence[Cell]) -> bool:
-    texts = filter(None, map(format_cell, cells))
-    return next(texts).lower().rstrip(":") in TOTAL_LABELS and all(map(interpret_amount, texts))
 
 
 class RowParser:
@@ -87,7 +66,8 @@ class RowParser:
         self.amount_parser = create_amount_parser(options.decimal_separator)
         self.cell_parsers: dict[ImportField, Callable[[Cell], object]] = {
             **dict.fromkeys(IDENTIFIER_FIELDS, partial(parse_identifier, zero_padding_width)),
-            **dict.fromkeys(DATE_FIELDS, self.date_parser.parse_cell),
+            **dict.fromkeys(DATE_FIELDS, self.parse_date),
+            ImportField.DEPARTMENT: parse_department_name,
             ImportField.PRICE: self.amount_parser.parse_cell,
             ImportField.STATUS: parse_status,
             ImportField.IS_HIGH_RISK: parse_boolean,
@@ -127,6 +107,8 @@ class RowParser:
             errors.append(RowError(row_number, RowErrorCode.EXTRA_CELLS, None, extra_text))
         return ParsedRow(row_number, values, errors)
 
+    def parse_date(self, cell: Cell) -> date | None:
+        return None if is_null_date(cell) else self.date_parser.parse_cell(cell)
+
     def select_cells(self, cells: Sequence[Cell]) -> list[tuple[ImportField, Cell]]:
-        fields = self.fields_by_index.items()
-        return [(field, cells[index]) for index, field in fields if index < len(cells)]
+        return [(field, cells[index]) for index, field in self.fields_by_index.items()]

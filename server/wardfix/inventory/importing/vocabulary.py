@@ -49,22 +49,29 @@ COLUMN_TITLES = {
     ),
     ImportField.WARRANTY_END: (
         "warranty end, warranty ends, warranty end date, warranty expiry, warranty expiry date,"
-        " warranty expires, warranty expiration, warranty expiration date, warranty until"
+        " warranty expires, warranty expiration, warranty expiration date, warranty until,"
+        " warranty exp, warranty exp date"
     ),
     ImportField.IS_HIGH_RISK: "high risk, is high risk, life support",
 }
 
 STATUS_TERMS = {
-    AssetStatus.IN_USE: "in use, in service, active, operational, working, deployed, 在用",
+    AssetStatus.IN_USE: (
+        "in use, in service, active, operational, operating, working, deployed, 在用"
+    ),
     AssetStatus.IDLE: "idle, spare, standby, in storage, stored, in stock, not in use, 闲置",
     AssetStatus.UNDER_REPAIR: "under repair, in repair, awaiting repair, 维修中",
-    AssetStatus.OUT_OF_SERVICE: "out of service, out of order, broken, faulty, not working, 停用",
+    AssetStatus.OUT_OF_SERVICE: (
+        "out of service, out of order, broken, faulty, not working, not ready, 停用"
+    ),
     AssetStatus.SCRAPPED: (
         "scrapped, disposed, disposed of, retired, decommissioned, condemned, written off, 报废"
     ),
 }
 
-TOTAL_LABELS = {"total", "totals", "subtotal", "grand total", "合计", "总计"}
+TOTAL_LABEL_PATTERN = re.compile(
+    r"((sub-?|.+ )?totals?|(sub-?)?totals? (for|of) .+|合计|总计|小计):?", re.IGNORECASE
+)
 BOOLEAN_TERMS = {True: "yes, y, true, 1, x, 是", False: "no, n, false, 0, 否"}
 
 # The first match wins, so "Defibrillator monitor" is not filed under monitoring.

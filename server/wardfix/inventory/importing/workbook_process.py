@@ -11,6 +11,7 @@ summary dict, then one pickled `(row_number, cells)` for each row that is not em
 import pickle
 import resource
 import sys
+from collections import defaultdict
 from collections.abc import Iterator
 from io import BytesIO
 from typing import Any
@@ -20,10 +21,14 @@ from python_calamine import (
     CalamineSheet,
     CalamineWorkbook,
     CellError,
+    MergedCellsNotSupported,
     PasswordError,
     SheetTypeEnum,
     SheetVisibleEnum,
 )
+
+# The row and column indexes of its top left and bottom right cells.
+CellRange = tuple[tuple[int, int], tuple[int, int]]
 
 
 def write_sheet(
@@ -36,7 +41,7 @@ def write_sheet(
         sheet_name = sheet_name or next(iter(sheet_names), None)
         if sheet_name not in sheet_names:
             return write_summary(sheet_names, None, "sheet_not_found")
-        sheet = workbook.get_sheet_by_name(sheet_name, load_merged_cells=False)
+        sheet, merged_ranges = load_sheet(workbook, sheet_name)
     except PasswordError:
         return write_summary(sheet_names, None, "password_protected")
     except CalamineError as error:
@@ -49,7 +54,7 @@ def write_sheet(
     if sheet.end and sheet.end[1] >= max_column_count:
         return write_summary(sheet_names, sheet_name, "too_many_columns")
     write_summary(sheet_names, sheet_name, None)
-    write_rows(sheet)
+    write_rows(read_rows(sheet, merged_ranges))
 
 
 def list_visible_sheets(workbook: CalamineWorkbook) -> list[str]:
@@ -60,17 +65,50 @@ def list_visible_sheets(workbook: CalamineWorkbook) -> list[str]:
     ]
 
 
+def load_sheet(workbook: CalamineWorkbook, name: str) -> tuple[CalamineSheet, list[CellRange]]:
+    try:
+        sheet = workbook.get_sheet_by_name(name, load_merged_cells=True)
+        return sheet, sheet.merged_cell_ranges
+    except MergedCellsNotSupported:  # An OpenDocument workbook.
+        return workbook.get_sheet_by_name(name, load_merged_cells=False), []
+
+
 def write_summary(sheet_names: list[str], sheet_name: str | None, error_code: str | None) -> None:
     summary = {"sheet_names": sheet_names, "sheet_name": sheet_name, "error_code": error_code}
     pickle.dump(summary, sys.stdout.buffer)
 
 
-def write_rows(sheet: CalamineSheet) -> None:
-    rows: Iterator[list[Any]] = sheet.iter_rows(preserve_errors=True)
+def write_rows(rows: Iterator[list[Any]]) -> None:
     for row_number, row in enumerate(rows, start=1):
         if row.count("") < len(row):
             cells = [cell.value if isinstance(cell, CellError) else cell for cell in row]
             pickle.dump((row_number, cells), sys.stdout.buffer)
+
+
+def read_rows(sheet: CalamineSheet, merged_ranges: list[CellRange]) -> Iterator[list[Any]]:
+    """Repeat a vertically merged cell, which only its first row stores, in each of its rows."""
+    merges_by_first_row = index_vertical_merges(sheet, merged_ranges)
+    merges_by_column: dict[int, tuple[int, Any]] = {}
+    for row_index, row in enumerate(sheet.iter_rows(preserve_errors=True)):
+        for column_index, last_row_index in merges_by_first_row.get(row_index, []):
+            merges_by_column[column_index] = (last_row_index, row[column_index])
+        for column_index, (last_row_index, cell) in merges_by_column.items():
+            if row_index <= last_row_index:
+                row[column_index] = cell
+        yield row
+
+
+def index_vertical_merges(
+    sheet: CalamineSheet, merged_ranges: list[CellRange]
+) -> dict[int, list[tuple[int, int]]]:
+    """Return each merge's `(column_index, last_row_index)`, by the index of its first row."""
+    merges_by_first_row = defaultdict(list)
+    # `iter_rows` omits the empty columns before the first value.
+    column_offset = sheet.start[1] if sheet.start else 0
+    for (top, left), (bottom, _) in merged_ranges:
+        if top < bottom and 0 <= left - column_offset < sheet.width:
+            merges_by_first_row[top].append((left - column_offset, bottom))
+    return merges_by_first_row
 
 
 def limit_memory(byte_count: int) -> None:
