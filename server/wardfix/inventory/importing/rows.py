@@ -3,7 +3,7 @@
 from collections.abc import Callable, Iterable, Sequence
 from dataclasses import dataclass
 from datetime import date
-from functools import partial
+from functools import lru_cache, partial
 from typing import Any, NamedTuple
 
 from wardfix.inventory.importing.cells import (
@@ -18,6 +18,7 @@ from wardfix.inventory.importing.cells import (
     quote_cell,
 )
 from wardfix.inventory.importing.notation import (
+    NotationParser,
     create_amount_parser,
     create_date_parser,
     is_null_date,
@@ -33,6 +34,9 @@ from wardfix.inventory.importing.types import (
 )
 from wardfix.inventory.importing.vocabulary import find_category
 
+CellParser = Callable[[Cell], object]
+
+CACHED_VALUE_COUNT = 8192
 DATE_FIELDS = (ImportField.PURCHASE_DATE, ImportField.WARRANTY_END)
 IDENTIFIER_FIELDS = (ImportField.ASSET_NO, ImportField.BARCODE, ImportField.SERIAL_NO)
 
@@ -47,7 +51,7 @@ class RowError(NamedTuple):
 @dataclass(frozen=True)
 class ParsedRow:
     row_number: int
-    # A blank or invalid cell has no entry, or None.
+    # A blank cell is None, and an invalid one has no entry.
     values: dict[ImportField, Any]
     errors: list[RowError]
 
@@ -64,7 +68,7 @@ class RowParser:
         self.fields_by_index = {column.index: column.field for column in columns if column.field}
         self.date_parser = create_date_parser(options.date_order)
         self.amount_parser = create_amount_parser(options.decimal_separator)
-        self.cell_parsers: dict[ImportField, Callable[[Cell], object]] = {
+        typed_parsers: dict[ImportField, CellParser] = {
             **dict.fromkeys(IDENTIFIER_FIELDS, partial(parse_identifier, zero_padding_width)),
             **dict.fromkeys(DATE_FIELDS, self.parse_date),
             ImportField.DEPARTMENT: parse_department_name,
@@ -73,15 +77,25 @@ class RowParser:
             ImportField.IS_HIGH_RISK: parse_boolean,
             ImportField.ASSET_CATEGORY: lambda cell: find_category(parse_text(cell)),
         }
+        self.cell_parsers = {
+            field: create_column_parser(typed_parsers.get(field, parse_text))
+            for field in ImportField
+        }
 
     def detect_notations(self, rows: Iterable[Row]) -> None:
         """Find the file's date order and decimal separator. Call it before `parse_row`."""
+        parsers_by_field: dict[ImportField, NotationParser[Any, Any]] = {
+            **dict.fromkeys(DATE_FIELDS, self.date_parser),
+            ImportField.PRICE: self.amount_parser,
+        }
+        parsers_by_index = {
+            index: parsers_by_field[field]
+            for index, field in self.fields_by_index.items()
+            if field in parsers_by_field
+        }
         for row_number, cells in rows:
-            for field, cell in self.select_cells(cells):
-                if field in DATE_FIELDS:
-                    self.date_parser.observe_cell(row_number, cell)
-                elif field is ImportField.PRICE:
-                    self.amount_parser.observe_cell(row_number, cell)
+            for index, parser in parsers_by_index.items():
+                parser.observe_cell(row_number, cells[index])
 
         for parser, code, option_name in (
             (self.date_parser, ImportErrorCode.AMBIGUOUS_DATE_ORDER, "dateOrder"),
@@ -95,13 +109,11 @@ class RowParser:
     def parse_row(self, row: Row) -> ParsedRow:
         row_number, cells = row
         values, errors = {}, []
-        for field, cell in self.select_cells(cells):
-            if is_blank(format_cell(cell)):
-                continue
+        for index, field in self.fields_by_index.items():
             try:
-                values[field] = self.cell_parsers.get(field, parse_text)(cell)
+                values[field] = self.cell_parsers[field](cells[index])
             except CellError as error:
-                errors.append(RowError(row_number, error.code, field, quote_cell(cell)))
+                errors.append(RowError(row_number, error.code, field, quote_cell(cells[index])))
         # An unquoted delimiter inside a value shifts the later cells into the wrong columns.
         if extra_text := next(filter(None, map(quote_cell, cells[self.header_width :])), None):
             errors.append(RowError(row_number, RowErrorCode.EXTRA_CELLS, None, extra_text))
@@ -110,5 +122,12 @@ class RowParser:
     def parse_date(self, cell: Cell) -> date | None:
         return None if is_null_date(cell) else self.date_parser.parse_cell(cell)
 
-    def select_cells(self, cells: Sequence[Cell]) -> list[tuple[ImportField, Cell]]:
-        return [(field, cells[index]) for index, field in self.fields_by_index.items()]
+
+def create_column_parser(parse_cell: CellParser) -> CellParser:
+    """Skip blank cells, and cache the others, because most columns repeat their values."""
+
+    @lru_cache(maxsize=CACHED_VALUE_COUNT, typed=True)
+    def parse_optional_cell(cell: Cell) -> object:
+        return None if is_blank(format_cell(cell)) else parse_cell(cell)
+
+    return parse_optional_cell

@@ -112,7 +112,7 @@ def build_record(row: ParsedRow, departments: DepartmentResolver) -> list[object
     return [
         row.row_number,
         departments.resolve_id(department_name) if department_name else None,
-        find_category(row.values.get(ImportField.NAME, "")) or AssetCategory.OTHER,
+        find_category(row.values.get(ImportField.NAME) or "") or AssetCategory.OTHER,
         *map(row.values.get, FIELDS),
     ]
 

@@ -89,7 +89,8 @@ def read_rows(sheet: CalamineSheet, merged_ranges: list[CellRange]) -> Iterator[
     """Repeat a vertically merged cell, which only its first row stores, in each of its rows."""
     merges_by_first_row = index_vertical_merges(sheet, merged_ranges)
     merges_by_column: dict[int, tuple[int, Any]] = {}
-    for row_index, row in enumerate(sheet.iter_rows(preserve_errors=True)):
+    rows: Iterator[list[Any]] = sheet.iter_rows(preserve_errors=True)
+    for row_index, row in enumerate(rows):
         for column_index, last_row_index in merges_by_first_row.get(row_index, []):
             merges_by_column[column_index] = (last_row_index, row[column_index])
         for column_index, (last_row_index, cell) in merges_by_column.items():

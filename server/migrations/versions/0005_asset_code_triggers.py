@@ -1,0 +1,43 @@
+"""Write asset codes once for each inserting statement, and on update only if they change."""
+
+from alembic import op
+
+revision = "0005"
+down_revision = "0004"
+
+
+def upgrade() -> None:
+    op.execute("DROP FUNCTION sync_asset_codes CASCADE")
+    op.execute("""
+        CREATE FUNCTION list_asset_codes(asset_no text, barcode text) RETURNS SETOF text
+        LANGUAGE sql IMMUTABLE AS $$
+            SELECT normalize_asset_code(asset_no)
+            UNION ALL
+            SELECT normalize_asset_code(barcode)
+            WHERE normalize_asset_code(barcode) <> normalize_asset_code(asset_no)
+        $$
+    """)
+    op.execute("""
+        CREATE FUNCTION sync_asset_codes() RETURNS trigger LANGUAGE plpgsql AS $$
+        BEGIN
+            IF TG_OP = 'INSERT' THEN
+                INSERT INTO asset_codes (code, asset_id)
+                SELECT code, id FROM new_assets, list_asset_codes(asset_no, barcode) AS code;
+            ELSE
+                DELETE FROM asset_codes WHERE asset_id = NEW.id;
+                INSERT INTO asset_codes (code, asset_id)
+                SELECT code, NEW.id FROM list_asset_codes(NEW.asset_no, NEW.barcode) AS code;
+            END IF;
+            RETURN NULL;
+        END $$
+    """)
+    op.execute("""
+        CREATE TRIGGER insert_asset_codes AFTER INSERT ON assets
+        REFERENCING NEW TABLE AS new_assets
+        FOR EACH STATEMENT EXECUTE FUNCTION sync_asset_codes()
+    """)
+    op.execute("""
+        CREATE TRIGGER update_asset_codes AFTER UPDATE OF asset_no, barcode ON assets
+        FOR EACH ROW WHEN ((OLD.asset_no, OLD.barcode) IS DISTINCT FROM (NEW.asset_no, NEW.barcode))
+        EXECUTE FUNCTION sync_asset_codes()
+    """)
