@@ -2,15 +2,15 @@ import { execFileSync } from 'node:child_process';
 import { readFile } from 'node:fs/promises';
 
 import { ADMINISTRATOR } from '../support/accounts';
+import { openFromMe } from '../support/administration';
+import { getButton, getText } from '../support/app';
+import { expect, test } from '../support/fixtures';
 import {
   answerImportQuestion,
   chooseImportFile,
-  mapImportColumn,
   IRREGULAR_INVENTORY_CSV,
-  openFromMe,
-} from '../support/administration';
-import { getButton, getText } from '../support/app';
-import { expect, test } from '../support/fixtures';
+  mapImportColumn,
+} from '../support/inventory';
 
 const WORKBOOK_SCRIPT = `
 import io, sys, xlsxwriter

@@ -1,16 +1,16 @@
 import { buildImportJob } from '../../tests/support/importBuilders';
 import { ADMINISTRATOR } from '../support/accounts';
-import {
-  answerImportQuestion,
-  chooseImportFile,
-  mapImportColumn,
-  IRREGULAR_INVENTORY_CSV,
-  openFromMe,
-} from '../support/administration';
+import { openFromMe } from '../support/administration';
 import { getButton, getText } from '../support/app';
 import { PUMP_ASSET_NO } from '../support/assets';
 import { captureScreen } from '../support/capture';
 import { test } from '../support/fixtures';
+import {
+  answerImportQuestion,
+  chooseImportFile,
+  IRREGULAR_INVENTORY_CSV,
+  mapImportColumn,
+} from '../support/inventory';
 import { failRequests, goOffline, holdRequests, replaceResponses } from '../support/network';
 
 const RUNNING_JOB = buildImportJob({

@@ -29,7 +29,9 @@ export function ContractsScreen({ navigation }: ScreenProps<'Contracts'>): React
   const noContractsState: EmptyStateProps = {
     icon: 'document-text-outline',
     title: 'No contracts yet',
-    message: 'A contract appears here once a repair administrator uploads its pages.',
+    message: isAdministrator
+      ? 'Photograph a contract’s pages to keep them with its assets.'
+      : 'A contract appears here once a repair administrator uploads its pages.',
     action: isAdministrator ? addAction : undefined,
   };
 

@@ -10,7 +10,11 @@ import { ScrollBody } from '../../components/layout/ScrollBody';
 import { ChoiceRow, ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
+import type { ImportJob } from '../../hooks/queries/assetImports';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { joinDetails } from '../../utils/text';
+
+const MAX_INLINE_NAME_COUNT = 5;
 
 export function QuestionStep({ draft, job, name }: StepProps & { name: QuestionName }): ReactNode {
   const { icon, getTitle, answers } = QUESTIONS[name];
@@ -34,10 +38,7 @@ export function QuestionStep({ draft, job, name }: StepProps & { name: QuestionN
           leading={<IconTile icon={icon} tone="amber" />}
           title={title}
           titleVariant="heading"
-          subtitle={
-            job.errorValue &&
-            `Row ${job.errorRowNumber} has “${job.errorValue}”, which can be read in more than one way.`
-          }
+          subtitle={describeCause(job, name)}
         />
         {answers.map(({ value, label, description }) => (
           <ChoiceRow
@@ -50,7 +51,7 @@ export function QuestionStep({ draft, job, name }: StepProps & { name: QuestionN
           />
         ))}
       </RowGroup>
-      {name === 'createDepartments' && (
+      {name === 'createDepartments' && job.unknownDepartments.length > MAX_INLINE_NAME_COUNT && (
         <>
           <SectionHeader title="In the file, but not in Wardfix yet" />
           <Card>
@@ -61,5 +62,17 @@ export function QuestionStep({ draft, job, name }: StepProps & { name: QuestionN
         </>
       )}
     </ScrollBody>
+  );
+}
+
+function describeCause(job: ImportJob, name: QuestionName): string | null {
+  if (name === 'createDepartments') {
+    return job.unknownDepartments.length > MAX_INLINE_NAME_COUNT
+      ? 'They are listed below.'
+      : joinDetails(...job.unknownDepartments);
+  }
+  return (
+    job.errorValue &&
+    `Row ${job.errorRowNumber} has “${job.errorValue}”, which can be read in more than one way.`
   );
 }

@@ -65,7 +65,7 @@ export const QUESTIONS: { [Name in QuestionName]: Question<ImportOptions[Name]> 
     icon: 'business-outline',
     getTitle: (job) => `Create ${formatCount(job.unknownDepartments.length, 'new department')}?`,
     answers: [
-      { value: true, label: 'Create', description: 'Check the spelling below first' },
+      { value: true, label: 'Create', description: 'Check the spelling first' },
       { value: false, label: 'Don’t create', description: 'Those rows can’t be imported' },
     ],
   },
