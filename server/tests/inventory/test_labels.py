@@ -10,7 +10,7 @@ from tests.inventory.support import (
 )
 from tests.support.client import create_client
 from tests.support.factories import AssetFactory
-from wardfix.inventory import queries
+from wardfix.inventory.labels import queries
 from wardfix.inventory.labels.stock import LABEL_STOCKS
 
 PIXELS_PER_POINT = 300 / 72

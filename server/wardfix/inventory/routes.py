@@ -12,13 +12,14 @@ from wardfix.common.workbooks import BINARY_SCHEMA, XLSX_MEDIA_TYPE, send_workbo
 from wardfix.inventory import operations, queries
 from wardfix.inventory.export import build_asset_sheet
 from wardfix.inventory.importing.limits import MAX_FILE_BYTES
+from wardfix.inventory.labels.queries import list_labels
+from wardfix.inventory.labels.schemas import LabelQuerySchema
 from wardfix.inventory.labels.sheet import render_label_sheets
 from wardfix.inventory.labels.stock import LABEL_STOCKS, PaperSize
 from wardfix.inventory.schemas import (
     AssetImportCreateSchema,
     AssetImportRerunSchema,
     AssetImportSchema,
-    LabelQuerySchema,
 )
 from wardfix.settings.queries import get_today
 
@@ -68,6 +69,6 @@ def export_assets(filters: dict[str, Any]) -> Response:
 @blueprint.response(200, BINARY_SCHEMA, content_type=PDF_MEDIA_TYPE)
 def download_labels(paper_size: PaperSize, start_position: int, **filters: Any) -> Response:
     """Return PDF label sheets for one asset or a search, or 413 `too_many_labels`."""
-    labels = queries.list_labels(get_actor(), **filters)
+    labels = list_labels(get_actor(), **filters)
     file = render_label_sheets(labels, LABEL_STOCKS[paper_size], start_position - 1)
     return send_file(file, PDF_MEDIA_TYPE, as_attachment=True, download_name="asset-labels.pdf")

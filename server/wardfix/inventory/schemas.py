@@ -1,10 +1,9 @@
 import json
 from typing import Any
 
-from marshmallow import ValidationError, fields, validates_schema
+from marshmallow import ValidationError, fields
 
 from wardfix.assets.models import AssetCategory, AssetStatus
-from wardfix.assets.schemas import AssetFilterSchema
 from wardfix.common.fields import Amount, Text
 from wardfix.common.schemas import CamelCaseSchema, IdempotentRequestSchema, ResponseSchema
 from wardfix.common.uploads import create_file_field
@@ -18,11 +17,10 @@ from wardfix.inventory.importing.types import (
     RowAction,
     RowErrorCode,
 )
-from wardfix.inventory.labels.stock import LABEL_STOCKS, PaperSize
 from wardfix.inventory.models import AssetImportStatus
 
 
-class ColumnMapping(fields.Field[dict[str, ImportField | None]]):
+class ColumnMappingField(fields.Field[dict[str, ImportField | None]]):
     """A JSON object inside a form field."""
 
     mapping_field = fields.Dict(Text(), fields.Enum(ImportField, by_value=True, allow_none=True))
@@ -50,7 +48,7 @@ class ImportOptionsSchema(CamelCaseSchema):
     code_page = fields.Enum(CodePage, by_value=True)
     date_order = fields.Enum(DateOrder, by_value=True)
     decimal_separator = fields.Enum(DecimalSeparator, by_value=True)
-    column_mapping = ColumnMapping(
+    column_mapping = ColumnMappingField(
         metadata={
             "type": "string",
             "description": "A JSON object from `columns[].name` to a field, or to null to ignore"
@@ -153,18 +151,3 @@ class AssetImportSchema(ImportResultSchema):
     id = fields.UUID()
     status = fields.Enum(AssetImportStatus, by_value=True)
     dry_run = fields.Boolean()
-
-
-class LabelQuerySchema(AssetFilterSchema):
-    asset_id = fields.UUID()
-    paper_size = fields.Enum(PaperSize, by_value=True, load_default=PaperSize.A4)
-    start_position = fields.Integer(
-        load_default=1,
-        metadata=describe_field("The first unused label of a partly used sheet, row by row."),
-    )
-
-    @validates_schema
-    def validate_start_position(self, data: dict[str, Any], **kwargs: Any) -> None:
-        label_count = LABEL_STOCKS[data["paper_size"]].labels_per_page
-        if not 1 <= data["start_position"] <= label_count:
-            raise ValidationError(f"Must be between 1 and {label_count}.", "start_position")
