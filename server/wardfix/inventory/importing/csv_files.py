@@ -79,18 +79,20 @@ def read_csv_rows(text: str, delimiter: str) -> Iterator[Row]:
     lines = io.StringIO(text, newline=None)
     # Without `strict`, an unclosed quote would silently merge the rows after it into one cell.
     reader = csv.reader(lines, delimiter=delimiter, skipinitialspace=True, strict=True)
+    has_escaped_text = ESCAPED_TEXT_PATTERN.search(text) is not None
     row_number = 0
     try:
         for row_number, cells in enumerate(reader, start=1):
             if any(cells[limits.MAX_COLUMN_COUNT :]):
                 raise create_file_error(ImportErrorCode.TOO_MANY_COLUMNS)
+            del cells[limits.MAX_COLUMN_COUNT :]
             if any(cells):
-                yield row_number, list(map(unescape_text, cells[: limits.MAX_COLUMN_COUNT]))
+                yield row_number, list(map(unescape_text, cells) if has_escaped_text else cells)
     except csv.Error as error:
         message = f"Row {row_number + 1} has an unbalanced quote or an oversized cell: {error}."
         raise ImportFileError(ImportErrorCode.MALFORMED_CSV, message, row_number + 1) from error
 
 
 def unescape_text(cell: str) -> str:
-    match = cell.startswith(("=", "'")) and ESCAPED_TEXT_PATTERN.fullmatch(cell)
+    match = ESCAPED_TEXT_PATTERN.fullmatch(cell)
     return "".join(match.groups("")) if match else cell

@@ -79,13 +79,12 @@ class AssetImporter:
             header_row = self.read_header(table)
             columns.check_columns(self.result.columns, self.options.column_mapping)
             read_rows = partial(read_asset_rows, table, header_row, self.result.columns)
-            self.count_rows(read_rows())
 
             _, titles = header_row
             parser = RowParser(
                 self.result.columns, len(titles), table.zero_padding_width, self.options
             )
-            parser.detect_notations(read_rows())
+            parser.detect_notations(self.count_rows(read_rows()))
             return self.stage_rows(map(parser.parse_row, read_rows()))
 
     def choose_sheet(self, open_sheet: Callable[[str | None], Table]) -> Table:
@@ -113,12 +112,15 @@ class AssetImporter:
             raise create_file_error(ImportErrorCode.NO_ROWS)
         return header_row
 
-    def count_rows(self, rows: Iterator[Row]) -> None:
-        row_count = sum(1 for _ in islice(rows, limits.MAX_ROW_COUNT + 1))
+    def count_rows(self, rows: Iterator[Row]) -> Iterator[Row]:
+        """Yield `rows` and then report their count, which saves a pass over the file."""
+        row_count = 0
+        for row_count, row in enumerate(rows, start=1):
+            if row_count > limits.MAX_ROW_COUNT:
+                raise create_file_error(ImportErrorCode.TOO_MANY_ROWS)
+            yield row
         if row_count == 0:
             raise create_file_error(ImportErrorCode.NO_ROWS)
-        if row_count > limits.MAX_ROW_COUNT:
-            raise create_file_error(ImportErrorCode.TOO_MANY_ROWS)
         self.result.total_row_count = row_count
         self.report_progress(self.result)
 

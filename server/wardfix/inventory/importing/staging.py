@@ -103,8 +103,10 @@ def create_staging_tables() -> None:
 
 def stage_rows(rows: Sequence[ParsedRow], departments: DepartmentResolver) -> None:
     column_names = ["row_number", "department_id", "inferred_category", *FIELD_NAMES]
-    copy_records(staged_rows, column_names, (build_record(row, departments) for row in rows))
-    copy_records(staged_errors, RowError._fields, (error for row in rows for error in row.errors))
+    copy_records(staged_rows.name, column_names, (build_record(row, departments) for row in rows))
+    copy_records(
+        staged_errors.name, RowError._fields, (error for row in rows for error in row.errors)
+    )
 
 
 def build_record(row: ParsedRow, departments: DepartmentResolver) -> list[object]:
@@ -118,10 +120,10 @@ def build_record(row: ParsedRow, departments: DepartmentResolver) -> list[object
 
 
 def copy_records(
-    table: Table, column_names: Sequence[str], records: Iterable[Sequence[object]]
+    table_name: str, column_names: Sequence[str], records: Iterable[Sequence[object]]
 ) -> None:
     connection = cast(Connection, db.session.connection().connection.driver_connection)
-    statement = f"COPY {table.name} ({', '.join(column_names)}) FROM STDIN"
+    statement = f"COPY {table_name} ({', '.join(column_names)}) FROM STDIN"
     with connection.cursor() as cursor, cursor.copy(statement) as copy:
         for record in records:
             copy.write_row(record)

@@ -1,7 +1,8 @@
 """Writes the valid staged rows to the departments, the assets and their history."""
 
-from uuid import UUID
+from uuid import UUID, uuid4
 
+from psycopg.types.json import Jsonb
 from sqlalchemy import ColumnElement, Uuid, func, insert, literal, select, text, update
 
 from wardfix.accounts.models import Department
@@ -16,6 +17,7 @@ from wardfix.inventory.importing.staging import (
     IS_NEW,
     IS_VALID,
     UPDATED_VALUES,
+    copy_records,
     staged_rows,
 )
 from wardfix.inventory.importing.summary import select_unknown_departments
@@ -72,12 +74,20 @@ def update_assets(actor_id: UUID | None, is_in_batch: ColumnElement[bool]) -> No
         .where(is_staged, staged_rows.c.asset_id.in_(changes_by_asset_id))
         .execution_options(synchronize_session=False)
     )
-    db.session.execute(
-        insert(AssetEvent).values(actor_id=actor_id, type=AssetEventType.EDITED),
-        [
-            {"asset_id": asset_id, "changes": serialize_changes(changes)}
-            for asset_id, changes in changes_by_asset_id.items()
-        ],
+    current_time = get_current_time()
+    events = (
+        (
+            uuid4(),
+            asset_id,
+            actor_id,
+            AssetEventType.EDITED,
+            Jsonb(serialize_changes(changes)),
+            current_time,
+        )
+        for asset_id, changes in changes_by_asset_id.items()
+    )
+    copy_records(
+        AssetEvent.__tablename__, ["id", "asset_id", "actor_id", "type", "changes", "at"], events
     )
 
 
