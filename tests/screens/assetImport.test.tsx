@@ -125,7 +125,7 @@ test('the answer about ambiguous prices is sent with the import', async () => {
 
   await screen.findByText('2 assets imported');
   expect(getRerunBody(server, 'job-1')).toMatchObject({
-    dryRun: 'false',
+    dryRun: false,
     decimalSeparator: 'comma',
   });
 });
