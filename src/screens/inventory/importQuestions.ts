@@ -18,22 +18,22 @@ export const QUESTIONS: { [Name in QuestionName]: Question<ImportOptions[Name]> 
   codePage: {
     label: 'Language',
     icon: 'language-outline',
-    getTitle: () => 'Which language is the file in?',
+    getTitle: () => 'Which language is it in?',
     answers: [
       {
         value: 'cp1252',
         label: 'Western European',
-        description: 'Such as English, French, German or Spanish',
+        description: 'English, French, German and others',
       },
       {
         value: 'cp1250',
         label: 'Central European',
-        description: 'Such as Polish, Czech, Hungarian or Romanian',
+        description: 'Polish, Czech, Romanian and others',
       },
       {
         value: 'cp1251',
         label: 'Cyrillic',
-        description: 'Such as Russian, Ukrainian or Bulgarian',
+        description: 'Russian, Ukrainian and others',
       },
       { value: 'cp1257', label: 'Baltic', description: 'Estonian, Latvian or Lithuanian' },
       { value: 'cp1253', label: 'Greek' },
