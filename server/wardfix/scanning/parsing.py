@@ -1,67 +1,72 @@
 """Extracts the identifiers that a scanned code can carry. A URL is parsed and never opened."""
 
-from urllib.parse import SplitResult, unquote, urlsplit
-
-from biip import ParseConfig, ParseError
-from biip.gs1_digital_link_uris import GS1DigitalLinkURI
-from biip.gs1_element_strings import GS1ElementStrings
-from biip.gs1_messages import GS1Message
-from biip.upc import Upc
+import re
+from urllib.parse import unquote, urlsplit
 
 from wardfix.common.fields import UNSTORABLE_CHARACTER_PATTERN
 
-# GS1 application identifiers.
-PRODUCT_CODE_AI = "01"
-SERIAL_NUMBER_AI = "21"
-UPC_E_LENGTH = 8
-# Labels print placeholder dates such as 000000, which must not hide the serial number.
-GS1_CONFIG = ParseConfig(gs1_element_strings_verify_date=False)
+# A GS1 element is an application identifier and its value. No other identifier starts with 21.
+SERIAL_NUMBER_IDENTIFIER = "21"
+# GS1 fixes some elements' lengths by their first two digits. The others end at a group separator.
+RAW_ELEMENT_PATTERN = re.compile(
+    r"00\d{18}|0[1-3]\d{14}|1[1-9]\d{6}|20\d{2}|3[1-6]\d{8}|41\d{14}|[^\x1d]+", re.ASCII
+)
+BRACKETED_ELEMENT_PATTERN = re.compile(r"\((\d{2,4})\)([^(]*)", re.ASCII)
+# The path of a product's GS1 Digital Link: its GTIN, then pairs of identifier and value.
+PRODUCT_PATH_PATTERN = re.compile(r"/01/(?:\d{8}|\d{12,14})(?:/(\d{2,4})/[^/]+)*$", re.ASCII)
+UPC_E_PATTERN = re.compile(r"([01])(\d{5})(\d)(\d)", re.ASCII)
 
 
 def extract_gs1_serial_no(code: str) -> str | None:
-    elements = parse_gs1_elements(code)
-    # Any text that starts with "21" parses as one serial number element.
-    is_gs1_label = len(elements) > 1 or code.startswith("(")
-    serial_element = elements.get(ai=SERIAL_NUMBER_AI)
-    return serial_element.value if serial_element and is_gs1_label else None
+    """Read a Digital Link, a human-readable `(01)…` text or a raw message."""
+    path = parse_url_path(code)
+    if product_match := PRODUCT_PATH_PATTERN.search(path):
+        # The serial number is always the last pair.
+        return decode_last_segment(path) if product_match[1] == SERIAL_NUMBER_IDENTIFIER else None
+    for element in split_gs1_elements(code):
+        if element.startswith(SERIAL_NUMBER_IDENTIFIER):
+            return element.removeprefix(SERIAL_NUMBER_IDENTIFIER).strip()
+    return None
+
+
+def split_gs1_elements(code: str) -> list[str]:
+    if code.startswith("("):
+        return [identifier + value for identifier, value in BRACKETED_ELEMENT_PATTERN.findall(code)]
+    elements = RAW_ELEMENT_PATTERN.findall(code)
+    # Any text is one element, so a label needs two.
+    return elements if len(elements) > 1 else []
 
 
 def extract_last_path_segment(code: str) -> str | None:
-    """Return None for a product's GS1 Digital Link, whose segments name a model or a lot."""
-    url = parse_url(code)
-    if url is None:
-        return None
-    product_element = parse_gs1_elements(code).get(ai=PRODUCT_CODE_AI)
-    if product_element and product_element.gtin:
-        return None
-    segment = unquote(url.path.rpartition("/")[2])
-    return None if UNSTORABLE_CHARACTER_PATTERN.search(segment) else segment
+    """Return None for a product's Digital Link, whose segments name a model or a lot."""
+    path = parse_url_path(code)
+    return None if PRODUCT_PATH_PATTERN.search(path) else decode_last_segment(path)
 
 
-def expand_upc_e(code: str) -> str | None:
-    """Return the 12-digit form of a zero-suppressed UPC."""
-    try:
-        return Upc.parse(code).as_upc_a() if len(code) == UPC_E_LENGTH else None
-    except ParseError:
-        return None
+def decode_last_segment(path: str) -> str | None:
+    segment = unquote(path.rpartition("/")[2])
+    return segment if segment and not UNSTORABLE_CHARACTER_PATTERN.search(segment) else None
 
 
-def parse_gs1_elements(code: str) -> GS1ElementStrings:
-    """Parse a Digital Link, a human-readable `(01)…` text or a raw message; empty for others."""
-    try:
-        if url := parse_url(code):
-            return GS1DigitalLinkURI.parse(url.geturl(), config=GS1_CONFIG).element_strings
-        if code.startswith("("):
-            return GS1Message.parse_hri(code, config=GS1_CONFIG).element_strings
-        return GS1Message.parse(code, config=GS1_CONFIG).element_strings
-    except ParseError:
-        return GS1ElementStrings()
-
-
-def parse_url(code: str) -> SplitResult | None:
-    """Return `code` as an absolute URL without trailing slashes, or None if it is not one."""
+def parse_url_path(code: str) -> str:
+    """Return the path without trailing slashes, or "" if `code` is not an absolute URL."""
     try:
         url = urlsplit(code)
     except ValueError:
+        return ""
+    return url.path.rstrip("/") if url.scheme and url.netloc else ""
+
+
+def expand_upc_e(code: str) -> str | None:
+    """Return the 12-digit form of a UPC-E, whose seventh digit says where zeros were left out."""
+    upc_match = UPC_E_PATTERN.fullmatch(code)
+    if upc_match is None:
         return None
-    return url._replace(path=url.path.rstrip("/")) if url.scheme and url.netloc else None
+    number_system, digits, rule, check_digit = upc_match.groups()
+    if rule in "012":
+        expanded_digits = f"{digits[:2]}{rule}0000{digits[2:]}"
+    elif rule in "34":
+        expanded_digits = f"{digits[: int(rule)]}00000{digits[int(rule) :]}"
+    else:
+        expanded_digits = f"{digits}0000{rule}"
+    return number_system + expanded_digits + check_digit
