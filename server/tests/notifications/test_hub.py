@@ -1,10 +1,11 @@
-from contextlib import ExitStack
+from contextlib import ExitStack, closing
 from uuid import uuid4
 
 import pytest
 import requests
 import socketio
 from sqlalchemy import delete, update
+from websocket import create_connection
 
 from tests.support.accounts import change_password, create_user_with_password
 from tests.support.client import create_client
@@ -123,6 +124,14 @@ def test_deactivation_or_department_change_closes_the_socket(
     create_client(admin).patch(f"/users/{nurse.id}", json={field: values[field]})
 
     assert_closed_before_next_event(socket, ward)
+
+
+def test_offered_compression_is_refused(server):
+    url = f"{server.url.replace('http', 'ws')}/socket.io/?EIO=4&transport=websocket"
+    offer = {"Sec-WebSocket-Extensions": "permessage-deflate"}
+
+    with closing(create_connection(url, header=offer)) as socket:
+        assert "sec-websocket-extensions" not in socket.getheaders()
 
 
 def test_revalidation_closes_unauthorized_sockets_without_a_message(open_socket, nurse):

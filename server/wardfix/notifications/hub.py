@@ -4,6 +4,7 @@ import logging
 from collections.abc import Iterable
 from typing import NamedTuple
 from uuid import UUID
+from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
 
 from flask import Flask, request
 from flask_socketio import SocketIO, join_room
@@ -64,6 +65,7 @@ class SocketHub:
             cors_allowed_origins=[],
         )
         self.socketio.on_event("connect", self.handle_connect)
+        app.wsgi_app = refuse_socket_compression(app.wsgi_app)  # type: ignore[method-assign, assignment]
 
     def handle_connect(self, auth: object) -> None:
         subscription = authenticate_socket(auth)
@@ -96,6 +98,19 @@ class SocketHub:
                 self.manager.basic_close_room(socket_id, NAMESPACE)
             if not self.manager.is_connected(socket_id, NAMESPACE):
                 del self.subscriptions_by_socket_id[socket_id]
+
+
+def refuse_socket_compression(wsgi_app: WSGIApplication) -> WSGIApplication:
+    """Hide the offer that Android makes, which simple-websocket would always accept.
+
+    A compressor takes 90 KB for each socket, and an event is about 80 bytes.
+    """
+
+    def handle_request(environ: WSGIEnvironment, start_response: StartResponse) -> Iterable[bytes]:
+        environ.pop("HTTP_SEC_WEBSOCKET_EXTENSIONS", None)
+        return wsgi_app(environ, start_response)
+
+    return handle_request
 
 
 def authenticate_socket(auth: object) -> Subscription:
