@@ -73,6 +73,17 @@ def test_previous_owner_does_not_see_the_assets_new_location(ticket_driver, nurs
     assert (ticket["assetLocation"], ticket["isAssetVisible"]) == (None, False)
 
 
+def test_previous_owner_does_not_see_the_assets_status_or_price(ticket_driver, nurse, asset):
+    ticket = ticket_driver.create_ticket("closed", asset)
+    reload_record(asset).department = DepartmentFactory()
+    asset.price = 900
+    db.session.commit()
+
+    shown_asset = fetch_ticket(nurse, ticket)["asset"]
+
+    assert shown_asset.items() >= {"name": asset.name, "status": None, "price": None}.items()
+
+
 def test_recent_repair_count_covers_90_days(ticket_driver, asset):
     for age_days in (91, 89, 10):
         create_past_repair(asset, age_days)

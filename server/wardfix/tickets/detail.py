@@ -4,11 +4,12 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import inspect, select
 
 from wardfix.accounts.models import User
 from wardfix.accounts.names import select_user_name
 from wardfix.accounts.permissions import can_see_department
+from wardfix.assets.models import Asset
 from wardfix.common.database import db
 from wardfix.media.models import Photo
 from wardfix.settings.queries import get_local_date, get_settings
@@ -32,12 +33,13 @@ def get_ticket_detail(actor: User, ticket_id: UUID) -> dict[str, Any]:
         summary_statement.add_columns(Ticket.fault_category, Ticket.labor_hours)
     ).mappings()
     is_actor_repairing = ticket.assignee_id == actor.id and ticket.status in ASSIGNED_STATUSES
+    is_asset_visible = can_see_department(actor, ticket.asset.department_id)
     return {
         **build_summary(dict(summary_row.one())),
         "contact_extension": ticket.contact_extension,
         "approval_cost_limit": get_settings().approval_cost_limit,
-        "asset": ticket.asset,
-        "is_asset_visible": can_see_department(actor, ticket.asset.department_id),
+        "asset": ticket.asset if is_asset_visible else hide_current_state(ticket.asset),
+        "is_asset_visible": is_asset_visible,
         "is_under_warranty": is_under_warranty(ticket),
         "awaited_users": list_awaited_users(ticket),
         "events": list_events(ticket),
@@ -47,6 +49,11 @@ def get_ticket_detail(actor: User, ticket_id: UUID) -> dict[str, Any]:
         "recent_repair_count": count_recent_repairs(ticket),
         "part_suggestions": list_part_suggestions(ticket.asset) if is_actor_repairing else [],
     }
+
+
+def hide_current_state(asset: Asset) -> dict[str, Any]:
+    """Return what a previous owner may see of `asset`."""
+    return {**inspect(asset).dict, "status": None, "price": None}
 
 
 def is_under_warranty(ticket: Ticket) -> bool:

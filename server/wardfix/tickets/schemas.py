@@ -132,7 +132,7 @@ class TicketAssetSchema(ResponseSchema):
     manufacturer = fields.String(allow_none=True)
     serial_no = fields.String(allow_none=True)
     asset_category = fields.Enum(AssetCategory, by_value=True)
-    status = fields.Enum(AssetStatus, by_value=True)
+    status = fields.Enum(AssetStatus, by_value=True, allow_none=True)
     is_high_risk = fields.Boolean()
     price = Amount(allow_none=True)
     purchase_date = fields.Date(allow_none=True)
@@ -161,7 +161,9 @@ class TicketSchema(TicketSummarySchema):
     work_started_at = fields.AwareDateTime(allow_none=True)
     approval_cost_limit = Amount()
     asset = fields.Nested(TicketAssetSchema)
-    is_asset_visible = fields.Boolean()
+    is_asset_visible = fields.Boolean(
+        metadata={"description": "If false, after a transfer, asset has no status and no price."}
+    )
     is_under_warranty = fields.Boolean(metadata={"description": "On the day of the report."})
     awaited_users = fields.Nested(
         AwaitedUserSchema, many=True, metadata={"description": "Who can take requiredAction."}
