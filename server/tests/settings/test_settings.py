@@ -47,3 +47,7 @@ def test_options_list_time_zones_and_named_currencies(admin):
 
     assert {"UTC", "Asia/Shanghai"} <= set(options["timeZones"])
     assert {"code": "EUR", "name": "Euro"} in options["currencies"]
+
+
+def test_options_omit_time_zone_aliases(admin):
+    assert "US/Alaska" not in create_client(admin).get("/settings/options").json["timeZones"]

@@ -2,13 +2,13 @@ from marshmallow import ValidationError, fields, validate
 
 from wardfix.common.fields import Amount, Text
 from wardfix.common.schemas import CamelCaseSchema, ResponseSchema
-from wardfix.settings.options import get_currency_names, list_time_zones
+from wardfix.settings.options import get_currency_names, list_accepted_time_zones
 
 MAX_URGENT_ACCEPT_TIMEOUT_MINUTES = 24 * 60
 
 
 def validate_time_zone(name: str) -> None:
-    if name not in list_time_zones():
+    if name not in list_accepted_time_zones():
         raise ValidationError("Must be an IANA time zone such as Europe/London.")
 
 
