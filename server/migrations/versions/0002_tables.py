@@ -182,7 +182,7 @@ def upgrade() -> None:
         sa.Column("options", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("result", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.CheckConstraint(
-            "(content IS NOT NULL) = (status IN ('queued', 'running'))",
+            "content IS NOT NULL OR status IN ('succeeded', 'failed')",
             name=op.f("ck_asset_imports_content"),
         ),
         sa.ForeignKeyConstraint(
@@ -234,7 +234,7 @@ def upgrade() -> None:
             "search_text",
             sa.Text(),
             sa.Computed(
-                "lower(name || ' ' || asset_no || ' ' || coalesce(model, '') || ' ' || coalesce(serial_no, ''))",
+                "lower(name || ' ' || asset_no || ' ' || coalesce(model, '') || ' ' || coalesce(serial_no, '') || ' ' || coalesce(location, ''))",
                 persisted=True,
             ),
             nullable=False,

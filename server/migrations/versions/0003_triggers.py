@@ -8,21 +8,37 @@ down_revision = "0002"
 
 def upgrade() -> None:
     op.execute("""
+        CREATE FUNCTION list_asset_codes(asset_no text, barcode text) RETURNS SETOF text
+        LANGUAGE sql IMMUTABLE AS $$
+            SELECT normalize_asset_code(asset_no)
+            UNION ALL
+            SELECT normalize_asset_code(barcode)
+            WHERE normalize_asset_code(barcode) <> normalize_asset_code(asset_no)
+        $$
+    """)
+    op.execute("""
         CREATE FUNCTION sync_asset_codes() RETURNS trigger LANGUAGE plpgsql AS $$
         BEGIN
-            IF TG_OP = 'UPDATE' THEN
+            IF TG_OP = 'INSERT' THEN
+                INSERT INTO asset_codes (code, asset_id)
+                SELECT code, id FROM new_assets, list_asset_codes(asset_no, barcode) AS code;
+            ELSE
                 DELETE FROM asset_codes WHERE asset_id = NEW.id;
+                INSERT INTO asset_codes (code, asset_id)
+                SELECT code, NEW.id FROM list_asset_codes(NEW.asset_no, NEW.barcode) AS code;
             END IF;
-            INSERT INTO asset_codes (code, asset_id)
-            SELECT DISTINCT normalize_asset_code(code), NEW.id
-            FROM unnest(ARRAY[NEW.asset_no, NEW.barcode]) AS code
-            WHERE code IS NOT NULL;
             RETURN NULL;
         END $$
     """)
     op.execute("""
-        CREATE TRIGGER sync_asset_codes AFTER INSERT OR UPDATE OF asset_no, barcode ON assets
-        FOR EACH ROW EXECUTE FUNCTION sync_asset_codes()
+        CREATE TRIGGER insert_asset_codes AFTER INSERT ON assets
+        REFERENCING NEW TABLE AS new_assets
+        FOR EACH STATEMENT EXECUTE FUNCTION sync_asset_codes()
+    """)
+    op.execute("""
+        CREATE TRIGGER update_asset_codes AFTER UPDATE OF asset_no, barcode ON assets
+        FOR EACH ROW WHEN ((OLD.asset_no, OLD.barcode) IS DISTINCT FROM (NEW.asset_no, NEW.barcode))
+        EXECUTE FUNCTION sync_asset_codes()
     """)
     op.execute("""
         CREATE FUNCTION refuse_update() RETURNS trigger LANGUAGE plpgsql AS $$

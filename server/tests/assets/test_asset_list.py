@@ -48,6 +48,7 @@ def test_filters_by_status(engineer):
         ({"asset_no": "EQ-00872"}, "eq-008"),
         ({"model": "VP-700"}, "vp-7"),
         ({"serial_no": "VX77120"}, "x771"),
+        ({"location": "Theatre 2"}, "theatre 2"),
         ({"name": "Ventilator", "model": "Aero V8"}, " aero  vent "),
         ({"name": "Дефибриллятор"}, "ДЕФИБ"),
         ({"name": "输液泵"}, "液泵"),

@@ -101,6 +101,13 @@ def test_engineer_list_marks_who_repaired_the_asset_before(ticket_driver, admin,
     assert [item["name"] for item in items if item["hasRepairedAsset"]] == [engineer.name]
 
 
+def test_engineer_list_is_searched_by_name(admin):
+    EngineerFactory(name="Daniel Reyes")
+    EngineerFactory(name="Priya Nair")
+
+    assert [item["name"] for item in list_engineers(admin, q="NAIR")] == ["Priya Nair"]
+
+
 def test_engineer_list_is_for_equipment_staff(nurse):
     assert create_client(nurse).get("/engineers").status_code == 403
 

@@ -80,7 +80,7 @@ class Asset(Base):
     search_text: Mapped[str] = mapped_column(
         Computed(
             "lower(name || ' ' || asset_no || ' ' || coalesce(model, '')"
-            " || ' ' || coalesce(serial_no, ''))",
+            " || ' ' || coalesce(serial_no, '') || ' ' || coalesce(location, ''))",
             persisted=True,
         )
     )

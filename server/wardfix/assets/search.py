@@ -16,7 +16,7 @@ SAMPLE_DIVISOR = 100
 
 
 def build_asset_search_filter(query: str) -> ColumnElement[bool]:
-    """Match the assets whose name, number, model or serial number has every word of `query`."""
+    """Match the assets that have every word of `query` in their `search_text`."""
     search_filter = build_search_filter(Asset.search_text, query)
     longest_word = max(query.split(), key=len, default="")
     if len(longest_word) != BIGRAM_LENGTH:

@@ -5,7 +5,12 @@ from marshmallow import ValidationError, fields, validates_schema
 from wardfix.assets.models import AssetCategory, AssetStatus
 from wardfix.common.fields import OptionalText, Text
 from wardfix.common.pagination import PageQuerySchema, PageSchema
-from wardfix.common.schemas import IdempotentRequestSchema, ResponseSchema, convert_to_camel_case
+from wardfix.common.schemas import (
+    IdempotentRequestSchema,
+    ResponseSchema,
+    RowSchema,
+    convert_to_camel_case,
+)
 from wardfix.common.uploads import create_file_field
 from wardfix.media.models import DocType, OwnerType, PhotoType
 
@@ -55,7 +60,7 @@ class ContractQuerySchema(PageQuerySchema):
     q = Text(min_length=0)
 
 
-class ContractAssetSchema(ResponseSchema):
+class ContractAssetSchema(RowSchema):
     id = fields.UUID()
     asset_no = fields.String()
     name = fields.String()

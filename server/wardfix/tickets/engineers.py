@@ -7,6 +7,7 @@ from sqlalchemy import ColumnElement, false, func, select
 from wardfix.accounts.models import User
 from wardfix.accounts.permissions import require_equipment_staff
 from wardfix.common.pagination import Page, fetch_page
+from wardfix.common.search import build_search_filter
 from wardfix.tickets.access import get_visible_ticket
 from wardfix.tickets.assignment import IS_ACTIVE_ENGINEER
 from wardfix.tickets.models import (
@@ -19,7 +20,11 @@ from wardfix.tickets.models import (
 
 
 def list_engineers(
-    actor: User, limit: int, cursor: str | None = None, ticket_id: UUID | None = None
+    actor: User,
+    limit: int,
+    cursor: str | None = None,
+    ticket_id: UUID | None = None,
+    query: str = "",
 ) -> Page:
     """List active engineers, the least loaded first."""
     require_equipment_staff(actor)
@@ -43,7 +48,7 @@ def list_engineers(
             build_past_repairer_filter(actor, ticket_id).label("has_repaired_asset"),
         )
         .outerjoin(loads, loads.c.assignee_id == User.id)
-        .where(IS_ACTIVE_ENGINEER)
+        .where(IS_ACTIVE_ENGINEER, build_search_filter(User.search_text, query))
     )
     sort_key = (open_ticket_count, User.name, User.id)
     return fetch_page(statement, sort_key, cursor=cursor, limit=limit)

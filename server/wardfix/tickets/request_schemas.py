@@ -49,6 +49,7 @@ class TicketQuerySchema(PageQuerySchema):
 
 class EngineerQuerySchema(PageQuerySchema):
     ticket_id = fields.UUID(metadata={"description": "The ticket behind hasRepairedAsset."})
+    query = Text(min_length=0, data_key="q", metadata={"description": "Words of a name."})
 
 
 class TicketReportSchema(IdempotentRequestSchema):
