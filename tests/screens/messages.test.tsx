@@ -130,6 +130,32 @@ test.each([
   );
 });
 
+describe('a new hospital', () => {
+  const setupProgress = { hasAssets: false, hasClinicalDepartments: true, hasOtherUsers: true };
+
+  test('its setup checklist opens the import', async () => {
+    await renderMessages([], { summary: { setupProgress } });
+
+    await pressControl('button', /Import your assets/);
+
+    expect(await screen.findByText('Choose a file')).toBeOnTheScreen();
+  });
+
+  test('the empty state replaces its checklist only after the last step', async () => {
+    const summary = { setupProgress };
+    await renderMessages([], { summary });
+    await screen.findByText('Set up your hospital');
+    await waitFor(() => expect(screen.queryByRole('progressbar')).toBeNull());
+    expect(screen.queryByText('Nothing needs your action.')).toBeNull();
+
+    summary.setupProgress = { ...setupProgress, hasAssets: true };
+    await emitTicketChange();
+
+    expect(await screen.findByText('Nothing needs your action.')).toBeOnTheScreen();
+    expect(screen.queryByText('Set up your hospital')).toBeNull();
+  });
+});
+
 test('due maintenance opens Maintenance', async () => {
   await renderMessages([], { summary: { maintenanceCounts: { overdue: 2, today: 1 } } });
 

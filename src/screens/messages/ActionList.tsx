@@ -3,14 +3,15 @@ import type { ReactNode } from 'react';
 
 import { AssetRequestCard } from './AssetRequestCard';
 import { DueMaintenanceCard } from './DueMaintenanceCard';
+import { NotificationPrompt } from './NotificationPrompt';
+import { SetupChecklist } from './SetupChecklist';
 import type { TicketListProps } from './TicketCard';
 import { PagedList } from '../../components/layout/PagedList';
+import type { EmptyStateProps } from '../../components/states/EmptyState';
 import { useActionSummary } from '../../hooks/queries/actionSummary';
 import { useRequiredActionCounts, useTickets } from '../../hooks/queries/tickets';
 import type { Schemas } from '../../types/api';
 import { joinDetails } from '../../utils/text';
-import { SetupChecklist } from '../administration/SetupChecklist';
-import { NotificationPrompt } from '../shared/NotificationPrompt';
 
 const GROUP_LABELS = {
   dispatch: 'To dispatch',
@@ -35,6 +36,8 @@ export function ActionList({ renderTicket, onViewPending }: Props): ReactNode {
   const summary = useActionSummary();
   const query = useTickets({ view: 'messages' });
   const groupCounts = useRequiredActionCounts();
+  const setupProgress = summary?.setupProgress;
+  const isSettingUp = setupProgress && Object.values(setupProgress).includes(false);
 
   const ticketRows = query.data?.map((ticket): ActionRow => {
     const action = ticket.requiredAction;
@@ -47,6 +50,16 @@ export function ActionList({ renderTicket, onViewPending }: Props): ReactNode {
     };
   });
 
+  const emptyState: EmptyStateProps = {
+    icon: 'checkmark-done',
+    tone: 'green',
+    title: 'Nothing needs your action.',
+    message: 'New tasks appear here as they arrive.',
+    action: summary?.pendingCount
+      ? { label: 'View pending repairs', onPress: onViewPending }
+      : { label: 'View repair progress', onPress: () => navigation.navigate('RepairProgress') },
+  };
+
   return (
     <PagedList
       query={query}
@@ -57,19 +70,11 @@ export function ActionList({ renderTicket, onViewPending }: Props): ReactNode {
       skeleton="cards"
       header={
         <>
-          <SetupChecklist />
+          {isSettingUp && <SetupChecklist progress={setupProgress} />}
           <NotificationPrompt />
         </>
       }
-      emptyState={{
-        icon: 'checkmark-done',
-        tone: 'green',
-        title: 'Nothing needs your action.',
-        message: 'New tasks appear here as they arrive.',
-        action: summary?.pendingCount
-          ? { label: 'View pending repairs', onPress: onViewPending }
-          : { label: 'View repair progress', onPress: () => navigation.navigate('RepairProgress') },
-      }}
+      emptyState={isSettingUp ? null : emptyState}
     />
   );
 }

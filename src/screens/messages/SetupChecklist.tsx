@@ -7,14 +7,11 @@ import { IconTile } from '../../components/IconTile';
 import { ItemHeading } from '../../components/ItemHeading';
 import { ListRow } from '../../components/ListRow';
 import { ProgressBar } from '../../components/ProgressBar';
-import { useActionSummary } from '../../hooks/queries/actionSummary';
+import type { Schemas } from '../../types/api';
 
-/** The next steps for the administrator of a new hospital. Otherwise it renders nothing. */
-export function SetupChecklist(): ReactNode {
+/** The next steps for the administrator of a new hospital. */
+export function SetupChecklist({ progress }: { progress: Schemas['SetupProgress'] }): ReactNode {
   const navigation = useNavigation();
-  const progress = useActionSummary()?.setupProgress;
-  if (!progress) return null;
-
   const steps = [
     {
       title: 'Import your assets',
@@ -39,7 +36,6 @@ export function SetupChecklist(): ReactNode {
     },
   ] as const;
   const doneCount = steps.filter((step) => step.isDone).length;
-  if (doneCount === steps.length) return null;
 
   return (
     <Card>
