@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createErrorResponse } from '../../dev/stand-ins/apiServer';
+import { setApiReachable } from '../../src/services/connectivity';
 import { buildAssetRequest } from '../support/assetBuilders';
 import { buildAsset, buildPage, NURSE } from '../support/builders';
 import { fillField, pressControl } from '../support/controls';
@@ -189,4 +190,15 @@ describe('request detail', () => {
 
     expect(screen.queryByRole('button', { name: 'View asset' })).toBeNull();
   });
+});
+
+test('an offline approver sees one notice and cannot decide', async () => {
+  const server = await renderDetail(APPROVER_FIELDS);
+  await screen.findByRole('button', { name: 'Approve' });
+  server.routes['GET /health'] = () => createErrorResponse(503, 'service_unavailable');
+
+  act(() => setApiReachable(false));
+
+  expect(screen.getAllByText(/You’re offline/)).toHaveLength(1);
+  expect(screen.getByRole('button', { name: 'Approve' })).toBeDisabled();
 });

@@ -2,9 +2,9 @@ import { type ReactNode, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 
 import type { ButtonProps } from '../../components/Button';
-import { SubmitBar } from '../../components/forms/SubmitBar';
 import { ActionBar } from '../../components/layout/ActionBar';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
+import { FailureNotice } from '../../components/states/FailureNotice';
 import { ASSET_REQUEST_STATUSES, ASSET_REQUEST_TYPES } from '../../constants/assetRequests';
 import { useRequestAction } from '../../hooks/queries/assetRequests';
 import { useToast } from '../../hooks/useToast';
@@ -91,12 +91,13 @@ function DecisionBar({ request, form }: Props): ReactNode {
 
   return (
     <>
-      <SubmitBar
-        primary={approveButton}
-        secondary={rejectButton}
-        error={isConfirming ? null : error}
-        onRetry={lastType === 'reject' ? rejectButton.onPress : approveButton.onPress}
-      />
+      {error && !isConfirming && (
+        <FailureNotice
+          error={error}
+          onRetry={lastType === 'reject' ? rejectButton.onPress : approveButton.onPress}
+        />
+      )}
+      <ActionBar primary={approveButton} secondary={rejectButton} />
       {isConfirming && (
         <ConfirmSheet
           title="Scrap this asset?"
