@@ -5,11 +5,7 @@ import {
 } from '../constants/tickets';
 import type { Schemas } from '../types/api';
 
-type Engineer = Schemas['Engineer'];
 type Ticket = Schemas['TicketSummary'];
-
-// Experience with the asset outweighs this many additional open tickets.
-const MAX_EXTRA_TICKET_COUNT = 1;
 
 // Both lists are in order of prominence. They only arrange what the server allows.
 const NEXT_ACTION_TYPES: TicketActionType[] = [
@@ -37,14 +33,4 @@ export function listPinnedActions({ availableActions }: Ticket): TicketActionTyp
 
 export function isNoteAction(type: TicketActionType): type is NoteActionType {
   return NOTE_ACTION_TYPES.some((noteType) => noteType === type);
-}
-
-/** `engineers` is sorted by load, the lowest first. */
-export function suggestEngineer(engineers: Engineer[]): Engineer | undefined {
-  const maxTicketCount = (engineers[0]?.openTicketCount ?? 0) + MAX_EXTRA_TICKET_COUNT;
-  const experiencedEngineer = engineers.find(
-    ({ hasRepairedAsset, openTicketCount }) =>
-      hasRepairedAsset && openTicketCount <= maxTicketCount,
-  );
-  return experiencedEngineer ?? engineers[0];
 }

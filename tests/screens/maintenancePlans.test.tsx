@@ -93,17 +93,17 @@ test('a plan for a model reports the assets that already had it', async () => {
   ).toBeOnTheScreen();
 });
 
-test('an engineer on a later page can be chosen', async () => {
+test('an engineer can be found by name', async () => {
   const routes = {
     'GET /engineers': ({ query }) =>
-      query.cursor
+      query.q === 'beck'
         ? buildPage([{ id: 'tom-id', name: 'Tom Becker', openTicketCount: 2 }])
-        : buildPage([{ id: 'priya-id', name: 'Priya Nair', openTicketCount: 1 }], 'cursor'),
+        : buildPage([{ id: 'priya-id', name: 'Priya Nair', openTicketCount: 1 }]),
   };
   await renderPlanForm({ asset: buildAsset() }, routes);
   await pressControl('button', 'Engineer: Any engineer');
 
-  await pressControl('button', 'More engineers');
+  await fillField('Search: Engineer’s name', 'beck');
   await pressControl('radio', /Tom Becker/);
 
   expect(screen.getByRole('button', { name: 'Engineer: Tom Becker' })).toBeOnTheScreen();

@@ -5,13 +5,14 @@ import { type PagedQuery, usePagedQuery } from '../usePagedQuery';
 const PAGE_SIZE = 100;
 
 /** Active engineers, the least loaded first. `hasRepairedAsset` refers to the asset of `ticketId`. */
-export function useEngineers(ticketId?: string): PagedQuery<Schemas['Engineer']> {
+export function useEngineers(ticketId?: string, q?: string): PagedQuery<Schemas['Engineer']> {
   return usePagedQuery({
-    queryKey: ['engineers', { ticketId }],
+    queryKey: ['engineers', { ticketId, q }],
     fetchPage: (cursor) =>
       unwrapResponse(
-        api.GET('/engineers', { params: { query: { ticketId, cursor, limit: PAGE_SIZE } } }),
+        api.GET('/engineers', { params: { query: { ticketId, q, cursor, limit: PAGE_SIZE } } }),
       ),
+    isSearch: q !== undefined,
     // A live update would reorder the rows while the user chooses one.
     meta: { persistence: 'never', ignoresLiveUpdates: true },
   });

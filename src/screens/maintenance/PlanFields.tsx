@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { Controller, type UseFormReturn, useWatch } from 'react-hook-form';
 
-import { AssigneeSheet } from './AssigneeSheet';
 import { ChecklistEditor } from './ChecklistEditor';
 import { UNASSIGNED_LABEL } from './labels';
 import { type PlanValues, validateIntervalDays } from './planValues';
@@ -10,6 +9,8 @@ import { DateField } from '../../components/forms/DateField';
 import { DiscardGuard } from '../../components/forms/DiscardGuard';
 import { SelectField } from '../../components/forms/SelectField';
 import { TextField } from '../../components/forms/TextField';
+import { IconTile } from '../../components/IconTile';
+import { EngineerPicker } from '../shared/EngineerPicker';
 
 const INTERVAL_PRESETS = [
   { value: '30', label: 'Monthly' },
@@ -17,6 +18,12 @@ const INTERVAL_PRESETS = [
   { value: '180', label: 'Half-yearly' },
   { value: '365', label: 'Yearly' },
 ];
+
+const UNASSIGNED_OPTION = {
+  leading: <IconTile icon="people-outline" tone="grey" isRound />,
+  title: UNASSIGNED_LABEL,
+  subtitle: 'Every engineer sees the task',
+};
 
 interface Props {
   form: UseFormReturn<PlanValues>;
@@ -29,7 +36,7 @@ export function PlanFields({ form, dueDateLabel }: Props): ReactNode {
     control,
     name: ['intervalDays', 'assigneeId', 'assigneeName'],
   });
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const editOptions = { shouldDirty: true, shouldValidate: true };
 
   return (
@@ -69,20 +76,21 @@ export function PlanFields({ form, dueDateLabel }: Props): ReactNode {
             label="Engineer"
             text={assigneeName ?? UNASSIGNED_LABEL}
             error={error?.message}
-            onPress={() => setIsSheetOpen(true)}
+            onPress={() => setIsPickerOpen(true)}
           />
         )}
       />
       <ChecklistEditor control={control} />
       <DiscardGuard control={control} />
-      {isSheetOpen && (
-        <AssigneeSheet
-          selectedId={assigneeId}
+      {isPickerOpen && (
+        <EngineerPicker
+          selectedId={assigneeId ?? undefined}
+          nullOption={UNASSIGNED_OPTION}
           onSelect={(engineer) => {
             setValue('assigneeName', engineer?.name ?? null);
             setValue('assigneeId', engineer?.id ?? null, editOptions);
           }}
-          onClose={() => setIsSheetOpen(false)}
+          onClose={() => setIsPickerOpen(false)}
         />
       )}
     </>
