@@ -67,7 +67,7 @@ test('a failed check reports a repair, which the task opens', async ({ openApp, 
   await markChecks(page, 'Fail', 'Alarm sounds');
   await getField(page, NOTE_LABEL).fill('The buzzer is silent.');
   await getButton(page, 'Close task').click();
-  await getButton(page, /Open repair #\d+/).click();
+  await getButton(page, /View ticket #\d+/).click();
 
   await expect(
     getText(page, /Failed in maintenance: Alarm sounds\s+The buzzer is silent/),

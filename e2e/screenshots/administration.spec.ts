@@ -36,9 +36,9 @@ test('people and departments', async ({ openApp }) => {
 test('one person', async ({ openApp }) => {
   const page = await openApp(ADMINISTRATOR);
   await openPerson(page, 'Daniel Reyes');
-  await getButton(page, 'Issue a new code').waitFor();
+  await getButton(page, 'Issue a new password code').waitFor();
   await captureScreen(page, 'administration/person');
-  await getButton(page, 'Issue a new code').click();
+  await getButton(page, 'Issue a new password code').click();
   await getSheetButton(page, 'Issue code').click();
   await getButton(page, 'Done').waitFor();
   await captureScreen(page, 'administration/setup-code-mailed');

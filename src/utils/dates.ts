@@ -31,8 +31,14 @@ export function formatDate(value: string): string {
   return moment(value).format('D MMM YYYY');
 }
 
+/** "1 – 9 Jan 2027", "1 Feb – 9 Mar 2027" or "1 Dec 2026 – 9 Jan 2027". */
 export function formatDateRange({ startDate, endDate }: DateRange): string {
-  return `${formatDate(startDate)} – ${formatDate(endDate)}`;
+  if (startDate === endDate) return formatDate(endDate);
+  const start = moment(startDate);
+  const startText = start.isSame(endDate, 'year')
+    ? start.format(start.isSame(endDate, 'month') ? 'D' : 'D MMM')
+    : formatDate(startDate);
+  return `${startText} – ${formatDate(endDate)}`;
 }
 
 /** "09:12" today, then "Yesterday 09:12", "3 Nov 09:12" and, in another year, "3 Nov 2026 09:12". */
@@ -43,11 +49,17 @@ export function formatInstant(instant: string | number, now: number): string {
   return time.format(time.isSame(now, 'year') ? 'D MMM HH:mm' : 'D MMM YYYY HH:mm');
 }
 
-/** "just now", "48 min ago", "3 h ago" or "2 days ago". */
-export function formatTimeAgo(instant: string, now: number): string {
-  const minuteCount = moment(now).diff(instant, 'minutes');
+/** "48 min", "3 h" or "2 days". Less than a minute counts as one. */
+export function formatElapsedTime(instant: string, now: number): string {
+  const minuteCount = Math.max(1, moment(now).diff(instant, 'minutes'));
   const hourCount = Math.floor(minuteCount / 60);
-  if (minuteCount < 1) return 'just now';
-  if (hourCount < 1) return `${minuteCount} min ago`;
-  return hourCount < 48 ? `${hourCount} h ago` : `${Math.floor(hourCount / 24)} days ago`;
+  if (hourCount < 1) return `${minuteCount} min`;
+  return hourCount < 48 ? `${hourCount} h` : `${Math.floor(hourCount / 24)} days`;
+}
+
+/** "just now" or "48 min ago". */
+export function formatTimeAgo(instant: string, now: number): string {
+  return moment(now).diff(instant, 'minutes') < 1
+    ? 'just now'
+    : `${formatElapsedTime(instant, now)} ago`;
 }

@@ -9,7 +9,12 @@ export function formatCount(count: number, singular: string, plural = `${singula
 }
 
 export function formatPercent(fraction: number): string {
-  return `${Math.round(fraction * 100)}%`;
+  const percentage = Math.round(fraction * 100);
+  return percentage === 0 && fraction > 0 ? '<1%' : `${percentage}%`;
+}
+
+export function formatExtension(extension: string | null): string | null {
+  return extension && `Ext.\u00a0${extension}`;
 }
 
 export function getInitials(name: string): string {

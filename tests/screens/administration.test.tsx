@@ -173,7 +173,7 @@ test('a new code is shown as selectable text', async () => {
     'POST /users/nurse-id/setup-code': () => ({ ...NURSE, setupCode: '7KQM-X3TD' }),
   });
 
-  await pressControl('button', 'Issue a new code');
+  await pressControl('button', 'Issue a new password code');
   await pressControl('button', 'Issue code');
 
   expect(await screen.findByText('7KQM-X3TD')).toHaveProp('selectable', true);

@@ -30,7 +30,7 @@ test('a repair shows its cost against the price, the asset’s age and past repa
   const card = await screen.findByRole('button', { name: /Infusion pump/ });
 
   expect(card).toHaveTextContent(/\$6,480\.00.*36% of price/);
-  expect(card).toHaveTextContent(/Bought 2013 · 7 repairs, \$2,140\.00 in all/);
+  expect(card).toHaveTextContent(/Bought 2013 · 7 past repairs, \$2,140\.00 in all/);
 });
 
 test.each([

@@ -215,5 +215,5 @@ test('a clinical user reads a finished task with its note and repair', async () 
   await renderTask({ [TASK_ROUTE]: () => task }, NURSE);
 
   expect(await screen.findByText('Lasted 18 minutes.')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Open repair #1042' })).toBeEnabled();
+  expect(screen.getByRole('button', { name: 'View ticket #1042' })).toBeEnabled();
 });

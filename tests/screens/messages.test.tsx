@@ -107,6 +107,25 @@ test('a sign-off item beyond repair warns against use and never reads Repaired',
   expect(screen.queryByText('Repaired')).toBeNull();
 });
 
+test('a repair can be sent back from its sign-off sheet', async () => {
+  const ticket = buildTicket({
+    ...RECORD,
+    status: 'repaired',
+    requiredAction: 'signoff',
+    availableActions: ['signoff', 'sendback'],
+  });
+  const routes = { [DETAIL_ROUTE]: () => ticket, [ACTIONS_ROUTE]: () => ticket };
+  const { server } = await renderMessages([ticket], { routes });
+  await pressControl('button', 'Sign off');
+
+  await pressControl('button', 'Send back to the engineer');
+  await pressControl('button', 'A part is missing');
+  await pressControl('button', 'Send back');
+
+  await screen.findByText('Repair sent back');
+  expect(listActions(server)).toMatchObject([{ type: 'sendback', note: 'A part is missing' }]);
+});
+
 test.each([
   ['transfer', 'TransferRequestDetail'],
   ['scrap', 'ScrapRequestDetail'],

@@ -6,6 +6,13 @@ import { pressControl } from '../support/controls';
 import { listRequests, renderApp } from '../support/renderApp';
 import { buildLargeStatistics, buildStatistics } from '../support/statisticsBuilders';
 
+const TWO_MONTH_STATISTICS = buildStatistics({
+  costByMonth: [
+    { month: '2026-11', ticketCount: 0, totalCost: '0.00' },
+    { month: '2026-12', ticketCount: 1, totalCost: '1250.00' },
+  ],
+});
+
 function renderStatistics(statistics = buildStatistics(), routes = {}) {
   return renderApp({
     user: ADMINISTRATOR,
@@ -16,17 +23,24 @@ function renderStatistics(statistics = buildStatistics(), routes = {}) {
 }
 
 test('every chart has a screen-reader label, from one request', async () => {
-  const { server } = await renderStatistics();
+  const { server } = await renderStatistics(TWO_MONTH_STATISTICS);
 
   const charts = await screen.findAllByRole('img');
 
   expect(charts.map((chart) => chart.props['aria-label'])).toEqual([
-    'Bar chart. December 2026, $1,250',
+    'Bar chart. December 2026, $1,250. November 2026, $0',
     'ICU, $1,250',
     'Daniel Reyes, 1 ticket, 1.5 h',
     'User error, 1, 100%',
   ]);
   expect(listRequests(server, 'GET /stats')).toHaveLength(1);
+});
+
+test('a single month has no monthly chart', async () => {
+  await renderStatistics();
+
+  await screen.findByText('Cost by department');
+  expect(screen.queryByText('Cost by month')).toBeNull();
 });
 
 test('the medians show as durations', async () => {
@@ -44,7 +58,7 @@ test('a custom range is requested with its dates', async () => {
 
   await pressControl('button', 'Apply');
 
-  await screen.findByText('Whole hospital · 1 Feb 2025 – 28 Feb 2025');
+  await screen.findByText('1 – 28 Feb 2025');
   expect(listRequests(server, 'GET /stats').at(-1).query).toEqual({
     startDate: '2025-02-01',
     endDate: '2025-02-28',
@@ -120,14 +134,7 @@ test('an export of too many tickets names the limit', async () => {
 });
 
 test('the bar chart labels a month without cost', async () => {
-  await renderStatistics(
-    buildStatistics({
-      costByMonth: [
-        { month: '2026-11', ticketCount: 0, totalCost: '0.00' },
-        { month: '2026-12', ticketCount: 1, totalCost: '1250.00' },
-      ],
-    }),
-  );
+  await renderStatistics(TWO_MONTH_STATISTICS);
   const chart = await screen.findByLabelText(/^Bar chart/);
 
   fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 330 } } });

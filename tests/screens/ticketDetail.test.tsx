@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { navigationRef } from '../../src/navigation/NavigationRoot';
-import { ADMINISTRATOR, buildAsset } from '../support/builders';
+import { ADMINISTRATOR, buildAsset, NURSE } from '../support/builders';
 import { pressControl } from '../support/controls';
 import { buildTicket, buildTicketEvent, RECORD, renderTicketDetail } from '../support/tickets';
 
@@ -77,4 +77,10 @@ test.each([
   await pressControl('button', buttonName);
 
   await waitFor(() => expect(navigationRef.getCurrentRoute()).toMatchObject({ name, params }));
+});
+
+test('the reporter is not offered a call to their own extension', async () => {
+  await renderTicketDetail(buildTicket(), { user: NURSE });
+
+  expect(screen.queryByRole('button', { name: /^Call/ })).toBeNull();
 });

@@ -45,7 +45,7 @@ export function PersonDetailScreen({ navigation, route }: ScreenProps<'PersonDet
             {account.active ? (
               <>
                 <Button
-                  label="Issue a new code"
+                  label="Issue a new password code"
                   icon="key-outline"
                   variant="secondary"
                   needsConnection

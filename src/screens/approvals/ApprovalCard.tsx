@@ -98,7 +98,7 @@ function DecisionContext({ approval }: Props): ReactNode {
     purchaseDate && `Bought ${moment(purchaseDate).year()}`,
     repairCount === 0
       ? 'No past repairs'
-      : `${formatCount(repairCount, 'repair')}, ${formatAmount(approval.lifetimeRepairCost)} in all`,
+      : `${formatCount(repairCount, 'past repair')}, ${formatAmount(approval.lifetimeRepairCost)} in all`,
   );
   return (
     <Text variant="caption">

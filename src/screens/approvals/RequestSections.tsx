@@ -18,7 +18,7 @@ import { ASSET_STATUSES } from '../../constants/assets';
 import { useNow } from '../../hooks/useNow';
 import type { Schemas } from '../../types/api';
 import { formatInstant } from '../../utils/dates';
-import { formatCount, joinDetails } from '../../utils/text';
+import { formatCount, formatExtension, joinDetails } from '../../utils/text';
 import { AssetHeading } from '../shared/AssetHeading';
 import { PurchaseRows } from '../shared/PurchaseRows';
 import { RepairTotals } from '../shared/RepairTotals';
@@ -83,7 +83,7 @@ export function ApproverSection({ request: { approvers } }: Props): ReactNode {
             key={id}
             leading={<Avatar name={name} />}
             title={name}
-            subtitle={joinDetails(departmentName, extension && `ext. ${extension}`)}
+            subtitle={joinDetails(departmentName, formatExtension(extension))}
           />
         ))}
       </RowGroup>

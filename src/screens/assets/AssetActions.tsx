@@ -25,11 +25,11 @@ export function AssetActionRow({ asset }: Props): ReactNode {
   const navigation = useNavigation();
   const buttons = ROW_BUTTONS.flatMap((button) => {
     const action = findAssetAction(asset, button.type);
-    return action ? [{ ...button, blockReason: action.blockReason }] : [];
+    // Scrapping is final, so a button that it blocks could never be enabled.
+    if (!action || action.blockReason === 'asset_scrapped') return [];
+    return [{ ...button, blockReason: action.blockReason }];
   });
   const blockReasons = new Set(buttons.flatMap(({ blockReason }) => blockReason ?? []));
-  // `ReportBar` already shows this reason.
-  blockReasons.delete('asset_scrapped');
   if (buttons.length === 0) return null;
 
   return (

@@ -29,7 +29,7 @@ export function OpenTicketCard({ ticket }: { ticket: Schemas['AssetOpenTicket'] 
       onPress={() => navigation.navigate('TicketDetail', { ticketId: ticket.id })}
     >
       <ItemHeading
-        title={`Repair #${ticket.ticketNumber}`}
+        title={`Ticket #${ticket.ticketNumber}`}
         subtitle={joinDetails(
           isUrgent && 'Urgent',
           ticket.assigneeName,

@@ -60,6 +60,11 @@ export function MaintenanceScreen({ navigation }: ScreenProps<'Maintenance'>): R
     onPress: () => navigation.navigate('MaintenanceTargetPicker'),
   };
 
+  function clearPlanFilter(): void {
+    search.setText('');
+    setActive(undefined);
+  }
+
   return (
     <StackScreen
       title="Maintenance"
@@ -102,6 +107,7 @@ export function MaintenanceScreen({ navigation }: ScreenProps<'Maintenance'>): R
           key={String(active)}
           filter={{ q: search.q, active }}
           createAction={createAction}
+          onClearFilter={clearPlanFilter}
         />
       )}
     </StackScreen>

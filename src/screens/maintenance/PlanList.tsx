@@ -24,9 +24,10 @@ const NO_MATCHES: EmptyStateProps = {
 interface Props {
   filter: QueryFilter<'/pm-plans'>;
   createAction: ButtonProps;
+  onClearFilter: () => void;
 }
 
-export function PlanList({ filter, createAction }: Props): ReactNode {
+export function PlanList({ filter, createAction, onClearFilter }: Props): ReactNode {
   const query = useMaintenancePlans(filter);
   const isFiltered = filter.q !== undefined || filter.active !== undefined;
   return (
@@ -35,7 +36,11 @@ export function PlanList({ filter, createAction }: Props): ReactNode {
       items={query.data}
       getKey={(plan) => plan.id}
       renderItem={(plan) => <PlanRow plan={plan} />}
-      emptyState={isFiltered ? NO_MATCHES : { ...NO_PLANS, action: createAction }}
+      emptyState={
+        isFiltered
+          ? { ...NO_MATCHES, action: { label: 'Show all plans', onPress: onClearFilter } }
+          : { ...NO_PLANS, action: createAction }
+      }
       skeleton="cards"
     />
   );

@@ -81,21 +81,16 @@ function RestoredTaskForm({ task, form, discardDraft }: RestoredProps): ReactNod
   return (
     <ScrollBody
       footer={
-        <>
-          {hasFailure && (
-            <Notice icon="construct-outline" message="Closing this task reports a repair." />
-          )}
-          <SubmitBar
-            primary={{
-              label:
-                remainingCount > 0 ? `${formatCount(remainingCount, 'check')} left` : 'Close task',
-              isDisabled: remainingCount > 0,
-              isBusy: isSubmitting,
-              onPress: submit,
-            }}
-            error={error}
-          />
-        </>
+        <SubmitBar
+          primary={{
+            label:
+              remainingCount > 0 ? `${formatCount(remainingCount, 'check')} left` : 'Close task',
+            isDisabled: remainingCount > 0,
+            isBusy: isSubmitting,
+            onPress: submit,
+          }}
+          error={error}
+        />
       }
     >
       <TaskHeading task={task} />
@@ -120,12 +115,15 @@ function RestoredTaskForm({ task, form, discardDraft }: RestoredProps): ReactNod
         multiline
         maxLength={MAX_NOTE_LENGTH}
       />
+      {hasFailure && (
+        <Notice icon="construct-outline" message="Closing this task reports a repair." />
+      )}
     </ScrollBody>
   );
 }
 
 function describeClosure({ ticketNumber, nextDue }: Task): string {
-  if (ticketNumber) return `Task closed. The failure is on repair #${ticketNumber}.`;
+  if (ticketNumber) return `Task closed. The fault is on ticket #${ticketNumber}.`;
   return nextDue ? `Task closed. Next due ${formatDate(nextDue)}.` : 'Task closed.';
 }
 

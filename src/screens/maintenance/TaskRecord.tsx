@@ -34,7 +34,7 @@ export function TaskRecord({ task, query }: Props): ReactNode {
       footer={
         ticketId && (
           <Button
-            label={`Open repair #${task.ticketNumber}`}
+            label={`View ticket #${task.ticketNumber}`}
             onPress={() => navigation.navigate('TicketDetail', { ticketId })}
           />
         )

@@ -7,7 +7,7 @@ import { RETURN_TYPE_LABELS } from '../../constants/tickets';
 import { useMoneyFormat } from '../../hooks/useHospital';
 import { useNow } from '../../hooks/useNow';
 import type { Schemas } from '../../types/api';
-import { formatDate, formatTimeAgo } from '../../utils/dates';
+import { formatDate, formatElapsedTime, formatTimeAgo } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
 import { isBeyondRepair } from '../../utils/ticketStatus';
 
@@ -57,6 +57,11 @@ function StatusCaption({ ticket }: Props): ReactNode {
         <Text variant="caption">{joinDetails(formatDate(ticket.statusChangedAt), totalCost)}</Text>
       );
     default:
-      return <Text variant="caption">{reportAge}</Text>;
+      // After the badge, "3 h ago" would read as the time of the status change.
+      return (
+        <Text variant="caption" aria-label={`Reported ${reportAge}`}>
+          {formatElapsedTime(ticket.createdAt, now)}
+        </Text>
+      );
   }
 }

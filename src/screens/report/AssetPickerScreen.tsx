@@ -50,7 +50,7 @@ export function AssetPickerScreen({ navigation, route }: ScreenProps<'AssetPicke
       title="Pick the asset"
       headerAction={
         <IconButton
-          icon="scan-outline"
+          icon="barcode-outline"
           label="Scan instead"
           onPress={() => navigation.replace('Scanner', { purpose })}
         />

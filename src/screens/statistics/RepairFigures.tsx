@@ -41,7 +41,8 @@ export function RepairFigures({ statistics }: { statistics: Schemas['Statistics'
         />
         <MedianTile label="Time to repair" seconds={statistics.medianRepairSeconds} />
       </Row>
-      <MonthlyCostCard months={statistics.costByMonth} />
+      {/* A chart of one month would only repeat the tile above it. */}
+      {statistics.costByMonth.length > 1 && <MonthlyCostCard months={statistics.costByMonth} />}
       <RankingCard title="Cost by department" bars={departmentBars} />
       <Row gap="gap" align="stretch">
         <StatTile

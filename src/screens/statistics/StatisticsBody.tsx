@@ -3,18 +3,16 @@ import type { ReactNode } from 'react';
 import { CostliestAssetsCard } from './CostliestAssetsCard';
 import { OnTimeCard } from './OnTimeCard';
 import { RepairFigures } from './RepairFigures';
+import { ItemHeading } from '../../components/ItemHeading';
 import { DetailBody } from '../../components/layout/DetailBody';
-import { Row } from '../../components/layout/Row';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { EmptyState } from '../../components/states/EmptyState';
 import { QueryBoundary } from '../../components/states/QueryBoundary';
-import { Text } from '../../components/Text';
 import { TextLink } from '../../components/TextLink';
 import { useStatistics } from '../../hooks/queries/statistics';
 import { hasErrorCode } from '../../services/apiError';
 import { type DateRange, formatDateRange } from '../../utils/dates';
 import { describeError } from '../../utils/errors';
-import { joinDetails } from '../../utils/text';
 
 interface Props {
   range: DateRange;
@@ -42,12 +40,11 @@ export function StatisticsBody({ range, onChangeRange }: Props): ReactNode {
     <QueryBoundary query={query}>
       {(statistics) => (
         <DetailBody query={query}>
-          <Row justify="space-between" gap="gap">
-            <Text variant="caption">
-              {joinDetails(statistics.departmentName ?? 'Whole hospital', formatDateRange(range))}
-            </Text>
-            <TextLink label="Change" onPress={onChangeRange} />
-          </Row>
+          <ItemHeading
+            title={statistics.departmentName ?? 'Whole hospital'}
+            subtitle={formatDateRange(range)}
+            trailing={<TextLink label="Change" onPress={onChangeRange} />}
+          />
           {statistics.ticketCount > 0 ? (
             <RepairFigures statistics={statistics} />
           ) : (

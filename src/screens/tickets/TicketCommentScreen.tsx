@@ -1,13 +1,16 @@
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { Card } from '../../components/Card';
 import { DiscardGuard } from '../../components/forms/DiscardGuard';
 import { SubmitBar } from '../../components/forms/SubmitBar';
 import { TextField } from '../../components/forms/TextField';
 import { StackScreen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
+import { TicketHeading } from '../../components/tickets/TicketHeading';
 import { MAX_NOTE_LENGTH } from '../../constants/limits';
 import { useTicketComment } from '../../hooks/queries/ticketActions';
+import { useTicket } from '../../hooks/queries/tickets';
 import { useFormExit } from '../../hooks/useFormExit';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import type { ScreenProps } from '../../navigation/routes';
@@ -15,6 +18,7 @@ import { requireText } from '../../utils/formRules';
 
 export function TicketCommentScreen({ route }: ScreenProps<'TicketComment'>): ReactNode {
   const exitForm = useFormExit();
+  const ticket = useTicket(route.params.ticketId).data;
   const { mutateAsync: addComment } = useTicketComment(route.params.ticketId);
   const form = useForm({ defaultValues: { note: '' } });
   const { submit, isSubmitting, error } = useFormSubmit(form, async ({ note }) => {
@@ -32,6 +36,11 @@ export function TicketCommentScreen({ route }: ScreenProps<'TicketComment'>): Re
           />
         }
       >
+        {ticket && (
+          <Card>
+            <TicketHeading ticket={ticket} />
+          </Card>
+        )}
         <TextField
           control={form.control}
           name="note"

@@ -55,6 +55,7 @@ export function TicketPhotosScreen({ route }: ScreenProps<'TicketPhotos'>): Reac
             </Card>
             <PhotoField
               label={`${PHOTO_TYPE_LABELS[photoType]}s`}
+              hint="Keep patients and their details out of photos."
               photos={value}
               onChange={onChange}
               statusById={uploads.statusById}

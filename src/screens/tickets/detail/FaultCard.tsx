@@ -17,7 +17,7 @@ import { useCurrentUser } from '../../../hooks/useSession';
 import { useToast } from '../../../hooks/useToast';
 import type { Schemas } from '../../../types/api';
 import { formatInstant } from '../../../utils/dates';
-import { joinDetails } from '../../../utils/text';
+import { formatExtension, joinDetails } from '../../../utils/text';
 
 interface Props {
   ticket: Schemas['Ticket'];
@@ -63,6 +63,7 @@ function AssetLink({ ticket }: Props): ReactNode {
 function ReporterRow({ ticket }: Props): ReactNode {
   const toast = useToast();
   const now = useNow();
+  const isReporter = useCurrentUser().id === ticket.reporterId;
   const { reporterName, contactExtension } = ticket;
 
   function callExtension(extension: string): void {
@@ -77,10 +78,11 @@ function ReporterRow({ ticket }: Props): ReactNode {
       title={reporterName}
       subtitle={joinDetails(
         `Reported ${formatInstant(ticket.createdAt, now).replace('Yesterday', 'yesterday')}`,
-        contactExtension && `Ext.\u00a0${contactExtension}`,
+        formatExtension(contactExtension),
       )}
       trailing={
-        contactExtension !== null && (
+        contactExtension !== null &&
+        !isReporter && (
           <IconButton
             icon="call-outline"
             tone="green"

@@ -20,7 +20,8 @@ export function TicketActionBar({ ticket, failure, isBusy, onAction }: Props): R
   const [primaryType, secondaryType] = listPinnedActions(ticket);
 
   function buildButton(type: TicketActionType): ButtonProps {
-    const variant = type === findNextAction(ticket) ? 'primary' : 'secondary';
+    const alternativeVariant = type === 'reject' ? 'dangerSecondary' : 'secondary';
+    const variant = type === findNextAction(ticket) ? 'primary' : alternativeVariant;
     return { label: TICKET_ACTIONS[type].label, variant, onPress: () => onAction(ticket, type) };
   }
 

@@ -46,7 +46,7 @@ export function TicketMenu({ ticket, onAction }: Props): ReactNode {
   }
   if (isTicketOpen(ticket)) {
     items.unshift({
-      label: 'Write a comment',
+      label: 'Add a comment',
       icon: 'chatbubble-outline',
       onPress: () => navigation.navigate('TicketComment', { ticketId }),
     });
