@@ -1,6 +1,7 @@
 """The demo hospital's settings, departments and staff."""
 
 import json
+import os
 from pathlib import Path
 
 from sqlalchemy import select
@@ -40,7 +41,9 @@ CLINICAL_STAFF = {
 def seed_people() -> None:
     db.session.add(
         HospitalSettings(
-            hospital_name="Riverside General Hospital", currency="USD", time_zone="America/New_York"
+            hospital_name="Riverside General Hospital",
+            currency="USD",
+            time_zone=os.environ.get("DEMO_TIME_ZONE", "America/New_York"),
         )
     )
     equipment_department = Department(name=EQUIPMENT_DEPARTMENT_NAME, is_equipment_dept=True)

@@ -1,9 +1,7 @@
-import { ADMINISTRATOR } from '../support/accounts';
+import { ADMINISTRATOR, SECOND_ADMINISTRATOR } from '../support/accounts';
 import { getButton, getField, getText, openTab, scanCode } from '../support/app';
-import { getPump, openAsset, PUMP_ASSET_NO, selectMenuItem } from '../support/assets';
+import { getPump, openAsset, PUMP_ASSET_NO, PUMP_BARCODE, selectMenuItem } from '../support/assets';
 import { expect, test } from '../support/fixtures';
-
-const SECOND_ADMINISTRATOR = 'y.demir';
 
 test('two people editing one asset keep both edits', async ({ openApp, connectApi }) => {
   const firstEditor = await openApp(ADMINISTRATOR);
@@ -35,7 +33,7 @@ test('a new asset is added once its scanned barcode is unique', async ({ openApp
   await getButton(page, 'Department: Choose').click();
   await page.getByRole('radio', { name: 'ICU' }).click();
   await getButton(page, 'Scan barcode').click();
-  await scanCode(page, '690123');
+  await scanCode(page, PUMP_BARCODE);
   await getButton(page, 'Add asset').click();
   await expect(page.getByRole('alert')).toContainText('Another asset already has this');
 

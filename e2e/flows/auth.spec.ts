@@ -10,9 +10,10 @@ test('a forgotten password is replaced with the code from the mail', async ({ op
   await getField(page, 'Account name').fill(NURSE);
   await getButton(page, 'Forgot password?').click();
   await getButton(page, 'Email me a code').click();
-  await expect.poll(stack.readMail).toMatch(CODE_PATTERN);
+  const readCode = () => CODE_PATTERN.exec(stack.listMails().join())?.[1];
+  await expect.poll(readCode).toBeDefined();
 
-  await getField(page, 'Code').fill(CODE_PATTERN.exec(stack.readMail())![1]!);
+  await getField(page, 'Code').fill(readCode()!);
   await getField(page, 'New password').fill('a replaced password');
   await getButton(page, 'Save and sign in').click();
 

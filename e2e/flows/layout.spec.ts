@@ -23,13 +23,17 @@ test('a toast shows above a footer of two rows', async ({ openApp, connectApi })
   const page = await openApp(ENGINEER);
   await openTicket(page, ticket);
   await page.setViewportSize(NARROW_VIEWPORT);
+  await expect(getButton(page, 'Transfer')).toBeVisible();
+  // This runs in the page on every frame, so it cannot miss the toast's three seconds.
+  const toastAboveFooter = page.waitForFunction(() => {
+    const getBounds = (selector: string) =>
+      document.querySelector(selector)?.getBoundingClientRect();
+    const toast = getBounds('[role="status"]');
+    const upperButton = getBounds('[aria-label="Transfer"]');
+    return toast && upperButton && toast.bottom < upperButton.top;
+  });
 
-  await getButton(page, /^Accept/).click();
+  await getButton(page, 'Accept').click();
 
-  await expect(getButton(page, /^Start work/)).toBeVisible();
-  await expect(async () => {
-    const toast = (await page.getByRole('status').boundingBox())!;
-    const upperButton = (await getButton(page, 'Transfer').boundingBox())!;
-    expect(toast.y + toast.height).toBeLessThan(upperButton.y);
-  }).toPass();
+  expect(await (await toastAboveFooter).jsonValue()).toBe(true);
 });

@@ -7,6 +7,7 @@ import { getButton, getField, getText } from '../support/app';
 import { expect, test } from '../support/fixtures';
 import { markChecks, openMaintenance, selectSegment } from '../support/maintenance';
 import { dropResponses } from '../support/network';
+import { expectToast } from '../support/toasts';
 
 const CHECKLIST = ['Seals intact', 'Alarm sounds'];
 const NOTE_LABEL = 'Note · needed when a check fails';
@@ -51,7 +52,7 @@ test('closing a task of a 30-day plan schedules a new task 30 days later', async
   await markChecks(page, 'Pass', ...CHECKLIST);
   await getButton(page, 'Close task').click();
 
-  await expect(getText(page, `Task closed. Next due ${formatDate(expectedDate)}.`)).toBeVisible();
+  await expectToast(page, `Task closed. Next due ${formatDate(expectedDate)}.`);
   await expect(page.getByRole('heading', { name: 'Overdue' })).toBeVisible();
   await expect(getButton(page, /Transport incubator.*Due today/)).toBeHidden();
   const { items } = await admin.get(`/pm-tasks?status=due&planId=${plan.id}`);
@@ -122,7 +123,7 @@ test('one form creates a plan for every asset of a model', async ({ openApp, con
   await page.keyboard.type('Alarm sounds');
   await getButton(page, 'Create 3 plans').click();
 
-  await expect(getText(page, '3 plans created')).toBeVisible();
+  await expectToast(page, '3 plans created');
   await expect(page.getByRole('heading', { name: 'Maintenance', exact: true })).toBeVisible();
   const expectedPlan = { intervalDays: 90, checklist: CHECKLIST, assigneeName: 'Priya Nair' };
   expect((await admin.get('/pm-plans?q=TI-500')).items).toMatchObject(Array(3).fill(expectedPlan));
@@ -138,7 +139,7 @@ test('reordering a plan’s checklist reorders its open task', async ({ openApp,
   await getButton(page, 'Move check 2 up').click();
   await getButton(page, 'Save plan').click();
 
-  await expect(getText(page, 'Plan saved')).toBeVisible();
+  await expectToast(page, 'Plan saved');
   const task = await admin.get(`/pm-tasks/${plan.openTaskId}`);
   expect(task.checklist).toEqual(['Alarm sounds', 'Seals intact']);
 });
@@ -151,11 +152,11 @@ test('a paused plan has no open task until it is resumed', async ({ openApp, con
 
   await getButton(page, 'Pause').click();
   await getButton(page, 'Pause plan').click();
-  await expect(getText(page, 'Plan paused')).toBeVisible();
+  await expectToast(page, 'Plan paused');
   expect((await admin.get(`/pm-tasks?planId=${plan.id}`)).items).toHaveLength(0);
 
   await getButton(page, 'Resume').click();
   await getButton(page, 'Resume plan').click();
-  await expect(getText(page, 'Plan resumed')).toBeVisible();
+  await expectToast(page, 'Plan resumed');
   expect((await admin.get(`/pm-tasks?planId=${plan.id}`)).items).toHaveLength(1);
 });

@@ -3,6 +3,7 @@ import { countTaps, getButton, getText } from '../support/app';
 import { expect, test } from '../support/fixtures';
 import { goOffline } from '../support/network';
 import {
+  addEngineers,
   createTicket,
   getCard,
   openSegment,
@@ -10,6 +11,7 @@ import {
   pressCardButton,
   waitUntilStored,
 } from '../support/tickets';
+import { expectToast } from '../support/toasts';
 
 test('a dispatch appears as an accept item on the engineer’s phone with no refresh', async ({
   openApp,
@@ -17,7 +19,6 @@ test('a dispatch appears as an accept item on the engineer’s phone with no ref
 }) => {
   const ticket = await createTicket(connectApi, 'submitted');
   const engineerPage = await openApp(ENGINEER);
-  await expect(getText(engineerPage, /^Live$/)).toBeVisible();
   await expect(getText(engineerPage, 'To accept · 1')).toBeVisible();
   const page = await openApp(ADMINISTRATOR);
 
@@ -27,6 +28,26 @@ test('a dispatch appears as an accept item on the engineer’s phone with no ref
 
   await expect(getText(engineerPage, 'To accept · 2')).toBeVisible();
   await expect(getCard(engineerPage, ticket).getByRole('button', { name: 'Accept' })).toBeVisible();
+});
+
+test('an engineer outside the shortlist is found by name and dispatched', async ({
+  openApp,
+  connectApi,
+}) => {
+  const administrator = await connectApi(ADMINISTRATOR);
+  await addEngineers(administrator, 3);
+  const ticket = await createTicket(connectApi, 'submitted');
+  const page = await openApp(ADMINISTRATOR);
+  await pressCardButton(page, ticket, 'Dispatch');
+
+  await getButton(page, 'Find another engineer').click();
+  await page.getByRole('searchbox').fill('reyes');
+  await expect(page.getByRole('dialog').last().getByRole('radio')).toHaveText([/Daniel Reyes/]);
+  await page.getByRole('radio', { name: 'Daniel Reyes' }).click();
+  await getButton(page, 'Dispatch to Daniel Reyes').click();
+
+  await expectToast(page, 'Job dispatched');
+  expect((await administrator.get(`/tickets/${ticket.id}`)).assigneeName).toBe('Daniel Reyes');
 });
 
 test('an accepted job moves to Pending', async ({ openApp, connectApi }) => {

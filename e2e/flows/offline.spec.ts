@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { ENGINEER } from '../support/accounts';
 import { getButton, getText, openTab } from '../support/app';
 import { expect, test } from '../support/fixtures';
+import { goOffline } from '../support/network';
 import {
   createTicket,
   getCard,
@@ -56,10 +57,10 @@ test('a job dispatched while the phone was offline appears on reconnection', asy
 }) => {
   const page = await openApp(ENGINEER);
   await expect(getText(page, 'To accept · 1')).toBeVisible();
-  await page.context().setOffline(true);
+  const goOnline = await goOffline(page);
   const ticket = await createTicket(connectApi, 'dispatched');
 
-  await page.context().setOffline(false);
+  await goOnline();
 
   await expect(getCard(page, ticket)).toBeVisible();
   await expect(getText(page, /^Live$/)).toBeVisible();

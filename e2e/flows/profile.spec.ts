@@ -3,9 +3,11 @@ import type { Page } from '@playwright/test';
 import testLogins from '../../dev/test-logins.json';
 import { NURSE, OTHER_WARD_NURSE } from '../support/accounts';
 import { openFromMe, signOut } from '../support/administration';
-import { getButton, getField, getText, openTab, scanCode, signIn } from '../support/app';
+import { getButton, getField, getSkeleton, getText, openTab, signIn } from '../support/app';
 import { expect, test } from '../support/fixtures';
 import { goOffline, holdRequests } from '../support/network';
+import { openPumpReport } from '../support/report';
+import { expectToast } from '../support/toasts';
 
 const DRAFT_TEXT = 'The door latch is cracked';
 
@@ -15,7 +17,6 @@ function readStorage(page: Page) {
 
 test('changing the password ends only the sessions on other phones', async ({ openApp }) => {
   const [page, otherPage] = await Promise.all([openApp(NURSE), openApp(NURSE)]);
-  await expect(getText(otherPage, 'Live')).toBeVisible();
   await openFromMe(page, /Grace Okafor/);
   await getButton(page, 'Change password').click();
 
@@ -23,10 +24,11 @@ test('changing the password ends only the sessions on other phones', async ({ op
   await getField(page, 'New password').fill('a changed password');
   await getButton(page, 'Save password').click();
 
+  await expectToast(page, 'Password changed');
   await expect(getText(otherPage, /Your session has ended/)).toBeVisible();
   await signIn(otherPage, NURSE, 'a changed password');
   await page.reload();
-  await expect(getText(page, 'Live')).toBeVisible();
+  await expect(getText(page, /^Live$/)).toBeVisible();
 });
 
 test('the next account on a phone finds no cache or draft of the previous one', async ({
@@ -39,10 +41,7 @@ test('the next account on a phone finds no cache or draft of the previous one', 
       .first()
       .innerText()
   ).split(' ')[0]!;
-  await openTab(page, 'Report');
-  await getButton(page, 'Scan the asset label').click();
-  await scanCode(page, '690123');
-  await getField(page, 'What is wrong?').fill(DRAFT_TEXT);
+  await openPumpReport(page, DRAFT_TEXT);
   await expect.poll(() => readStorage(page)).toContain(DRAFT_TEXT);
   await expect.poll(() => readStorage(page)).toContain(assetNo);
   await page.reload();
@@ -55,7 +54,7 @@ test('the next account on a phone finds no cache or draft of the previous one', 
   await holdRequests(page, '/assets');
   await signIn(page, OTHER_WARD_NURSE);
   await openTab(page, 'Assets');
-  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await expect(getSkeleton(page)).toBeVisible();
   await expect(getText(page, assetNo)).toHaveCount(0);
 });
 

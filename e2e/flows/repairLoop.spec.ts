@@ -1,7 +1,8 @@
 import { ADMINISTRATOR, ENGINEER, NURSE, WARD_APPROVER } from '../support/accounts';
-import { getButton, getText } from '../support/app';
+import { getButton } from '../support/app';
 import { expect, test } from '../support/fixtures';
 import { addPart, describeRepair, getCard, openSegment, pressCardButton } from '../support/tickets';
+import { expectToast } from '../support/toasts';
 
 test('a scanned pump goes through dispatch, repair, approval and sign-off', async ({ openApp }) => {
   test.slow();
@@ -26,7 +27,7 @@ test('a scanned pump goes through dispatch, repair, approval and sign-off', asyn
   await describeRepair(engineer);
   await addPart(engineer, 'Main board', '1', '5200');
   await getButton(engineer, 'Submit for approval').click();
-  await expect(getText(engineer, 'Sent for approval')).toBeVisible();
+  await expectToast(engineer, 'Sent for approval');
 
   const approver = await openApp(WARD_APPROVER);
   await pressCardButton(approver, ticket, 'Review');
@@ -34,7 +35,7 @@ test('a scanned pump goes through dispatch, repair, approval and sign-off', asyn
   await expect(approver.getByRole('textbox')).toBeVisible();
   await getButton(approver, 'Approve').click();
 
-  await getText(nurse, `#${ticket.ticketNumber}`).click();
+  await getButton(nurse, new RegExp(`#${ticket.ticketNumber}`)).click();
   await getButton(nurse, 'Sign off').click();
   await getButton(nurse, 'Sign off and close').click();
 

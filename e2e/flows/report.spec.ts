@@ -9,14 +9,13 @@ import {
   scanCode,
   takePhoto,
 } from '../support/app';
+import { getPump, PUMP_BARCODE, selectAsset } from '../support/assets';
 import { expect, test } from '../support/fixtures';
 import { dropResponses, failRequests } from '../support/network';
 import {
   expectRepairProgress,
-  getPump,
   openPumpReport,
   openScanner,
-  PUMP_BARCODE,
   reportPump,
   scrapPump,
 } from '../support/report';
@@ -86,8 +85,7 @@ test('a report by picker leaves no form behind Repair progress', async ({ openAp
   const page = await openApp(NURSE);
   await openTab(page, 'Report');
   await getButton(page, /Pick from list/).click();
-  await page.getByRole('searchbox').fill('00872');
-  await getButton(page, /EQ-00872/).click();
+  await selectAsset(page);
   await getField(page, 'What is wrong?').fill(DESCRIPTION);
   await getButton(page, 'Submit report').click();
   await expectRepairProgress(page);

@@ -1,14 +1,18 @@
 import type { Page } from '@playwright/test';
 
 import { ADMINISTRATOR, ENGINEER, NURSE } from '../support/accounts';
-import { getButton, getText, openTab, signIn } from '../support/app';
+import { getButton, getSkeleton, getText, openTab, signIn } from '../support/app';
 import { expect, test } from '../support/fixtures';
-import { openSegment, pressCardButton } from '../support/tickets';
+import { createTicket, openSegment, pressCardButton, waitUntilStored } from '../support/tickets';
 
 const UNCOUNTED_PATH_PATTERN = /^\/(media\/|action-summary$)/;
 
-/** Returns a function that opens a screen and checks that it loaded with at most one request. */
-function monitorRequests(page: Page) {
+/**
+ * Returns a function that opens a screen and checks that it loaded with at most one request.
+ * Call it before signing in, which starts the periodic refetch that it disables.
+ */
+async function monitorRequests(page: Page) {
+  await page.evaluate(() => void Object.assign(window, { setInterval: () => 0 }));
   let paths: string[] = [];
   page.on('request', (request) => {
     const { pathname } = new URL(request.url());
@@ -19,7 +23,7 @@ function monitorRequests(page: Page) {
     paths = [];
     await openScreen();
     await expect(getText(page, loadedText).first()).toBeVisible();
-    await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeHidden();
+    await expect(getSkeleton(page)).toBeHidden();
     expect.soft(paths.length, `${loadedText} requested ${paths}`).toBeLessThanOrEqual(1);
   };
 }
@@ -30,7 +34,7 @@ function tapText(page: Page, text: string | RegExp) {
 
 test('each tab and its detail screen opens with one request', async ({ openApp }) => {
   const page = await openApp();
-  const checkScreen = monitorRequests(page);
+  const checkScreen = await monitorRequests(page);
 
   await checkScreen(() => signIn(page, ADMINISTRATOR), /^To dispatch/);
   await checkScreen(() => pressCardButton(page, 'Dispatch', 'Dispatch'), /^Dispatch to/);
@@ -45,9 +49,9 @@ test('each tab and its detail screen opens with one request', async ({ openApp }
 });
 
 test('each screen of a report opens with one request', async ({ openApp }) => {
-  const page = await openApp(NURSE);
-  await expect(getText(page, /^To sign off/)).toBeVisible();
-  const checkScreen = monitorRequests(page);
+  const page = await openApp();
+  const checkScreen = await monitorRequests(page);
+  await signIn(page, NURSE);
 
   await checkScreen(() => openTab(page, 'Report'), 'Repair progress');
   await checkScreen(tapText(page, 'Pick from list'), 'In use');
@@ -55,9 +59,10 @@ test('each screen of a report opens with one request', async ({ openApp }) => {
 });
 
 test('each screen under Me opens with one request', async ({ openApp }) => {
-  const page = await openApp(ADMINISTRATOR);
+  const page = await openApp();
+  const checkScreen = await monitorRequests(page);
+  await signIn(page, ADMINISTRATOR);
   await openTab(page, 'Me');
-  const checkScreen = monitorRequests(page);
 
   for (const title of [
     'My approvals',
@@ -77,11 +82,15 @@ test('each screen under Me opens with one request', async ({ openApp }) => {
   }
 });
 
-test('a maintenance task opens with one request', async ({ openApp }) => {
-  const page = await openApp(ENGINEER);
+test('a maintenance task opens with one request', async ({ openApp, connectApi }) => {
+  const lastPrefetchedTicket = await createTicket(connectApi, 'accepted');
+  const page = await openApp();
+  const checkScreen = await monitorRequests(page);
+  await signIn(page, ENGINEER);
+  await waitUntilStored(page, lastPrefetchedTicket);
   await openTab(page, 'Me');
   await getText(page, 'Maintenance').click();
   await expect(getText(page, /days? late/).first()).toBeVisible();
 
-  await monitorRequests(page)(tapText(page, /days? late/), 'Checklist');
+  await checkScreen(tapText(page, /days? late/), 'Checklist');
 });

@@ -1,10 +1,13 @@
+import moment from 'moment';
 import { readFile } from 'node:fs/promises';
 
+import { formatApiDate } from '../../src/utils/dates';
 import { ADMINISTRATOR, ENGINEER, WARD_APPROVER } from '../support/accounts';
 import type { ApiClient } from '../support/api';
 import { getButton, getText, openTab } from '../support/app';
 import { expect, test } from '../support/fixtures';
 import { selectCustomRange, selectPeriod } from '../support/statistics';
+import { sendTicketAction } from '../support/tickets';
 
 async function createClosedTicket(
   admin: ApiClient,
@@ -17,7 +20,7 @@ async function createClosedTicket(
     name: 'Dialysis machine',
     departmentId,
   });
-  let ticket = await admin.post('/tickets', {
+  const ticket = await admin.post('/tickets', {
     assetId: asset.id,
     description: 'The pump stalls.',
     urgency: 'normal',
@@ -35,12 +38,7 @@ async function createClosedTicket(
     [engineer, { type: 'record', repair }],
     [admin, { type: 'signoff', note: 'The department has no staff yet.' }],
   ];
-  for (const [actor, action] of steps) {
-    ticket = await actor.post(`/tickets/${ticket.id}/actions`, {
-      ...action,
-      version: ticket.version,
-    });
-  }
+  for (const [actor, action] of steps) await sendTicketAction(actor, ticket.id, action);
 }
 
 test('a department with tickets of 300 and 700 closed this month shows 1,000', async ({
@@ -85,9 +83,11 @@ test('a costliest asset opens its detail', async ({ openApp, connectApi }) => {
 });
 
 test('the export downloads the workbook of a custom range', async ({ openApp }) => {
+  const startDate = formatApiDate(moment().subtract(4, 'months'));
+  const endDate = formatApiDate(moment().subtract(1, 'month'));
   const page = await openApp(ADMINISTRATOR);
   await openTab(page, 'Statistics');
-  await selectCustomRange(page, '2026-01-01', '2026-03-31');
+  await selectCustomRange(page, startDate, endDate);
 
   await getButton(page, 'Export').click();
   const [download] = await Promise.all([
@@ -95,7 +95,7 @@ test('the export downloads the workbook of a custom range', async ({ openApp }) 
     getButton(page, 'Share workbook').click(),
   ]);
 
-  expect(download.suggestedFilename()).toBe('wardfix-statistics-2026-01-01-to-2026-03-31.xlsx');
+  expect(download.suggestedFilename()).toBe(`wardfix-statistics-${startDate}-to-${endDate}.xlsx`);
   expect((await readFile(await download.path())).includes('xl/workbook.xml')).toBe(true);
   await expect(getText(page, 'Export statistics')).toBeHidden();
 });

@@ -13,6 +13,7 @@ import {
   REPAIR,
   sendTicketAction,
 } from '../support/tickets';
+import { expectToast } from '../support/toasts';
 
 const CONFLICT_MESSAGE = 'Ticket was updated by someone else.';
 
@@ -27,7 +28,7 @@ test('a cost at the limit needs no approval', async ({ openApp, connectApi }) =>
   await expect(page.getByTestId('repair-total')).toHaveText('$5,000.00');
   await getButton(page, 'Finish repair').click();
 
-  await expect(getText(page, 'Sent for sign-off')).toBeVisible();
+  await expectToast(page, 'Sent for sign-off');
   const engineer = await connectApi(ENGINEER);
   expect(await engineer.get(`/tickets/${ticket.id}`)).toMatchObject({
     status: 'repaired',
@@ -43,7 +44,7 @@ test('a cost over the limit goes to My approvals', async ({ openApp, connectApi 
   await describeRepair(page);
   await addPart(page, 'Main board', '1', '5200');
   await getButton(page, 'Submit for approval').click();
-  await expect(getText(page, 'Sent for approval')).toBeVisible();
+  await expectToast(page, 'Sent for approval');
 
   const approverPage = await openApp(WARD_APPROVER);
   await openTab(approverPage, 'Me');
@@ -64,7 +65,7 @@ test('recording one part and labour takes at most six taps', async ({ openApp, c
   await getButton(page, 'Half an hour more').click();
   await getButton(page, 'Finish repair').click();
 
-  await expect(getText(page, 'Sent for sign-off')).toBeVisible();
+  await expectToast(page, 'Sent for sign-off');
   expect(await getTapCount()).toBeLessThanOrEqual(6);
   const engineer = await connectApi(ENGINEER);
   expect(await engineer.get(`/tickets/${ticket.id}`)).toMatchObject({
@@ -87,7 +88,7 @@ test('a retry after a lost response records the repair once', async ({ openApp, 
 
   await getButton(page, 'Retry').click();
 
-  await expect(getText(page, 'Sent for sign-off')).toBeVisible();
+  await expectToast(page, 'Sent for sign-off');
   const engineer = await connectApi(ENGINEER);
   expect((await engineer.get(`/tickets/${ticket.id}`)).version).toBe(ticket.version + 1);
 });
@@ -104,7 +105,7 @@ test('a lost response to Save draft is no conflict for Finish', async ({ openApp
   await describeRepair(page);
   await getButton(page, 'Finish repair').click();
 
-  await expect(getText(page, 'Sent for sign-off')).toBeVisible();
+  await expectToast(page, 'Sent for sign-off');
 });
 
 test('a version conflict keeps the form, which can then be sent', async ({
@@ -122,7 +123,7 @@ test('a version conflict keeps the form, which can then be sent', async ({
   await expect(getText(page, CONFLICT_MESSAGE)).toBeVisible();
   await expect(getField(page, 'Work done')).toHaveValue(REPAIR.workDone);
   await getButton(page, 'Finish repair').click();
-  await expect(getText(page, 'Sent for sign-off')).toBeVisible();
+  await expectToast(page, 'Sent for sign-off');
 });
 
 test('the form survives a restart of the app', async ({ openApp }) => {

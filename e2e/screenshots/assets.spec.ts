@@ -1,4 +1,4 @@
-import { ADMINISTRATOR, NURSE } from '../support/accounts';
+import { ADMINISTRATOR, NURSE, SECOND_ADMINISTRATOR } from '../support/accounts';
 import { getButton, getField, getText, openTab } from '../support/app';
 import { getPump, openAsset, searchAssets, selectMenuItem } from '../support/assets';
 import { captureScreen } from '../support/capture';
@@ -76,7 +76,7 @@ test('asset detail when loading, gone and offline', async ({ openApp }) => {
 });
 
 test('an edit conflict and extreme values', async ({ openApp, connectApi }) => {
-  const api = await connectApi('y.demir');
+  const api = await connectApi(SECOND_ADMINISTRATOR);
   const page = await openApp(ADMINISTRATOR);
   await openAsset(page);
   await selectMenuItem(page, 'Edit');

@@ -3,18 +3,11 @@ import type { Page } from '@playwright/test';
 import { CAMERA_PERMISSION_KEY } from '../../dev/stand-ins/controls';
 import { ADMINISTRATOR, NURSE, OTHER_WARD_NURSE, WARD_APPROVER } from '../support/accounts';
 import { getButton, getField, getText, openTab, scanCode, takePhoto } from '../support/app';
+import { getPump, PUMP_BARCODE } from '../support/assets';
 import { captureScreen } from '../support/capture';
 import { expect, test } from '../support/fixtures';
 import { failRequests, goOffline, holdRequests, replaceResponses } from '../support/network';
-import {
-  findAsset,
-  getPump,
-  openPumpReport,
-  openScanner,
-  PUMP_BARCODE,
-  reportPump,
-  scrapPump,
-} from '../support/report';
+import { findAsset, openPumpReport, openScanner, reportPump, scrapPump } from '../support/report';
 
 async function captureState(page: Page, name: string, expectedText: string | RegExp) {
   await expect(getText(page, expectedText).first()).toBeVisible();

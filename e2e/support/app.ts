@@ -12,16 +12,24 @@ export function getField(page: Page, label: string) {
   return page.getByRole('textbox', { name: label, exact: true });
 }
 
+export function getSkeleton(page: Page) {
+  return page.getByRole('progressbar', { name: 'Loading', exact: true });
+}
+
 /** Text on the current screen. */
 export function getText(page: Page, text: string | RegExp) {
   return page.getByText(text).and(page.locator(':visible:not([aria-hidden="true"] *)'));
 }
 
+/** Resolves once Messages has loaded and the socket is open, so that no later change is missed. */
 export async function signIn(page: Page, accountName: string, password = testLogins.password) {
   await getField(page, 'Account name').fill(accountName);
   await getField(page, 'Password').fill(password);
+  const summaryResponse = page.waitForResponse('**/action-summary');
   await getButton(page, 'Sign in').click();
-  await expect(page.getByRole('heading', { name: 'Wardfix' })).toBeHidden();
+  await summaryResponse;
+  await expect(getText(page, /^Live$/)).toBeVisible();
+  await expect(getSkeleton(page)).toBeHidden();
 }
 
 export async function openTab(page: Page, name: string) {

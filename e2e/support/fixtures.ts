@@ -3,6 +3,7 @@ import { test as base, type BrowserContext, expect, type Page } from '@playwrigh
 import { type ApiClient, createApiClient } from './api';
 import { signIn } from './app';
 import { type Stack, startStack } from './stack';
+import { recordToasts } from './toasts';
 
 export { expect };
 
@@ -50,6 +51,7 @@ export const test = base.extend<Fixtures, { stack: Stack }>({
       page.on('pageerror', (error) => uncaughtErrors.push(error));
       const devtools = await context.newCDPSession(page);
       await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
+      await recordToasts(page);
       await page.goto(`${stack.url}/index.html`);
       if (accountName) await signIn(page, accountName);
       return page;

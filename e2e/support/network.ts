@@ -28,9 +28,10 @@ export function failRequests(
   );
 }
 
-/** The server applies each request, and its response is lost. */
+/** The server applies each write, and its response is lost. */
 export function dropResponses(page: Page, pattern: PathPattern) {
   return interceptRequests(page, pattern, async (route) => {
+    if (route.request().method() === 'GET') return route.fallback();
     await route.fetch();
     await route.abort();
   });

@@ -3,9 +3,7 @@ import { expect, type Page } from '@playwright/test';
 
 import type { ApiClient } from './api';
 import { getButton, getField, openTab, scanCode } from './app';
-
-/** An infusion pump of Cardiology, EQ-00872, which is in use. */
-export const PUMP_BARCODE = '690123';
+import { getPump, PUMP_BARCODE } from './assets';
 
 export async function openScanner(page: Page) {
   await openTab(page, 'Report');
@@ -20,10 +18,6 @@ export async function openPumpReport(page: Page, description: string) {
 
 export async function expectRepairProgress(page: Page) {
   await expect(page.getByRole('searchbox', { name: /Ticket number/ })).toBeVisible();
-}
-
-export function getPump(api: ApiClient) {
-  return api.get(`/assets/by-code/${PUMP_BARCODE}`);
 }
 
 export async function findAsset(api: ApiClient, status: string) {

@@ -21,6 +21,8 @@ import {
   getDatabaseUrl,
 } from '../../dev/stack/services';
 
+const MAIL_TERMINATOR = 'END MESSAGE';
+
 export type Stack = Awaited<ReturnType<typeof startStack>>;
 
 /** Starts an API server, a Celery worker and an SMTP sink, with a database of their own. */
@@ -61,7 +63,7 @@ export async function startStack(workerIndex: number) {
     python: template.python,
     readServerLog: () => readFileSync(serverLogPath, 'utf8'),
     /** The text of every mail delivered since the last reset. */
-    readMail: () => readFileSync(mailLogPath, 'utf8'),
+    listMails: () => readFileSync(mailLogPath, 'utf8').split(MAIL_TERMINATOR).slice(0, -1),
 
     /** Restores the demo hospital as it was seeded. */
     async reset() {

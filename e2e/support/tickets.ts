@@ -3,11 +3,10 @@ import { expect, type Page } from '@playwright/test';
 import { ADMINISTRATOR, ENGINEER, NURSE } from './accounts';
 import type { ApiClient } from './api';
 import { getButton, getField } from './app';
+import { getPump } from './assets';
 
 export const ACTIONS_PATH = /^\/tickets\/[^/]+\/actions$/;
 export const DETAIL_PATH = /^\/tickets\/[^/]+$/;
-
-const WALKTHROUGH_BARCODE = '690123';
 
 export const REPAIR = {
   faultCategory: 'electrical',
@@ -34,7 +33,7 @@ export async function createTicket(
     connectApi(ADMINISTRATOR),
     connectApi(ENGINEER),
   ]);
-  const asset = await nurse.get(`/assets/by-code/${WALKTHROUGH_BARCODE}`);
+  const asset = await getPump(nurse);
   let ticket = await nurse.post('/tickets', {
     assetId: asset.id,
     description: 'The keypad does not respond.',
@@ -109,4 +108,13 @@ export async function addPart(page: Page, name: string, qty: string, unitCost: s
 export async function waitUntilStored(page: Page, ticket: { events: { id: string }[] }) {
   const readStoredCache = () => page.evaluate(() => localStorage.getItem('query-cache') ?? '');
   await expect.poll(readStoredCache).toContain(ticket.events[0].id);
+}
+
+/** Adds `count` engineers without open tickets, named "Engineer 1" and so on. */
+export async function addEngineers(administrator: ApiClient, count: number) {
+  const { departmentId } = administrator.user;
+  for (let number = 1; number <= count; number++) {
+    const names = { name: `Engineer ${number}`, accountName: `engineer${number}` };
+    await administrator.post('/users', { ...names, departmentId, roles: ['engineer'] });
+  }
 }
