@@ -42,8 +42,10 @@ export function describeLatestStep(ticket: Ticket, userId: string, now: number):
       return `Sent for sign-off ${timeAgo}`;
     case 'closed':
       return joinDetails('Signed off', formatInstant(ticket.statusChangedAt, now));
-    case 'cancelled':
-      return formatInstant(ticket.statusChangedAt, now);
+    case 'cancelled': {
+      const event = ticket.events.find(({ type }) => type === 'cancelled');
+      return joinDetails(event?.note, event?.actorName, formatInstant(ticket.statusChangedAt, now));
+    }
   }
 }
 

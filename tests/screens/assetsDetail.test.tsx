@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { navigationRef } from '../../src/navigation/NavigationRoot';
 import { buildAssetActions, buildAssetDetail } from '../support/assetBuilders';
-import { buildPage } from '../support/builders';
+import { buildPage, ENGINEER, NURSE } from '../support/builders';
 import { pressControl } from '../support/controls';
 import { listRequests, renderApp } from '../support/renderApp';
 
@@ -17,8 +17,9 @@ const UNDER_REPAIR_FIELDS = {
   }),
 };
 
-function renderDetail(overrides = {}, routes = {}) {
+function renderDetail(overrides = {}, routes = {}, user = NURSE) {
   return renderApp({
+    user,
     routes: { 'GET /assets/asset-id': () => buildAssetDetail(overrides), ...routes },
     screenName: 'AssetDetail',
     params: { assetId: 'asset-id' },
@@ -139,4 +140,31 @@ test('a finished checklist opens its maintenance task', async () => {
   await pressControl('button', /1 failed/);
 
   expect(navigationRef.getCurrentRoute().params).toEqual({ taskId: 'task-id' });
+});
+
+describe('an open maintenance task', () => {
+  const task = { id: 'task-id', dueDate: '2020-03-02', intervalDays: 30, isOverdue: true };
+
+  test('is listed for a clinical department, which cannot open it', async () => {
+    await renderDetail({ openMaintenanceTasks: [task] });
+
+    expect(await screen.findByText('Due 2 Mar 2020')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /2 Mar 2020/ })).toBeNull();
+  });
+
+  test('leads an engineer to its checklist when it is due', async () => {
+    await renderDetail({ openMaintenanceTasks: [task] }, {}, ENGINEER);
+
+    await pressControl('button', /Maintenance is due/);
+
+    expect(navigationRef.getCurrentRoute().params).toEqual({ taskId: task.id });
+  });
+
+  test('has no card before its due date', async () => {
+    const futureTask = { ...task, dueDate: '2099-03-02', isOverdue: false };
+    await renderDetail({ openMaintenanceTasks: [futureTask] }, {}, ENGINEER);
+
+    await screen.findByText('Due 2 Mar 2099');
+    expect(screen.queryByText('Maintenance is due')).toBeNull();
+  });
 });

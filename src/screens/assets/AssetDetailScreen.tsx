@@ -4,7 +4,7 @@ import { AssetActionRow, ReportBar } from './AssetActions';
 import { AssetMenu } from './AssetMenu';
 import { ChangeHistorySection, MaintenanceSection, RecordSegments } from './AssetSections';
 import { AssetSummaryCard } from './AssetSummaryCard';
-import { OpenTicketCard, PendingRequestCard } from './OpenItemCards';
+import { DueTaskCard, OpenTicketCard, PendingRequestCard } from './OpenItemCards';
 import { DetailBody } from '../../components/layout/DetailBody';
 import { StackScreen } from '../../components/layout/Screen';
 import { Notice } from '../../components/Notice';
@@ -31,6 +31,7 @@ export function AssetDetailScreen({ route }: ScreenProps<'AssetDetail'>): ReactN
             <AssetSummaryCard asset={asset} />
             {asset.openTicket && <OpenTicketCard ticket={asset.openTicket} />}
             {asset.pendingRequest && <PendingRequestCard request={asset.pendingRequest} />}
+            <DueTaskCard tasks={asset.openMaintenanceTasks} />
             <RepairTotals asset={asset} lastRepairAt={asset.lastRepairAt} />
             <AssetActionRow asset={asset} />
             <RecordSegments asset={asset} />

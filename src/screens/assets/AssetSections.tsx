@@ -11,6 +11,7 @@ import { ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { ASSET_HISTORY_TITLES, type AssetHistoryType } from '../../constants/assets';
+import { useCurrentUser } from '../../hooks/useSession';
 import type { Schemas } from '../../types/api';
 import { formatDate } from '../../utils/dates';
 import { groupDocumentsByType } from '../../utils/documents';
@@ -82,6 +83,7 @@ function DocumentPreview({ asset }: Props): ReactNode {
 
 export function MaintenanceSection({ asset }: Props): ReactNode {
   const navigation = useNavigation();
+  const { isEquipmentStaff } = useCurrentUser();
   const records = asset.maintenanceRecords.items;
   if (asset.openMaintenanceTasks.length === 0 && records.length === 0) return null;
   return (
@@ -98,7 +100,12 @@ export function MaintenanceSection({ asset }: Props): ReactNode {
               task.assigneeName,
             )}
             trailing={task.isOverdue && <Badge label="Overdue" tone="amber" />}
-            onPress={() => navigation.navigate('MaintenanceTask', { taskId: task.id })}
+            // A clinical department can read only finished tasks.
+            onPress={
+              isEquipmentStaff
+                ? () => navigation.navigate('MaintenanceTask', { taskId: task.id })
+                : undefined
+            }
           />
         ))}
         {records.slice(0, PREVIEW_ROW_COUNT).map((record) => (

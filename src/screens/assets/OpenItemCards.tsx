@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
+import { Icon } from '../../components/Icon';
 import { ItemHeading } from '../../components/ItemHeading';
 import { Text } from '../../components/Text';
 import { HoldNotice } from '../../components/tickets/HoldNotice';
@@ -14,9 +15,12 @@ import {
   ASSET_REQUEST_STATUSES,
   ASSET_REQUEST_TYPES,
 } from '../../constants/assetRequests';
+import { useToday } from '../../hooks/useHospital';
 import { useNow } from '../../hooks/useNow';
+import { useCurrentUser } from '../../hooks/useSession';
 import type { Schemas } from '../../types/api';
-import { formatTimeAgo } from '../../utils/dates';
+import { formatDate, formatTimeAgo } from '../../utils/dates';
+import { hasRole } from '../../utils/roles';
 import { joinDetails } from '../../utils/text';
 
 export function OpenTicketCard({ ticket }: { ticket: Schemas['AssetOpenTicket'] }): ReactNode {
@@ -61,6 +65,31 @@ export function PendingRequestCard({
         trailing={<Badge {...ASSET_REQUEST_STATUSES.pending} />}
       />
       <Text numberOfLines={3}>{request.reason}</Text>
+    </Card>
+  );
+}
+
+/** Leads an engineer at the device to its checklist. Renders nothing unless a task is due. */
+export function DueTaskCard({
+  tasks: [task],
+}: {
+  tasks: Schemas['AssetMaintenanceTask'][];
+}): ReactNode {
+  const navigation = useNavigation();
+  const today = useToday();
+  const isEngineer = hasRole(useCurrentUser(), 'engineer');
+  if (!isEngineer || !task || task.dueDate > today) return null;
+  return (
+    <Card onPress={() => navigation.navigate('MaintenanceTask', { taskId: task.id })}>
+      <ItemHeading
+        leading={<IconTile icon="calendar-outline" tone={task.isOverdue ? 'amber' : 'blue'} />}
+        title="Maintenance is due"
+        subtitle={joinDetails(
+          task.isOverdue ? `Since ${formatDate(task.dueDate)}` : 'Today',
+          task.assigneeName,
+        )}
+        trailing={<Icon name="chevron-forward" size={18} />}
+      />
     </Card>
   );
 }

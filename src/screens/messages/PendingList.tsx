@@ -20,10 +20,10 @@ export function PendingList({ renderTicket }: TicketListProps): ReactNode {
       skeleton="cards"
       emptyState={{
         icon: 'construct-outline',
-        title: 'No pending repairs',
+        title: isEngineer ? 'No pending repairs' : 'This list is for engineers',
         message: isEngineer
           ? 'Jobs that you accept stay here until you finish them.'
-          : 'Engineers see their own jobs here. Follow other repairs in Repair progress.',
+          : 'You can follow open repairs in Repair progress.',
         action: {
           label: 'View repair progress',
           onPress: () => navigation.navigate('RepairProgress'),
