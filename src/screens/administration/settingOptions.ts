@@ -1,7 +1,7 @@
 import type { Schemas } from '../../types/api';
 import type { Option } from '../../utils/options';
 
-export interface SettingOption extends Option<string> {
+interface SettingOption extends Option<string> {
   description: string;
 }
 

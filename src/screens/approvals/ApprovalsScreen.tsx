@@ -8,6 +8,7 @@ import type { EmptyStateProps } from '../../components/states/EmptyState';
 import type { ApprovalType } from '../../constants/assetRequests';
 import { useActionSummary } from '../../hooks/queries/actionSummary';
 import { useApprovals } from '../../hooks/queries/approvals';
+import { countApprovals } from '../../utils/approvals';
 import { listOptions } from '../../utils/options';
 
 const FILTER_LABELS: Record<ApprovalType, string> = {
@@ -26,8 +27,8 @@ const NO_APPROVALS_STATE: EmptyStateProps = {
 export function ApprovalsScreen(): ReactNode {
   const [type, setType] = useState<ApprovalType>();
   const query = useApprovals({ type });
-  const counts = useActionSummary()?.approvalCounts;
-  const totalCount = counts ? counts.repair + counts.transfer + counts.scrap : 0;
+  const summary = useActionSummary();
+  const totalCount = summary ? countApprovals(summary) : 0;
   const options = [
     { value: undefined, label: totalCount > 0 ? `All ${totalCount}` : 'All' },
     ...listOptions(FILTER_LABELS),

@@ -1,26 +1,20 @@
 import { type ReactNode, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 
+import { useActionSender } from './useActionSender';
 import type { ButtonProps } from '../../components/Button';
 import { ActionBar } from '../../components/layout/ActionBar';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { FailureNotice } from '../../components/states/FailureNotice';
-import { ASSET_REQUEST_STATUSES, ASSET_REQUEST_TYPES } from '../../constants/assetRequests';
-import { useRequestAction } from '../../hooks/queries/assetRequests';
-import { useToast } from '../../hooks/useToast';
-import { hasErrorCode } from '../../services/apiError';
 import type { Schemas } from '../../types/api';
 import { joinDetails } from '../../utils/text';
-
-type AssetRequest = Schemas['AssetRequest'];
-type Action = Schemas['AssetRequestAction'];
 
 export interface DecisionValues {
   note: string;
 }
 
 interface Props {
-  request: AssetRequest;
+  request: Schemas['AssetRequest'];
   form: UseFormReturn<DecisionValues>;
 }
 
@@ -114,33 +108,4 @@ function DecisionBar({ request, form }: Props): ReactNode {
       )}
     </>
   );
-}
-
-interface ActionSender {
-  sendAction: (action: Action) => Promise<void>;
-  lastType: Action['type'] | undefined;
-  pendingType: Action['type'] | undefined;
-  error: Error | null;
-}
-
-/** Reports by toast whatever ends the request, because the bar unmounts when it ends. */
-function useActionSender(request: AssetRequest): ActionSender {
-  const toast = useToast();
-  const { mutateAsync, variables, isPending, error } = useRequestAction(request);
-
-  async function sendAction(action: Action): Promise<void> {
-    try {
-      const { type, status } = await mutateAsync(action);
-      const statusLabel = ASSET_REQUEST_STATUSES[status].label.toLowerCase();
-      toast.showSuccess(`${ASSET_REQUEST_TYPES[type].title} ${statusLabel}`);
-    } catch (failure) {
-      // The bar shows any other failure, from `error`.
-      if (hasErrorCode(failure, 'invalid_transition')) {
-        toast.showError('This request has already been decided or withdrawn.');
-      }
-    }
-  }
-
-  const lastType = variables?.type;
-  return { sendAction, lastType, pendingType: isPending ? lastType : undefined, error };
 }

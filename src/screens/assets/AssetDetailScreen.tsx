@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 
-import { AssetActionRow, ReportBar } from './AssetActions';
+import { AssetActionRow } from './AssetActionRow';
 import { AssetMenu } from './AssetMenu';
 import { ChangeHistorySection, MaintenanceSection, RecordSegments } from './AssetSections';
 import { AssetSummaryCard } from './AssetSummaryCard';
 import { DueTaskCard, OpenTicketCard, PendingRequestCard } from './OpenItemCards';
+import { ReportBar } from './ReportBar';
 import { DetailBody } from '../../components/layout/DetailBody';
 import { StackScreen } from '../../components/layout/Screen';
 import { Notice } from '../../components/Notice';

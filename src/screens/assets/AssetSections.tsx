@@ -15,8 +15,9 @@ import { useCurrentUser } from '../../hooks/useSession';
 import type { Schemas } from '../../types/api';
 import { formatDate } from '../../utils/dates';
 import { groupDocumentsByType } from '../../utils/documents';
-import { formatCount, joinDetails } from '../../utils/text';
+import { joinDetails } from '../../utils/text';
 import { DocumentGroupRow } from '../documents/DocumentGroupRow';
+import { formatInterval } from '../maintenance/labels';
 
 const PREVIEW_ROW_COUNT = 3;
 
@@ -95,10 +96,7 @@ export function MaintenanceSection({ asset }: Props): ReactNode {
             key={task.id}
             title={`Due ${formatDate(task.dueDate)}`}
             titleVariant="bodyStrong"
-            subtitle={joinDetails(
-              `Every ${formatCount(task.intervalDays, 'day')}`,
-              task.assigneeName,
-            )}
+            subtitle={joinDetails(formatInterval(task.intervalDays), task.assigneeName)}
             trailing={task.isOverdue && <Badge label="Overdue" tone="amber" />}
             // A clinical department can read only finished tasks.
             onPress={

@@ -13,6 +13,7 @@ import type { Schemas } from '../../types/api';
 import { describeAssetChanges } from '../../utils/assetEvents';
 import { formatDate, formatInstant } from '../../utils/dates';
 import { formatCount, joinDetails } from '../../utils/text';
+import { getResultBadge } from '../maintenance/labels';
 
 const EVENT_TITLES: Record<Schemas['AssetEvent']['type'], string> = {
   created: 'Added to the inventory',
@@ -55,19 +56,12 @@ export const MaintenanceRecordRow = memo(function MaintenanceRecordRow({
   record: Schemas['AssetMaintenanceRecord'];
 }): ReactNode {
   const navigation = useNavigation();
-  const failedCount = record.results.filter((hasPassed) => !hasPassed).length;
   return (
     <ListRow
       title={`Done ${formatDate(record.doneAt)}`}
       titleVariant="bodyStrong"
       subtitle={joinDetails(formatCount(record.results.length, 'check'), record.doneByName)}
-      trailing={
-        failedCount > 0 ? (
-          <Badge label={`${failedCount} failed`} tone="red" />
-        ) : (
-          <Badge label="Passed" tone="green" />
-        )
-      }
+      trailing={<Badge {...getResultBadge(record.results)} />}
       onPress={() => navigation.navigate('MaintenanceTask', { taskId: record.id })}
     />
   );

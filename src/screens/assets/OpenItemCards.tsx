@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
-import { IconTile } from '../../components/IconTile';
 import { Icon } from '../../components/Icon';
+import { IconTile } from '../../components/IconTile';
 import { ItemHeading } from '../../components/ItemHeading';
 import { Text } from '../../components/Text';
 import { HoldNotice } from '../../components/tickets/HoldNotice';

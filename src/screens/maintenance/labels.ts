@@ -15,12 +15,7 @@ export function getDueGroup({ daysUntilDue }: Task): string {
 
 /** When an open task is due, or how a finished one ended. */
 export function getTaskBadge({ daysUntilDue, results }: Task): BadgeProps {
-  if (results) {
-    const failedCount = results.filter((isPassed) => !isPassed).length;
-    return failedCount > 0
-      ? { label: `${failedCount} failed`, tone: 'red' }
-      : { label: 'Passed', tone: 'green' };
-  }
+  if (results) return getResultBadge(results);
   if (daysUntilDue < 0) {
     return { label: `${formatCount(-daysUntilDue, 'day')} late`, tone: 'amber' };
   }
@@ -29,6 +24,13 @@ export function getTaskBadge({ daysUntilDue, results }: Task): BadgeProps {
     label: daysUntilDue === 1 ? 'Tomorrow' : `In ${formatCount(daysUntilDue, 'day')}`,
     tone: 'grey',
   };
+}
+
+export function getResultBadge(results: boolean[]): BadgeProps {
+  const failedCount = results.filter((isPassed) => !isPassed).length;
+  return failedCount > 0
+    ? { label: `${failedCount} failed`, tone: 'red' }
+    : { label: 'Passed', tone: 'green' };
 }
 
 export function listTaskDetails(task: Task): (string | null)[] {
@@ -49,10 +51,11 @@ export function listScheduleDetails(
   intervalDays: number,
   dueDate: string | null,
 ): (string | null)[] {
-  return [
-    intervalDays === 1 ? 'Every day' : `Every ${formatCount(intervalDays, 'day')}`,
-    dueDate && `Due ${formatDate(dueDate)}`,
-  ];
+  return [formatInterval(intervalDays), dueDate && `Due ${formatDate(dueDate)}`];
+}
+
+export function formatInterval(intervalDays: number): string {
+  return intervalDays === 1 ? 'Every day' : `Every ${formatCount(intervalDays, 'day')}`;
 }
 
 export function getPlanBadge({ active, isOverdue }: Plan): BadgeProps {

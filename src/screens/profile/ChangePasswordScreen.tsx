@@ -8,9 +8,8 @@ import { StackScreen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { Notice } from '../../components/Notice';
 import { useChangePassword } from '../../hooks/queries/auth';
+import { useFormExit } from '../../hooks/useFormExit';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useToast } from '../../hooks/useToast';
-import type { ScreenProps } from '../../navigation/routes';
 import type { Schemas } from '../../types/api';
 import { NEW_PASSWORD_FIELD, SHORT_PASSWORD_MESSAGE } from '../auth/credentialFields';
 
@@ -19,8 +18,8 @@ const FIELD_MESSAGES = {
   password: SHORT_PASSWORD_MESSAGE,
 };
 
-export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword'>): ReactNode {
-  const toast = useToast();
+export function ChangePasswordScreen(): ReactNode {
+  const exitForm = useFormExit();
   const changePassword = useChangePassword();
   const form = useForm<Schemas['PasswordChange']>({
     defaultValues: { currentPassword: '', password: '' },
@@ -28,8 +27,7 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
 
   async function savePassword(values: Schemas['PasswordChange']): Promise<void> {
     await changePassword.mutateAsync(values);
-    toast.showSuccess('Password changed');
-    navigation.goBack();
+    exitForm('Password changed');
   }
   const { submit, isSubmitting, error } = useFormSubmit(form, savePassword, FIELD_MESSAGES);
 

@@ -15,6 +15,7 @@ import { useActionSummary } from '../../hooks/queries/actionSummary';
 import { useCurrentUser } from '../../hooks/useSession';
 import type { Schemas } from '../../types/api';
 import type { IconName } from '../../types/icons';
+import { countApprovals } from '../../utils/approvals';
 import { hasRole } from '../../utils/roles';
 
 // At font scale 1. In a narrower window, two columns would break words such as "Maintenance".
@@ -112,8 +113,8 @@ function FullWidthTile({ shortcut: { label, icon, tone }, badge }: TileProps): R
   );
 }
 
-function getApprovalBadge({ approvalCounts }: Schemas['ActionSummary']): BadgeProps | undefined {
-  const totalCount = approvalCounts.repair + approvalCounts.transfer + approvalCounts.scrap;
+function getApprovalBadge(summary: Schemas['ActionSummary']): BadgeProps | undefined {
+  const totalCount = countApprovals(summary);
   return totalCount > 0 ? { label: String(totalCount), tone: 'red' } : undefined;
 }
 

@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Row } from '../../components/layout/Row';
-import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { spacing } from '../../constants/theme';
 import type { Schemas } from '../../types/api';
@@ -54,32 +53,6 @@ export function AssetActionRow({ asset }: Props): ReactNode {
           {describeBlockReason(reason)}
         </Text>
       ))}
-    </>
-  );
-}
-
-/** The main action. While a ticket is open, a second report shows that ticket. */
-export function ReportBar({ asset }: Props): ReactNode {
-  const navigation = useNavigation();
-  const ticketId = asset.openTicketId;
-  const blockReason = findAssetAction(asset, 'report')?.blockReason;
-
-  if (ticketId) {
-    return (
-      <Button
-        label="View open repair"
-        onPress={() => navigation.navigate('TicketDetail', { ticketId })}
-      />
-    );
-  }
-  return (
-    <>
-      {blockReason && <Notice tone="grey" message={describeBlockReason(blockReason)} />}
-      <Button
-        label="Report a repair"
-        isDisabled={Boolean(blockReason)}
-        onPress={() => navigation.navigate('ReportForm', { asset })}
-      />
     </>
   );
 }
