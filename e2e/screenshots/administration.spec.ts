@@ -1,9 +1,11 @@
 import { buildActionSummary, buildPage } from '../../tests/support/builders';
 import { ADMINISTRATOR } from '../support/accounts';
-import { fillNurseForm, getSheetButton, openFromMe, openPerson } from '../support/administration';
-import { getButton, getText, signIn } from '../support/app';
+import { fillNurseForm, getSheetButton, openFromMe } from '../support/administration';
+import { getButton, getField, getText, signIn } from '../support/app';
 import { captureScreen } from '../support/capture';
+import { captureDetailStates } from '../support/detailStates';
 import { test } from '../support/fixtures';
+import { captureFormStates } from '../support/formStates';
 import { failRequests, goOffline, holdRequests, replaceResponses } from '../support/network';
 
 test('people and departments', async ({ openApp }) => {
@@ -31,13 +33,25 @@ test('people and departments', async ({ openApp }) => {
   await captureScreen(page, 'administration/departments');
   await getButton(page, /^Cardiology/).click();
   await captureScreen(page, 'administration/department-form');
+  await captureFormStates(page, {
+    name: 'administration/department-form',
+    path: /^\/departments\/./,
+    submitLabel: 'Save',
+  });
+  await getField(page, 'Name').fill('ICU');
+  await getButton(page, 'Save').click();
+  await captureScreen(page, 'administration/department-form-invalid', 'already has this name');
 });
 
 test('one person', async ({ openApp }) => {
   const page = await openApp(ADMINISTRATOR);
-  await openPerson(page, 'Daniel Reyes');
-  await getButton(page, 'Issue a new password code').waitFor();
-  await captureScreen(page, 'administration/person');
+  await openFromMe(page, 'People and departments');
+  const detail = {
+    name: 'administration/person',
+    path: /^\/users\/./,
+    notFoundCode: 'user_not_found',
+  };
+  await captureDetailStates(page, detail, () => getButton(page, /Daniel Reyes/).click());
   await getButton(page, 'Issue a new password code').click();
   await getSheetButton(page, 'Issue code').click();
   await getButton(page, 'Done').waitFor();
@@ -48,14 +62,22 @@ test('one person', async ({ openApp }) => {
   await getSheetButton(page, 'Deactivate').click();
   await getButton(page, 'Reactivate account').waitFor();
   await captureScreen(page, 'administration/person-deactivated');
+});
 
-  await getButton(page, 'Back').click();
+test('a new person', async ({ openApp }) => {
+  const page = await openApp(ADMINISTRATOR);
+  await openFromMe(page, 'People and departments');
   await getButton(page, 'Add person').click();
   await captureScreen(page, 'administration/person-form');
   await getButton(page, 'Create account').click();
   await captureScreen(page, 'administration/person-form-invalid');
   await fillNurseForm(page, 'Maria-Magdalena Featherstonehaugh', 'm.featherstonehaugh');
   await captureScreen(page, 'administration/person-form-roles');
+  await captureFormStates(page, {
+    name: 'administration/person-form',
+    path: '/users',
+    submitLabel: 'Create account',
+  });
   await getButton(page, 'Create account').click();
   await getButton(page, 'Done').waitFor();
   await captureScreen(page, 'administration/setup-code');
@@ -80,4 +102,17 @@ test('hospital setup and settings', async ({ openApp }) => {
   await page.getByRole('searchbox').fill('pound');
   await page.getByRole('radio', { name: 'British Pound' }).waitFor();
   await captureScreen(page, 'administration/settings-currency');
+  await page.getByRole('searchbox').fill('doubloon');
+  await captureScreen(page, 'administration/settings-no-matches', 'No matches');
+  await getButton(page, 'Back').click();
+
+  await getField(page, 'Approval limit · USD').fill('7,500');
+  await getButton(page, 'Save').click();
+  await captureScreen(page, 'administration/settings-invalid', 'Enter a number');
+  await getField(page, 'Approval limit · USD').fill('7500');
+  await captureFormStates(page, {
+    name: 'administration/settings',
+    path: '/settings',
+    submitLabel: 'Save',
+  });
 });

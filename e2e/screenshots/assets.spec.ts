@@ -1,10 +1,11 @@
-import { ADMINISTRATOR, NURSE, SECOND_ADMINISTRATOR } from '../support/accounts';
+import { ADMINISTRATOR, ENGINEER, NURSE, SECOND_ADMINISTRATOR } from '../support/accounts';
 import { getButton, getField, getText, openTab } from '../support/app';
-import { getPump, openAsset, searchAssets, selectMenuItem } from '../support/assets';
+import { getPump, openAsset, searchAssets, selectAsset, selectMenuItem } from '../support/assets';
 import { captureScreen } from '../support/capture';
+import { captureDetailStates } from '../support/detailStates';
 import { expect, test } from '../support/fixtures';
+import { captureFormStates } from '../support/formStates';
 import { captureListStates } from '../support/listStates';
-import { failRequests, goOffline, holdRequests } from '../support/network';
 
 const ASSET_PATH = /^\/assets\/[^/]+$/;
 
@@ -40,8 +41,8 @@ test('asset detail in each status', async ({ openApp, connectApi }) => {
     await getButton(page, 'Back').click();
   }
 
-  await openAsset(page);
-  await captureScreen(page, 'assets/detail');
+  const detail = { name: 'assets/detail', path: ASSET_PATH, notFoundCode: 'asset_not_found' };
+  await captureDetailStates(page, detail, () => selectAsset(page));
   await getText(page, 'Show all changes').scrollIntoViewIfNeeded();
   await captureScreen(page, 'assets/detail-histories');
   await page.getByRole('tab', { name: /Documents/ }).click();
@@ -57,22 +58,16 @@ test('asset detail in each status', async ({ openApp, connectApi }) => {
   await captureScreen(page, 'assets/history');
 });
 
-test('asset detail when loading, gone and offline', async ({ openApp }) => {
-  const page = await openApp(NURSE);
-  await openTab(page, 'Assets');
-  const stopFailing = await failRequests(page, ASSET_PATH, 404, 'asset_not_found');
-  const releaseRequests = await holdRequests(page, ASSET_PATH);
-  await getButton(page, /EQ-/).first().click();
-  await captureScreen(page, 'assets/detail-loading');
-  await releaseRequests();
-  await expect(getButton(page, 'Go back')).toBeVisible();
-  await captureScreen(page, 'assets/detail-gone');
-  await stopFailing();
-  await getButton(page, 'Go back').click();
+test('asset detail for other roles', async ({ openApp, connectApi }) => {
+  const nursePage = await openApp(NURSE);
+  await openAsset(nursePage);
+  await getText(nursePage, /^Due /).evaluate((row) => row.scrollIntoView({ block: 'center' }));
+  await captureScreen(nursePage, 'assets/detail-nurse');
 
-  await openAsset(page);
-  await goOffline(page);
-  await captureScreen(page, 'assets/detail-offline');
+  const { items } = await (await connectApi(ENGINEER)).get('/pm-tasks?status=due');
+  const engineerPage = await openApp(ENGINEER);
+  await openAsset(engineerPage, items[0].assetNo);
+  await captureScreen(engineerPage, 'assets/detail-maintenance-due');
 });
 
 test('an edit conflict and extreme values', async ({ openApp, connectApi }) => {
@@ -86,6 +81,11 @@ test('an edit conflict and extreme values', async ({ openApp, connectApi }) => {
   await getField(page, 'Location').fill('Electrophysiology laboratory, preparation room 2');
   await getText(page, 'High risk').scrollIntoViewIfNeeded();
   await captureScreen(page, 'assets/form-edit');
+  await captureFormStates(page, {
+    name: 'assets/form',
+    path: ASSET_PATH,
+    submitLabel: 'Save changes',
+  });
 
   const { id, version } = await getPump(api);
   await api.patch(`/assets/${id}`, { version, location: 'Cath lab', price: '128400000.00' });

@@ -1,8 +1,8 @@
 import { ADMINISTRATOR, NURSE } from '../support/accounts';
-import { getButton, getText, openTab } from '../support/app';
+import { getButton, getField, getText, openTab } from '../support/app';
 import { captureScreen } from '../support/capture';
 import { test } from '../support/fixtures';
-import { goOffline } from '../support/network';
+import { captureFormStates } from '../support/formStates';
 
 test('an administrator’s Me tab', async ({ openApp }) => {
   const page = await openApp(ADMINISTRATOR);
@@ -23,6 +23,11 @@ test('a nurse’s Me tab and account', async ({ openApp }) => {
   await captureScreen(page, 'profile/change-password');
   await getButton(page, 'Save password').click();
   await captureScreen(page, 'profile/change-password-invalid');
-  await goOffline(page);
-  await captureScreen(page, 'profile/change-password-offline');
+  await getField(page, 'Current password').fill('an old password');
+  await getField(page, 'New password').fill('a new password');
+  await captureFormStates(page, {
+    name: 'profile/change-password',
+    path: /password/,
+    submitLabel: 'Save password',
+  });
 });

@@ -1,51 +1,36 @@
-import type { Page } from '@playwright/test';
-
 import { CAMERA_PERMISSION_KEY } from '../../dev/stand-ins/controls';
 import { ADMINISTRATOR, NURSE, OTHER_WARD_NURSE, WARD_APPROVER } from '../support/accounts';
 import { getButton, getField, getText, openTab, scanCode, takePhoto } from '../support/app';
 import { getPump, PUMP_BARCODE } from '../support/assets';
 import { captureScreen } from '../support/capture';
 import { expect, test } from '../support/fixtures';
-import { failRequests, goOffline, holdRequests, replaceResponses } from '../support/network';
+import { captureFormStates } from '../support/formStates';
+import { captureListStates } from '../support/listStates';
+import { failRequests, holdRequests } from '../support/network';
 import { findAsset, openPumpReport, openScanner, reportPump, scrapPump } from '../support/report';
-
-async function captureState(page: Page, name: string, expectedText: string | RegExp) {
-  await expect(getText(page, expectedText).first()).toBeVisible();
-  await captureScreen(page, `report/${name}`);
-}
 
 test('Report tab and picker', async ({ openApp }) => {
   const page = await openApp(NURSE);
-  await openTab(page, 'Report');
-  await captureState(page, 'tab', 'Waiting for dispatch');
-  await getButton(page, /Pick from list/).click();
-  await captureState(page, 'picker', 'In use');
+  const tab = { name: 'report/tab', path: '/tickets', rowName: /EQ-/ };
+  await captureListStates(page, tab, () => openTab(page, 'Report'));
+  const picker = { name: 'report/picker', path: '/assets', rowName: /EQ-/ };
+  await captureListStates(page, picker, () => getButton(page, /Pick from list/).click());
   await page.getByRole('searchbox').fill('gramophone');
-  await captureState(page, 'picker-no-matches', 'No matching assets');
-  await getButton(page, 'Back').click();
-  const reconnect = await goOffline(page);
-  await captureState(page, 'tab-offline', 'Last updated');
-  await replaceResponses(page, '/tickets', { items: [], nextCursor: null });
-  await reconnect();
-  await captureState(page, 'tab-empty', 'No open repairs');
+  await captureScreen(page, 'report/picker-no-matches', 'No matching assets');
 });
 
 test('Repair progress', async ({ openApp }) => {
   const page = await openApp(ADMINISTRATOR);
   await openTab(page, 'Report');
-  const releaseRequests = await holdRequests(page, '/tickets');
-  await getButton(page, 'See all').click();
-  await captureScreen(page, 'report/progress-loading');
-  await releaseRequests();
-  await captureState(page, 'progress', 'Waiting for dispatch');
+  const list = { name: 'report/progress', path: '/tickets', rowName: /EQ-/ };
+  await captureListStates(page, list, () => getButton(page, 'See all').click());
+  await page.getByRole('searchbox').fill('gramophone');
+  await captureScreen(page, 'report/progress-no-matches', 'No matching repairs');
   await page.getByRole('searchbox').fill('surgical light');
-  await captureState(page, 'progress-search', 'Signed off');
+  await captureScreen(page, 'report/progress-search', 'Signed off');
   await page.getByRole('searchbox').fill('');
   await page.getByRole('radio', { name: 'In repair' }).click();
-  await captureState(page, 'progress-on-hold', 'On hold');
-  await failRequests(page, '/tickets');
-  await page.getByRole('radio', { name: 'Closed' }).click();
-  await captureState(page, 'progress-error', 'Couldn’t load this');
+  await captureScreen(page, 'report/progress-on-hold', 'On hold');
 });
 
 test('Scanner and its results', async ({ openApp, connectApi }) => {
@@ -57,13 +42,13 @@ test('Scanner and its results', async ({ openApp, connectApi }) => {
 
   async function captureResult(name: string, code: string, title: string) {
     await scanCode(page, code);
-    await captureState(page, `scan-${name}`, title);
+    await captureScreen(page, `report/scan-${name}`, title);
     await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
     await expect(page.getByRole('dialog')).toBeHidden();
   }
 
   await openScanner(page);
-  await captureState(page, 'scanner', 'Point at the QR code');
+  await captureScreen(page, 'report/scanner', 'Point at the QR code');
   await captureResult('already-reported', reportedAsset.barcode, 'Already reported');
   await captureResult('inferred', serialNo, 'Is this the asset?');
   await captureResult('not-found', '5012345678900', 'No asset found');
@@ -83,14 +68,14 @@ test('Scanner and its results', async ({ openApp, connectApi }) => {
   await page.context().setOffline(true);
   await captureResult('offline', 'EQ-09000', 'You’re offline');
   await getButton(page, 'Type code').click();
-  await captureState(page, 'scanner-typed-code', 'Find asset');
+  await captureScreen(page, 'report/scanner-typed-code', 'Find asset');
 });
 
 test('Scanner without camera permission', async ({ openApp }) => {
   const page = await openApp(NURSE);
   await page.evaluate((key) => localStorage.setItem(key, 'blocked'), CAMERA_PERMISSION_KEY);
   await openScanner(page);
-  await captureState(page, 'scanner-permission', 'Camera access is off');
+  await captureScreen(page, 'report/scanner-permission', 'Camera access is off');
 });
 
 test('Report form', async ({ openApp, connectApi }) => {
@@ -98,17 +83,22 @@ test('Report form', async ({ openApp, connectApi }) => {
   const page = await openApp(NURSE);
   await openPumpReport(page, '');
   await getButton(page, 'Submit report').click();
-  await captureState(page, 'form-invalid', 'Say what is wrong');
+  await captureScreen(page, 'report/form-invalid', 'Say what is wrong');
   await getField(page, 'What is wrong?').fill(
     'Door latch does not close, so the pump will not start.',
   );
   await takePhoto(page);
   await takePhoto(page);
-  await captureState(page, 'form', '2 of 6');
+  await captureScreen(page, 'report/form', '2 of 6');
+  await captureFormStates(page, {
+    name: 'report/form',
+    path: '/tickets',
+    submitLabel: 'Submit report',
+  });
 
   const { id, version } = await reportPump(administrator, 'Found damaged on the morning round.');
   await getButton(page, 'Submit report').click();
-  await captureState(page, 'form-conflict', 'morning round');
+  await captureScreen(page, 'report/form-conflict', 'morning round');
   await getButton(page, 'Close').click();
   await administrator.post(`/tickets/${id}/actions`, {
     type: 'cancel',
@@ -119,13 +109,12 @@ test('Report form', async ({ openApp, connectApi }) => {
   await failRequests(page, '/media');
   const releaseUploads = await holdRequests(page, '/media');
   await getButton(page, 'Submit report').click();
-  await captureState(page, 'form-submitting', 'Adding photos');
+  await captureScreen(page, 'report/form-uploading', 'Adding photos');
   await releaseUploads();
-  await captureState(page, 'form-photo-failed', 'Continue without them');
+  await captureScreen(page, 'report/form-photo-failed', 'Continue without them');
 
   await getButton(page, 'Back').click();
-  await captureState(page, 'tab-draft', 'Finish your report');
+  await captureScreen(page, 'report/tab-draft', 'Finish your report');
   await getButton(page, /Finish your report/).click();
-  await goOffline(page);
-  await captureState(page, 'form-offline', 'was kept');
+  await captureScreen(page, 'report/form-restored', 'was kept');
 });

@@ -2,9 +2,12 @@ import type { Page } from '@playwright/test';
 
 import { ENGINEER, EQUIPMENT_APPROVER, NURSE } from '../support/accounts';
 import { getButton, getField, getText, takePhoto } from '../support/app';
+import { selectMenuItem } from '../support/assets';
 import { captureScreen } from '../support/capture';
+import { captureDetailStates } from '../support/detailStates';
 import { expect, test } from '../support/fixtures';
-import { failRequests, goOffline, holdRequests } from '../support/network';
+import { captureFormStates } from '../support/formStates';
+import { failRequests } from '../support/network';
 import {
   ACTIONS_PATH,
   addPart,
@@ -19,6 +22,11 @@ import {
 
 async function scrollToText(page: Page, text: string) {
   await getText(page, new RegExp(`^${text}$`)).evaluate((element) => element.scrollIntoView());
+}
+
+async function discardForm(page: Page) {
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Discard').click();
 }
 
 test('an engineer’s ticket', async ({ openApp }) => {
@@ -37,30 +45,52 @@ test('an engineer’s ticket', async ({ openApp }) => {
   await getButton(page, 'Close').click();
   await scrollToText(page, 'Timeline');
   await captureScreen(page, 'tickets/detail-timeline');
-
-  await getButton(page, 'Add comment').click();
-  await captureScreen(page, 'tickets/form-comment');
-  await getButton(page, 'Back').click();
-
-  await getButton(page, 'Transfer').click();
-  await page.getByRole('radio', { name: 'Priya Nair' }).waitFor();
-  await captureScreen(page, 'tickets/form-transfer');
-  await getButton(page, 'Back').click();
-
   await getButton(page, 'More actions').click();
   await captureScreen(page, 'tickets/detail-menu');
-  await getButton(page, 'Add repair photos').click();
-  await captureScreen(page, 'tickets/form-photos');
-  await getButton(page, 'Back').click();
+});
 
-  await getButton(page, 'More actions').click();
-  await getButton(page, 'Put on hold').click();
+test('a ticket’s forms', async ({ openApp }) => {
+  const page = await openApp(ENGINEER);
+  await openSegment(page, 'Pending');
+  await openTicket(page, 'Ventilator');
+
+  await selectMenuItem(page, 'Put on hold');
   await captureScreen(page, 'tickets/form-hold');
   await getButton(page, 'Back').click();
 
-  await goOffline(page);
-  await getText(page, /Last updated/).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'tickets/detail-offline');
+  await getButton(page, 'Transfer').click();
+  await captureScreen(page, 'tickets/form-transfer', 'Priya Nair');
+  await page.getByRole('radio', { name: 'Priya Nair' }).click();
+  await getButton(page, 'End of shift').click();
+  await captureFormStates(page, {
+    name: 'tickets/form-transfer',
+    path: ACTIONS_PATH,
+    submitLabel: 'Transfer',
+  });
+  await discardForm(page);
+
+  await getButton(page, 'Add comment').click();
+  await getField(page, 'Comment').fill('The valve arrives this afternoon.');
+  await captureScreen(page, 'tickets/form-comment');
+  await captureFormStates(page, {
+    name: 'tickets/form-comment',
+    path: /\/comments$/,
+    submitLabel: 'Post comment',
+  });
+  await discardForm(page);
+
+  await selectMenuItem(page, 'Add repair photos');
+  await captureScreen(page, 'tickets/form-photos');
+  await getButton(page, 'Upload').click();
+  await captureScreen(page, 'tickets/form-photos-invalid', 'Add a photo first.');
+  await getButton(page, 'Take a photo').click();
+  await captureScreen(page, 'tickets/camera');
+  await getButton(page, 'Shutter').click();
+  await captureFormStates(page, {
+    name: 'tickets/form-photos',
+    path: '/media',
+    submitLabel: 'Upload',
+  });
 });
 
 test('recording a repair', async ({ openApp }) => {
@@ -79,36 +109,25 @@ test('recording a repair', async ({ openApp }) => {
   await getButton(page, 'Done').click();
 
   await takePhoto(page);
-  const restoreActions = await failRequests(page, ACTIONS_PATH);
-  await getButton(page, 'Submit for approval').click();
-  await expect(getButton(page, 'Retry')).toBeVisible();
-  await captureScreen(page, 'tickets/record-error');
-  await restoreActions();
-
+  await captureFormStates(page, {
+    name: 'tickets/record',
+    path: ACTIONS_PATH,
+    submitLabel: 'Submit for approval',
+  });
   await failRequests(page, '/media');
-  const releaseActions = await holdRequests(page, ACTIONS_PATH);
   await getButton(page, 'Retry').click();
-  await captureScreen(page, 'tickets/record-submitting');
-  await releaseActions();
   await expect(getButton(page, 'Continue without it')).toBeVisible();
   await captureScreen(page, 'tickets/record-photo-failed');
 });
 
 test('an approver’s ticket', async ({ openApp }) => {
   const page = await openApp(EQUIPMENT_APPROVER);
-  const restoreDetail = await failRequests(page, DETAIL_PATH, 404, 'ticket_not_found');
-  const releaseDetail = await holdRequests(page, DETAIL_PATH);
-  await openTicket(page, 'Surgical light');
-  await captureScreen(page, 'tickets/detail-loading');
-  await releaseDetail();
-  await expect(getText(page, 'Not available')).toBeVisible();
-  await captureScreen(page, 'tickets/detail-not-available');
-  await restoreDetail();
-  await getButton(page, 'Go back').click();
-
-  await openTicket(page, 'Surgical light');
-  await expect(getButton(page, 'Approve')).toBeVisible();
-  await captureScreen(page, 'tickets/detail-approval');
+  const detail = {
+    name: 'tickets/detail-approval',
+    path: DETAIL_PATH,
+    notFoundCode: 'ticket_not_found',
+  };
+  await captureDetailStates(page, detail, () => openTicket(page, 'Surgical light'));
   await getButton(page, 'Approve').click();
   await captureScreen(page, 'tickets/form-approve');
 });

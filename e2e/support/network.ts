@@ -4,7 +4,7 @@ import { expect, type Page, type Route } from '@playwright/test';
 import { getText } from './app';
 
 /** An exact API path such as `/tickets`, or a pattern for it. */
-type PathPattern = string | RegExp;
+export type PathPattern = string | RegExp;
 
 async function interceptRequests(
   page: Page,
