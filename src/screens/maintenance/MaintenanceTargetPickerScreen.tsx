@@ -14,14 +14,10 @@ import type { Schemas } from '../../types/api';
 import { listOptions } from '../../utils/options';
 import { AssetList } from '../shared/AssetList';
 
-const SEGMENTS = listOptions({ asset: 'One asset', model: 'Whole model' });
-
-const NO_MATCHES: EmptyStateProps = {
-  icon: 'search-outline',
-  title: 'No matches',
-  message: 'Try another name, asset number or model.',
+const SEGMENTS = {
+  asset: { label: 'One asset', placeholder: 'Name, asset number or model' },
+  model: { label: 'Whole model', placeholder: 'Name or model' },
 };
-
 const NO_ASSETS: EmptyStateProps = {
   icon: 'cube-outline',
   title: 'Nothing to choose yet',
@@ -35,7 +31,13 @@ export function MaintenanceTargetPickerScreen({
   const toast = useToast();
   const { text, setText, q } = useSearch();
   const [segment, setSegment] = useState<'asset' | 'model'>('asset');
-  const emptyState = q ? NO_MATCHES : NO_ASSETS;
+  const { placeholder } = SEGMENTS[segment];
+  const noMatchesState: EmptyStateProps = {
+    icon: 'search-outline',
+    title: 'No matches',
+    message: `Try another ${placeholder.toLowerCase()}.`,
+  };
+  const emptyState = q ? noMatchesState : NO_ASSETS;
 
   const selectAsset = useCallback(
     (asset: Schemas['AssetSummary']) => {
@@ -54,8 +56,8 @@ export function MaintenanceTargetPickerScreen({
       title="What is the plan for?"
       headerControls={
         <>
-          <SegmentedControl options={SEGMENTS} value={segment} onChange={setSegment} />
-          <SearchField placeholder="Name, asset number or model" value={text} onChange={setText} />
+          <SegmentedControl options={listOptions(SEGMENTS)} value={segment} onChange={setSegment} />
+          <SearchField placeholder={placeholder} value={text} onChange={setText} />
         </>
       }
     >
