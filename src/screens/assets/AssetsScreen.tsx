@@ -50,7 +50,7 @@ export function AssetsScreen({ navigation }: TabScreenProps<'Assets'>): ReactNod
       return {
         icon: 'search-outline',
         title: 'No matching assets',
-        message: 'Try another name, asset number, model or serial number, or clear the filters.',
+        message: 'Try another name, number, model or room, or clear the filters.',
         action: { label: 'Show all assets', onPress: clearFilter },
       };
     }

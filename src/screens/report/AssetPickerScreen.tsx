@@ -41,7 +41,7 @@ export function AssetPickerScreen({ navigation, route }: ScreenProps<'AssetPicke
   const noMatchesState: EmptyStateProps = {
     icon: 'search-outline',
     title: 'No matching assets',
-    message: 'Try part of the name, the asset number or the serial number.',
+    message: 'Try part of the name, the asset number, the serial number or the room.',
     action: { label: 'Show all assets', onPress: () => search.setText('') },
   };
 
@@ -57,7 +57,7 @@ export function AssetPickerScreen({ navigation, route }: ScreenProps<'AssetPicke
       }
       headerControls={
         <SearchField
-          placeholder="Name, asset number or model"
+          placeholder="Name, number or room"
           value={search.text}
           onChange={search.setText}
         />
