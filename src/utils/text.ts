@@ -10,7 +10,7 @@ export function formatCount(count: number, singular: string, plural = `${singula
 
 export function formatPercent(fraction: number): string {
   const percentage = Math.round(fraction * 100);
-  return percentage === 0 && fraction > 0 ? '<1%' : `${percentage}%`;
+  return percentage === 0 && fraction > 0 ? '<1%' : `${percentage.toLocaleString()}%`;
 }
 
 export function formatExtension(extension: string | null): string | null {

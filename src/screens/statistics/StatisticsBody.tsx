@@ -43,7 +43,7 @@ export function StatisticsBody({ range, onChangeRange }: Props): ReactNode {
           <ItemHeading
             title={statistics.departmentName ?? 'Whole hospital'}
             subtitle={formatDateRange(range)}
-            trailing={<TextLink label="Change" onPress={onChangeRange} />}
+            trailing={<TextLink label="Edit dates" onPress={onChangeRange} />}
           />
           {statistics.ticketCount > 0 ? (
             <RepairFigures statistics={statistics} />

@@ -35,7 +35,10 @@ export function RepairSection({ ticket }: { ticket: Schemas['Ticket'] }): ReactN
           label="Fault category"
           value={faultCategory && FAULT_CATEGORY_LABELS[faultCategory]}
         />
-        <DetailRow label="Labour" value={laborHours && `${Number(laborHours)} h`} />
+        <DetailRow
+          label="Labour"
+          value={laborHours && `${Number(laborHours).toLocaleString()} h`}
+        />
         {(isRecorded || hasParts) && <RepairCosts ticket={ticket} />}
       </Card>
     </>
