@@ -1,3 +1,5 @@
+from uuid import UUID
+
 import flask_migrate
 import pytest
 from sqlalchemy import text
@@ -8,6 +10,7 @@ from tests.support.services import REDIS_URL, create_temporary_database
 from tests.support.tickets import TicketDriver
 from wardfix import create_app
 from wardfix.accounts.models import Role
+from wardfix.assets.search import is_common_search
 from wardfix.common.database import Base, db
 from wardfix.settings.models import HospitalSettings
 
@@ -101,3 +104,14 @@ def equipment_approver(equipment_department):
 @pytest.fixture
 def asset(ward):
     return AssetFactory(department=ward)
+
+
+@pytest.fixture(params=["rare", "common"])
+def search_term(request):
+    """A word of the default asset name. Searches choose their query plan by its frequency."""
+    if request.param == "common":
+        # The lowest ids are the sample that `is_common_search` reads.
+        for index in range(10):
+            AssetFactory(id=UUID(int=index))
+    assert is_common_search("pump") == (request.param == "common")
+    return "pump"

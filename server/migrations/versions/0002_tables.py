@@ -246,7 +246,13 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_assets")),
     )
-    op.create_index(op.f("ix_assets_asset_no"), "assets", ["asset_no"], unique=False)
+    op.create_index(
+        op.f("ix_assets_asset_no"),
+        "assets",
+        ["asset_no"],
+        unique=False,
+        postgresql_include=["id", "status", "search_text"],
+    )
     op.create_index(
         "ix_assets_bigrams",
         "assets",
@@ -259,6 +265,7 @@ def upgrade() -> None:
         "assets",
         ["department_id", "name", "asset_no"],
         unique=False,
+        postgresql_include=["id"],
     )
     op.create_index(
         op.f("ix_assets_department_id_status_name_asset_no"),
@@ -578,6 +585,12 @@ def upgrade() -> None:
         op.f("ix_tickets_created_at_ticket_number"),
         "tickets",
         ["created_at", "ticket_number"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_tickets_department_id_asset_id"),
+        "tickets",
+        ["department_id", "asset_id"],
         unique=False,
     )
     op.create_index(

@@ -186,6 +186,15 @@ def test_pages_hold_each_plan_of_an_asset_once(client, asset):
     assert listed_ids == sorted(str(plan.id) for plan in plans)
 
 
+def test_search_omits_other_assets_plans(client, search_term):
+    plan = PmPlanFactory()
+    PmPlanFactory(asset__name="Ventilator")
+
+    items = client.get("/pm-plans", query_string={"q": search_term}).json["items"]
+
+    assert [item["id"] for item in items] == [str(plan.id)]
+
+
 @pytest.mark.parametrize("path", ["/pm-plans", "/pm-tasks", "/asset-models"])
 def test_list_costs_two_statements(client, path):
     for index in range(3):

@@ -72,6 +72,12 @@ def test_search_by_asset_returns_whole_contracts(engineer):
     ]
 
 
+def test_search_omits_contracts_without_a_matching_asset(engineer, search_term):
+    contracts = summarize_contracts(engineer, q=search_term)
+
+    assert [contract_no for contract_no, _, _ in contracts] == ["SC-100", None]
+
+
 def test_search_does_not_match_another_departments_assets(nurse):
     assert summarize_contracts(nurse, q="ventil") == []
 

@@ -1,5 +1,3 @@
-from uuid import UUID
-
 import pytest
 import time_machine
 
@@ -7,7 +5,6 @@ from tests.support.client import create_client
 from tests.support.database import capture_statements
 from tests.support.factories import AssetFactory, EngineerFactory, TicketFactory, UserFactory
 from tests.support.tickets import apply_action, list_ticket_ids, list_tickets, post_comment
-from wardfix.assets.search import is_common_search
 from wardfix.common.database import db
 
 # For each view, a status in which the assignee sees a ticket there.
@@ -151,16 +148,6 @@ def test_search_by_number_omits_the_assets_other_tickets(admin, asset):
     assert list_ticket_ids(admin, "progress", q=f"#{ticket.ticket_number}") == [str(ticket.id)]
 
 
-@pytest.fixture(params=["rare", "common"])
-def search_term(request):
-    if request.param == "common":
-        # The lowest ids are the sample that `is_common_search` reads.
-        for index in range(10):
-            AssetFactory(id=UUID(int=index))
-    assert is_common_search("pump") == (request.param == "common")
-    return "pump"
-
-
 def test_search_omits_other_assets(admin, search_term):
     ticket = TicketFactory()
     TicketFactory(asset__name="Ventilator")
@@ -185,6 +172,12 @@ def test_search_page_is_not_used_up_by_other_departments(nurse, asset, search_te
     TicketFactory.create_batch(3)
 
     assert list_ticket_ids(nurse, "progress", q=search_term, limit=1) == [str(own_ticket.id)]
+
+
+def test_search_finds_own_ticket_of_a_transferred_asset(nurse, ward):
+    ticket = TicketFactory(is_closed=True, department_id=ward.id)
+
+    assert list_ticket_ids(nurse, "progress", q="pump") == [str(ticket.id)]
 
 
 def test_summary_has_what_a_card_shows(ticket_driver, ward, nurse, engineer):

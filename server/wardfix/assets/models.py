@@ -47,10 +47,10 @@ class Asset(Base):
     __table_args__ = (
         CheckConstraint("price >= 0", name="price"),
         Index(None, "name", "asset_no"),
-        Index(None, "department_id", "name", "asset_no"),
+        Index(None, "department_id", "name", "asset_no", postgresql_include=["id"]),
         Index(None, "department_id", "status", "name", "asset_no"),
         Index(None, "status", "name", "asset_no"),
-        Index(None, "asset_no"),
+        Index(None, "asset_no", postgresql_include=["id", "status", "search_text"]),
         Index(
             None, "model", "name", "asset_category", postgresql_where=text("status <> 'scrapped'")
         ),

@@ -27,16 +27,20 @@ def build_asset_search_filter(query: str) -> ColumnElement[bool]:
 
 
 def is_common_search(query: str) -> bool:
-    """Estimate whether `query` matches `COMMON_SEARCH_ASSET_COUNT` assets or more.
+    return db.session.scalars(select(build_common_search_test(query))).one()
+
+
+def build_common_search_test(query: str) -> ColumnElement[bool]:
+    """Estimate whether `query` matches so many assets that a scan in sort order beats its index.
 
     The planner misjudges how often words occur together. Ids are random, so a range is a sample.
     """
-    match_count = COMMON_SEARCH_ASSET_COUNT // SAMPLE_DIVISOR
     sample_matches = select(Asset.id).where(
         Asset.id < UUID(int=UUID_COUNT // SAMPLE_DIVISOR),
         mark_unselective(build_search_filter(Asset.search_text, query)),
     )
-    return db.session.scalar(sample_matches.offset(match_count - 1).limit(1)) is not None
+    min_match_count = COMMON_SEARCH_ASSET_COUNT // SAMPLE_DIVISOR
+    return sample_matches.correlate(None).offset(min_match_count - 1).exists()
 
 
 def get_asset_sort_key(query: str | None) -> SortKey:

@@ -7,10 +7,21 @@ from typing import Any
 from flask import current_app
 from itsdangerous import BadData, URLSafeSerializer
 from marshmallow import fields, validate
-from sqlalchemy import Label, Select, SQLColumnExpression, Text, Tuple, cast, literal, tuple_
+from sqlalchemy import (
+    ColumnElement,
+    Label,
+    Select,
+    SQLColumnExpression,
+    Text,
+    Tuple,
+    cast,
+    literal,
+    tuple_,
+)
 
 from wardfix.common.database import db
 from wardfix.common.errors import InvalidInputError
+from wardfix.common.planner import build_lookup_filter
 from wardfix.common.schemas import CamelCaseSchema, ResponseSchema
 
 DEFAULT_PAGE_SIZE = 30
@@ -94,6 +105,15 @@ def select_page(
         statement = statement.where(row_key < position if is_descending else row_key > position)
     ordering = [column.desc() if is_descending else column.asc() for column in sort_key]
     return statement.order_by(*ordering).limit(limit + 1)
+
+
+def build_page_filter(ids: Select[Any], sort_key: SortKey, **paging: Any) -> ColumnElement[bool]:
+    """Match one page of `ids`, a select of a unique column.
+
+    Covering indexes can then choose the page, and only its rows are read and joined.
+    """
+    [id_column] = ids.selected_columns
+    return build_lookup_filter(id_column, select_page(ids, sort_key, **paging))
 
 
 def parse_cursor(cursor: str, sort_key: SortKey) -> Tuple:

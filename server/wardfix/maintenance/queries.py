@@ -14,19 +14,19 @@ from wardfix.accounts.permissions import (
 )
 from wardfix.accounts.placeholder import get_actor_parameters, get_actor_placeholder
 from wardfix.assets.models import IS_ASSET_MAINTAINABLE, Asset
-from wardfix.assets.search import build_asset_search_filter, get_asset_sort_key
+from wardfix.assets.search import build_asset_search_filter, get_asset_sort_key, is_common_search
 from wardfix.common.database import db
 from wardfix.common.errors import NotFoundError
 from wardfix.common.pagination import (
     Page,
     PreparedPage,
     SortKey,
+    build_page_filter,
     fetch_page,
     fetch_prepared_page,
     prepare_page,
-    select_page,
 )
-from wardfix.common.planner import build_lookup_filter
+from wardfix.common.planner import mark_unselective
 from wardfix.maintenance.models import IS_TASK_DONE, IS_TASK_OPEN, PmPlan, PmTask, PmTaskStatus
 from wardfix.maintenance.permissions import build_closable_filter, build_visibility_filter
 from wardfix.settings.queries import get_today
@@ -74,12 +74,17 @@ def list_plans(
     actor: User, query: str, asset_id: UUID | None = None, active: bool | None = None, **paging: Any
 ) -> Page:
     require_equipment_staff(actor)
-    statement = select_plans().where(IS_ASSET_MAINTAINABLE, build_asset_search_filter(query))
+    plan_ids = select(PmPlan.id).join(Asset).where(IS_ASSET_MAINTAINABLE)
+    if query:
+        matches = build_asset_search_filter(query)
+        plan_ids = plan_ids.where(mark_unselective(matches) if is_common_search(query) else matches)
     if asset_id is not None:
-        statement = statement.where(PmPlan.asset_id == asset_id)
+        plan_ids = plan_ids.where(PmPlan.asset_id == asset_id)
     if active is not None:
-        statement = statement.where(PmPlan.active == active)
-    return fetch_page(statement, [*get_asset_sort_key(query), PmPlan.id], **paging)
+        plan_ids = plan_ids.where(PmPlan.active == active)
+    sort_key: SortKey = [*get_asset_sort_key(query), PmPlan.id]
+    statement = select_plans().where(build_page_filter(plan_ids, sort_key, **paging))
+    return fetch_page(statement, sort_key, **paging)
 
 
 def get_plan(actor: User, plan_id: UUID) -> dict[str, Any]:
@@ -139,9 +144,10 @@ def prepare_done_task_page(
     """No index orders a department's tasks, so the page's ids are chosen before any join."""
     sort_key: SortKey = [PmTask.done_at, PmTask.id]
     task_ids = select(PmTask.id).where(IS_TASK_DONE, *filters)
-    page_ids = select_page(task_ids, sort_key, is_descending=True, **paging)
-    statement = select_tasks(actor).where(build_lookup_filter(PmTask.id, page_ids))
-    return prepare_page(statement, sort_key, is_descending=True, **paging)
+    is_on_page = build_page_filter(task_ids, sort_key, is_descending=True, **paging)
+    return prepare_page(
+        select_tasks(actor).where(is_on_page), sort_key, is_descending=True, **paging
+    )
 
 
 def get_task(actor: User, task_id: UUID) -> dict[str, Any]:

@@ -5,16 +5,17 @@ from itertools import groupby
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, RowMapping, func, select, union
+from sqlalchemy import ColumnElement, RowMapping, and_, func, select, union
 
 from wardfix.accounts.models import Department, User
 from wardfix.accounts.permissions import build_department_filter
 from wardfix.approvals.models import AssetRequest
 from wardfix.assets.models import Asset
-from wardfix.assets.search import build_asset_search_filter
+from wardfix.assets.search import build_asset_search_filter, build_common_search_test
 from wardfix.common.database import db
 from wardfix.common.errors import NotFoundError
 from wardfix.common.pagination import Page, fetch_page, select_page
+from wardfix.common.planner import mark_unselective
 from wardfix.common.search import build_search_filter
 from wardfix.media.models import Photo
 from wardfix.tickets.models import Ticket
@@ -86,8 +87,13 @@ def fetch_contract_keys(is_visible: ColumnElement[bool], q: str, **page_query: A
     )
     if not q:
         return fetch_page(visible_keys, [Photo.contract_key], **page_query)
-    # Each side of the UNION uses its own trigram index, which an OR across two tables cannot.
-    filters = [build_search_filter(func.lower(Photo.contract_no), q), build_asset_search_filter(q)]
+    matches_asset, is_common = build_asset_search_filter(q), build_common_search_test(q)
+    # Unlike the conditions of an OR, each branch of a UNION gets a plan of its own.
+    filters = [
+        build_search_filter(func.lower(Photo.contract_no), q),
+        and_(is_common, mark_unselective(matches_asset)),
+        and_(~is_common, matches_asset),
+    ]
     pages = [
         select_page(visible_keys.where(search_filter), [Photo.contract_key], **page_query)
         for search_filter in filters

@@ -10,18 +10,16 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, Select, select
 
 from wardfix.accounts.models import User
-from wardfix.accounts.permissions import build_department_filter
 from wardfix.accounts.placeholder import get_actor_parameters, get_actor_placeholder
 from wardfix.assets.search import is_common_search
 from wardfix.common.pagination import (
     Page,
     PreparedPage,
     SortKey,
+    build_page_filter,
     fetch_prepared_page,
     prepare_page,
-    select_page,
 )
-from wardfix.common.planner import build_lookup_filter
 from wardfix.settings.queries import get_day_start, get_next_day_start
 from wardfix.tickets.counts import count_required_actions
 from wardfix.tickets.models import IS_TICKET_OPEN, Ticket, TicketParticipant, TicketStatus, Urgency
@@ -106,15 +104,12 @@ prepare_cached_view_page = lru_cache(prepare_view_page)
 
 
 def build_ticket_search_filter(actor: User, query: TicketQuery) -> ColumnElement[bool]:
-    if query.view not in HISTORY_VIEWS or is_common_search(query.search_query):
+    is_history = query.view in HISTORY_VIEWS
+    if not is_history or (actor.is_equipment_staff and is_common_search(query.search_query)):
         return build_scan_search_filter(query.search_query)
-    # Choosing the page from an index first avoids reading and joining every matching ticket.
-    matches = select(Ticket.ticket_number).where(
-        build_index_search_filter(query.search_query),
-        build_department_filter(actor, Ticket.department_id),
-    )
-    page = select_page(filter_by_view(matches, actor, query), SORT_KEYS[query.view], **query.paging)
-    return build_lookup_filter(Ticket.ticket_number, page)
+    ticket_numbers = filter_by_view(select(Ticket.ticket_number), actor, query)
+    matches = ticket_numbers.where(build_index_search_filter(actor, query.search_query))
+    return build_page_filter(matches, SORT_KEYS[query.view], **query.paging)
 
 
 def filter_by_view(

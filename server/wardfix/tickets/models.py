@@ -148,6 +148,7 @@ class Ticket(Base):
         ),
         Index(None, "created_at", "ticket_number"),
         Index(None, "status", "created_at", "ticket_number"),
+        Index(None, "department_id", "asset_id"),
         Index(None, "department_id", "created_at", "ticket_number"),
         Index(None, "department_id", "status", "created_at", "ticket_number"),
     )

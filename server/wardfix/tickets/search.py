@@ -2,8 +2,10 @@
 
 import re
 
-from sqlalchemy import ColumnElement, false, or_, select
+from sqlalchemy import ColumnElement, and_, false, or_, select
 
+from wardfix.accounts.models import User
+from wardfix.accounts.permissions import build_department_filter
 from wardfix.assets.models import Asset
 from wardfix.assets.search import build_asset_search_filter
 from wardfix.common.planner import build_lookup_filter, mark_unselective
@@ -18,10 +20,17 @@ def build_scan_search_filter(query: str) -> ColumnElement[bool]:
     return mark_unselective(or_(build_asset_search_filter(query), build_number_filter(query)))
 
 
-def build_index_search_filter(query: str) -> ColumnElement[bool]:
-    """Look up the tickets of each matching asset, which is fast for a rare term."""
-    asset_ids = select(Asset.id).where(build_asset_search_filter(query))
-    return or_(build_lookup_filter(Ticket.asset_id, asset_ids), build_number_filter(query))
+def build_index_search_filter(actor: User, query: str) -> ColumnElement[bool]:
+    """Look up each matching asset's visible tickets, which is fast for few assets."""
+    is_visible = build_department_filter(actor, Ticket.department_id)
+    asset_filter = build_asset_search_filter(query)
+    if not actor.is_equipment_staff:
+        reported_ids = select(Ticket.asset_id).where(is_visible).distinct()
+        asset_filter = and_(
+            build_lookup_filter(Asset.id, reported_ids), mark_unselective(asset_filter)
+        )
+    matches_asset = build_lookup_filter(Ticket.asset_id, select(Asset.id).where(asset_filter))
+    return and_(is_visible, or_(matches_asset, build_number_filter(query)))
 
 
 def build_number_filter(query: str) -> ColumnElement[bool]:
