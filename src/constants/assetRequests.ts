@@ -2,7 +2,6 @@ import type { Tone } from './theme';
 import type { Schemas } from '../types/api';
 
 export type ApprovalType = Schemas['Approval']['type'];
-export type AssetRequestType = Schemas['AssetRequest']['type'];
 export type AssetRequestStatus = Schemas['AssetRequest']['status'];
 
 export const APPROVAL_TYPES: Record<ApprovalType, { label: string; tone: Tone }> = {

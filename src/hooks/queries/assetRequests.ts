@@ -15,7 +15,7 @@ type AssetRequest = Schemas['AssetRequest'];
 type RequestMutation<Variables> = UseMutationResult<AssetRequest, Error, Variables>;
 export type RequestReference = Pick<AssetRequest, 'type' | 'id'>;
 
-function getRequestKey(requestId: string): QueryKey {
+function getRequestQueryKey(requestId: string): QueryKey {
   return ['asset-request', requestId];
 }
 
@@ -32,14 +32,14 @@ export function useOwnRequests(
 export function useAssetRequest({ type, id }: RequestReference): UseQueryResult<AssetRequest> {
   const params = { path: { asset_request_id: id } };
   return useScreenQuery({
-    queryKey: getRequestKey(id),
+    queryKey: getRequestQueryKey(id),
     queryFn: () => unwrapResponse(api.GET(`/${type}-requests/{asset_request_id}`, { params })),
   });
 }
 
 function useCacheRequest(): (request: AssetRequest) => void {
   const queryClient = useQueryClient();
-  return (request) => queryClient.setQueryData(getRequestKey(request.id), request);
+  return (request) => queryClient.setQueryData(getRequestQueryKey(request.id), request);
 }
 
 export function useCreateTransferRequest(): RequestMutation<Schemas['TransferRequestCreate']> {

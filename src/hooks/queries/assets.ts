@@ -16,7 +16,7 @@ import { useScreenQuery } from '../useScreenQuery';
 
 type Asset = Schemas['AssetDetail'];
 
-function getAssetKey(assetId: string): QueryKey {
+function getAssetQueryKey(assetId: string): QueryKey {
   return ['asset', assetId];
 }
 
@@ -32,7 +32,7 @@ export function useAssets(filter: QueryFilter<'/assets'>): PagedQuery<Schemas['A
 export function useAsset(assetId: string): UseQueryResult<Asset> {
   const path = { asset_id: assetId };
   return useScreenQuery({
-    queryKey: getAssetKey(assetId),
+    queryKey: getAssetQueryKey(assetId),
     queryFn: () => unwrapResponse(api.GET('/assets/{asset_id}', { params: { path } })),
   });
 }
@@ -74,7 +74,7 @@ export function buildAssetPageOptions(
 
 function useCacheAsset(): (asset: Asset) => void {
   const queryClient = useQueryClient();
-  return (asset) => queryClient.setQueryData(getAssetKey(asset.id), asset);
+  return (asset) => queryClient.setQueryData(getAssetQueryKey(asset.id), asset);
 }
 
 export function useCreateAsset(): UseMutationResult<Asset, Error, Schemas['AssetCreate']> {

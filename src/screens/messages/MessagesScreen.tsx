@@ -8,7 +8,7 @@ import { IconButton } from '../../components/IconButton';
 import { TabScreen } from '../../components/layout/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useActionSummary } from '../../hooks/queries/actionSummary';
-import { usePendingTicketPrefetch } from '../../hooks/queries/tickets';
+import { usePendingTicketPrefetch } from '../../hooks/queries/ticketPrefetch';
 import { useToast } from '../../hooks/useToast';
 import type { TabScreenProps } from '../../navigation/routes';
 import type { Schemas } from '../../types/api';
