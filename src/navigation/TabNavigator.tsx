@@ -56,7 +56,15 @@ export function TabNavigator(): ReactNode {
       <Tab.Screen
         name="Messages"
         component={MessagesScreen}
-        options={{ tabBarBadge: messageCount || undefined }}
+        options={
+          messageCount
+            ? {
+                tabBarBadge: messageCount,
+                // The default label on iOS omits the badge.
+                tabBarAccessibilityLabel: `${messageCount} waiting in Messages`,
+              }
+            : undefined
+        }
       />
       <Tab.Screen name="Assets" component={AssetsScreen} />
       <Tab.Screen name="Report" component={ReportScreen} />

@@ -54,6 +54,7 @@ export function TextField<Values extends FieldValues, Name extends FieldPath<Val
         <TextInput
           ref={inputRef}
           aria-label={label}
+          accessibilityHint={error?.message ?? hint}
           value={value}
           onChangeText={onChange}
           onFocus={() => setIsFocused(true)}

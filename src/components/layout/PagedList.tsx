@@ -3,7 +3,7 @@ import { type ReactNode, useEffect, useRef } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import { useBottomInset } from '../../hooks/useBottomInset';
+import { useCoveredHeight } from '../../hooks/useBottomInset';
 import type { PagedQuery } from '../../hooks/usePagedQuery';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useTheme } from '../../hooks/useTheme';
@@ -46,7 +46,7 @@ export function PagedList<Item>({
   filterKey,
 }: Props<Item>): ReactNode {
   const refreshControl = usePullToRefresh();
-  const bottomInset = useBottomInset();
+  const coveredHeight = useCoveredHeight();
   const listRef = useRef<FlashListRef<Item>>(null);
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [filterKey]);
 
@@ -93,7 +93,7 @@ export function PagedList<Item>({
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={[styles.content, { paddingBottom: bottomInset + spacing.tiny }]}
+      contentContainerStyle={[styles.content, { paddingBottom: coveredHeight + spacing.tiny }]}
     />
   );
 }
