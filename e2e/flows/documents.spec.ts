@@ -14,7 +14,7 @@ test('an invoice upload is disabled offline and succeeds online', async ({ openA
 
   const goOnline = await goOffline(page);
   await expect(getButton(page, 'Upload')).toBeDisabled();
-  await expect(getText(page, 'You’re offline. Reconnect to make changes.')).toBeVisible();
+  await expect(getText(page, 'You’re offline. Reconnect to send.')).toBeVisible();
   await goOnline();
   await getButton(page, 'Upload').click();
 

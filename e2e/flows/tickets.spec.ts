@@ -70,8 +70,8 @@ test('the reporter adds a photo, which opens in the viewer', async ({ openApp, c
   const fullSizeResponse = page.waitForResponse(/\/media\/[^/]+$/);
   await getButton(page, 'Fault photo 1 of 1').click();
 
-  await expect(getText(page, 'Fault photo 1 of 1')).toBeVisible();
+  await expect(getText(page, 'Fault photo · 1 of 1')).toBeVisible();
   expect((await fullSizeResponse).headers()['content-type']).toBe('image/jpeg');
   await getButton(page, 'Close').click();
-  await expect(getText(page, 'Fault photo 1 of 1')).toBeHidden();
+  await expect(getText(page, 'Fault photo · 1 of 1')).toBeHidden();
 });

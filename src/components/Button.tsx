@@ -18,6 +18,8 @@ export interface ButtonProps {
   size?: 'large' | 'small';
   icon?: IconName;
   isBusy?: boolean;
+  /** The spinner covers the label, for a row that has no room for both. */
+  keepsWidthWhenBusy?: boolean;
   isDisabled?: boolean;
   /** Disables the button while offline. Set it on every button that changes data. */
   needsConnection?: boolean;
@@ -33,6 +35,7 @@ export function Button({
   size = 'large',
   icon,
   isBusy = false,
+  keepsWidthWhenBusy = false,
   isDisabled = false,
   needsConnection = false,
   accessibilityLabel = label,
@@ -42,6 +45,7 @@ export function Button({
   const isOnline = useIsOnline();
   const isUnavailable = isDisabled || (needsConnection && !isOnline);
   const { fill, content } = getColors(theme, variant, isUnavailable);
+  const isLabelCovered = isBusy && keepsWidthWhenBusy;
 
   return (
     <Touchable
@@ -51,12 +55,17 @@ export function Button({
       aria-busy={isBusy}
       style={[styles.button, styles[size], { backgroundColor: fill }, style]}
     >
-      {isBusy && <ActivityIndicator color={theme.colors[content]} />}
+      {isBusy && (
+        <ActivityIndicator
+          color={theme.colors[content]}
+          style={isLabelCovered && StyleSheet.absoluteFill}
+        />
+      )}
       {icon && !isBusy && <Icon name={icon} color={content} />}
       <Text
         variant={size === 'large' ? 'heading' : 'controlStrong'}
         color={content}
-        style={styles.label}
+        style={[styles.label, isLabelCovered && styles.coveredLabel]}
       >
         {label}
       </Text>
@@ -107,4 +116,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.small,
   },
   label: { textAlign: 'center' },
+  coveredLabel: { opacity: 0 },
 });

@@ -82,11 +82,16 @@ export function ChipGroup<Value>({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  touchTarget: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingVertical: 3 },
+  touchTarget: {
+    flexShrink: 1,
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingVertical: 3,
+  },
   chip: {
     paddingHorizontal: 13,
     paddingVertical: spacing.small,
-    borderRadius: radii.pill,
+    borderRadius: radii.sheet,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,

@@ -1,8 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text } from './Text';
 import { spacing } from '../constants/theme';
+import { useFontScale } from '../hooks/useFontScale';
+
+// The window width, at the default text size, below which the value goes under its label.
+const MIN_TWO_COLUMN_WIDTH = 280;
 
 interface Props {
   label: string;
@@ -11,13 +15,14 @@ interface Props {
 }
 
 export function DetailRow({ label, value }: Props): ReactNode {
+  const isRow = useWindowDimensions().width >= MIN_TWO_COLUMN_WIDTH * useFontScale();
   if (!value) return null;
   return (
-    <View accessible style={styles.row}>
-      <Text color="secondary" style={styles.label}>
+    <View accessible style={isRow && styles.row}>
+      <Text color="secondary" style={isRow && styles.label}>
         {label}
       </Text>
-      <Text variant="bodyStrong" style={styles.value}>
+      <Text variant="bodyStrong" style={isRow && styles.value}>
         {value}
       </Text>
     </View>

@@ -5,10 +5,13 @@ import { DetailText } from './DetailText';
 import { Text } from './Text';
 import { spacing } from '../constants/theme';
 import { type TextVariant, typography } from '../constants/typography';
+import { useFontScale } from '../hooks/useFontScale';
 
-// The text keeps the width of one long word, but always leaves room for an icon button.
-const MIN_TEXT_WIDTH_EM = 7;
-const MAX_RESERVED_WIDTH_FRACTION = 0.45;
+// The text reserves the width of a long word, and enough to fit a long title in two lines.
+const LONG_WORD_WIDTH_EM = 7;
+const CHARACTER_WIDTH_EM = 0.55;
+// On the narrowest phone, this leaves room for an icon button beside the text in a card.
+const MAX_RESERVED_WIDTH_FRACTION = 0.48;
 
 export interface ItemHeadingProps {
   title: string;
@@ -30,11 +33,10 @@ export function ItemHeading({
   titleVariant = 'heading',
   maxTitleLineCount,
 }: ItemHeadingProps): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
-  const minTextWidth = Math.min(
-    MIN_TEXT_WIDTH_EM * typography[titleVariant].fontSize * fontScale,
-    MAX_RESERVED_WIDTH_FRACTION * width,
-  );
+  const { width } = useWindowDimensions();
+  const fontSize = typography[titleVariant].fontSize * useFontScale();
+  const textWidthEm = Math.max(LONG_WORD_WIDTH_EM, (title.length * CHARACTER_WIDTH_EM) / 2);
+  const minTextWidth = Math.min(textWidthEm * fontSize, MAX_RESERVED_WIDTH_FRACTION * width);
   return (
     <View style={styles.row}>
       {leading}

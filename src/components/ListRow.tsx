@@ -46,7 +46,7 @@ export function ChoiceRow({
     <Touchable role={role} aria-checked={isChecked} onPress={onPress}>
       <ListRow
         {...heading}
-        trailing={<Icon name={icon} size={26} color={isChecked ? 'primary' : 'secondary'} />}
+        trailing={<Icon name={icon} size={26} color={isChecked ? 'blue' : 'secondary'} />}
       />
     </Touchable>
   );

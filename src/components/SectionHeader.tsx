@@ -24,9 +24,10 @@ export function SectionHeader({ title, action }: Props): ReactNode {
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: spacing.gap,
+    columnGap: spacing.gap,
     marginTop: spacing.tiny,
     paddingHorizontal: 2,
   },

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -7,6 +7,9 @@ import { radii, sizes } from '../constants/theme';
 import { MAX_BAR_FONT_SCALE } from '../constants/typography';
 import { createThemedStyles } from '../hooks/useTheme';
 import type { Option } from '../utils/options';
+
+// The window width that three segments need at the default text size.
+const MIN_WINDOW_WIDTH = 300;
 
 interface Props<Value> {
   options: readonly (Option<Value> & { count?: number })[];
@@ -20,6 +23,7 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: Props<Value>): ReactNode {
   const styles = useStyles();
+  const fittingScale = Math.max(1, useWindowDimensions().width / MIN_WINDOW_WIDTH);
   return (
     <View role="tablist" style={styles.track}>
       {options.map((option) => {
@@ -38,7 +42,7 @@ export function SegmentedControl<Value extends string>({
                 color={isSelected ? 'text' : 'secondary'}
                 numberOfLines={1}
                 adjustsFontSizeToFit
-                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                maxFontSizeMultiplier={Math.min(MAX_BAR_FONT_SCALE, fittingScale)}
               >
                 {option.count ? `${option.label} ${option.count}` : option.label}
               </Text>

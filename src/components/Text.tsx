@@ -1,8 +1,9 @@
-import type { ReactNode, Ref } from 'react';
+import { type ReactNode, type Ref, use } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 
 import type { ColorName } from '../constants/theme';
-import { MAX_FONT_SCALE, type TextVariant, typography } from '../constants/typography';
+import { type TextVariant, typography } from '../constants/typography';
+import { MaxFontScaleContext } from '../hooks/useFontScale';
 import { useTheme } from '../hooks/useTheme';
 
 const SECONDARY_VARIANTS: TextVariant[] = ['caption', 'label', 'micro'];
@@ -22,7 +23,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={use(MaxFontScaleContext)}
       style={[typography[variant], { color: colors[color], flexShrink: 1 }, style]}
       {...props}
     />

@@ -7,7 +7,7 @@ import type { TextStyle } from 'react-native';
 export const FONT_FILES = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold };
 
 export const MAX_FONT_SCALE = 2;
-/** For headers and tab labels, which share one row and cannot wrap. */
+/** For text that cannot wrap or scroll, such as a header, a footer or a badge. */
 export const MAX_BAR_FONT_SCALE = 1.3;
 
 export const typography = {

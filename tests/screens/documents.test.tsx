@@ -62,7 +62,7 @@ test('the upload is disabled offline, with a notice', async () => {
   await act(async () => setApiReachable(false));
 
   expect(screen.getByRole('button', { name: 'Upload' })).toBeDisabled();
-  expect(screen.getByText('You’re offline. Reconnect to make changes.')).toBeOnTheScreen();
+  expect(screen.getByText('You’re offline. Reconnect to send.')).toBeOnTheScreen();
 });
 
 test('a retry uploads only the failed image, under the same id', async () => {

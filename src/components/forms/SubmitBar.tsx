@@ -26,7 +26,7 @@ export function SubmitBar({
   const isDisabled = useIsPreparingPhotos() || primary.isDisabled;
   return (
     <>
-      {primary.needsConnection !== false && <OfflineNotice />}
+      {primary.needsConnection !== false && <OfflineNotice advice="Reconnect to send." />}
       {error && isOnline && (
         <Notice
           tone="red"

@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import { type ReactNode, type Ref, use } from 'react';
 import {
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
@@ -6,7 +6,8 @@ import {
 } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import { MAX_FONT_SCALE, typography } from '../../constants/typography';
+import { typography } from '../../constants/typography';
+import { MaxFontScaleContext } from '../../hooks/useFontScale';
 import { useTheme } from '../../hooks/useTheme';
 
 export interface TextInputProps extends NativeTextInputProps {
@@ -19,7 +20,7 @@ export function TextInput({ style, ...props }: TextInputProps): ReactNode {
   return (
     <NativeTextInput
       placeholderTextColor={colors.secondary}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={use(MaxFontScaleContext)}
       style={[styles.input, { color: colors.text }, style]}
       {...props}
     />

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Row } from './Row';
+import { spacing } from '../../constants/theme';
 import { Button, type ButtonProps } from '../Button';
 
 export interface ActionBarProps {
@@ -12,17 +13,29 @@ export interface ActionBarProps {
 /** A main action with an optional lesser one. Both need a connection unless they say otherwise. */
 export function ActionBar({ primary, secondary }: ActionBarProps): ReactNode {
   return (
-    <Row isWrapping align="stretch">
+    <Row align="stretch" style={styles.bar}>
       {secondary && (
-        <Button variant="secondary" needsConnection {...secondary} style={styles.secondary} />
+        <Button
+          variant="secondary"
+          needsConnection
+          keepsWidthWhenBusy
+          {...secondary}
+          style={styles.secondary}
+        />
       )}
-      <Button needsConnection {...primary} style={styles.primary} />
+      <Button
+        needsConnection
+        keepsWidthWhenBusy={secondary !== undefined}
+        {...primary}
+        style={styles.primary}
+      />
     </Row>
   );
 }
 
-// Where both do not fit on one line, each fills its own.
 const styles = StyleSheet.create({
-  primary: { flexGrow: 20, flexShrink: 1 },
-  secondary: { flexGrow: 1, flexShrink: 1 },
+  // Where both do not fit on one line, each fills its own, with the main action on top.
+  bar: { flexWrap: 'wrap-reverse' },
+  primary: { flexGrow: 4, flexShrink: 1, paddingHorizontal: spacing.small },
+  secondary: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 10 },
 });

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ConnectionBadge } from './ConnectionBadge';
+import { FixedArea } from './FixedArea';
 import { Row } from './Row';
 import { sizes, spacing } from '../../constants/theme';
-import { MAX_BAR_FONT_SCALE } from '../../constants/typography';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
@@ -25,7 +25,14 @@ export function TabScreen({ title, headerAction, headerControls, children }: Pro
   return (
     <View style={styles.screen}>
       <Header controls={headerControls}>
-        <Text variant="display" {...TITLE_PROPS} adjustsFontSizeToFit style={styles.tabTitle}>
+        <Text
+          variant="display"
+          role="heading"
+          numberOfLines={1}
+          allowFontScaling={false}
+          adjustsFontSizeToFit
+          style={styles.tabTitle}
+        >
           {title}
         </Text>
         <ConnectionBadge />
@@ -46,7 +53,7 @@ export function StackScreen({ title, headerAction, headerControls, children }: P
         <View style={styles.backButton}>
           <IconButton icon="chevron-back" label="Back" onPress={navigation.goBack} />
         </View>
-        <Text variant="heading" {...TITLE_PROPS} style={styles.stackTitle}>
+        <Text variant="heading" role="heading" numberOfLines={1} style={styles.stackTitle}>
           {title}
         </Text>
         <View style={styles.stackAction}>{headerAction}</View>
@@ -56,20 +63,14 @@ export function StackScreen({ title, headerAction, headerControls, children }: P
   );
 }
 
-const TITLE_PROPS = {
-  role: 'heading',
-  numberOfLines: 1,
-  maxFontSizeMultiplier: MAX_BAR_FONT_SCALE,
-} as const;
-
 function Header({ controls, children }: PropsWithChildren<{ controls: ReactNode }>): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.header, { paddingTop: insets.top + spacing.tiny }]}>
+    <FixedArea style={[styles.header, { paddingTop: insets.top + spacing.tiny }]}>
       <Row style={styles.titleRow}>{children}</Row>
       {controls && <View style={styles.controls}>{controls}</View>}
-    </View>
+    </FixedArea>
   );
 }
 

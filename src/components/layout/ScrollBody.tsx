@@ -6,13 +6,14 @@ import {
   useRef,
   useState,
 } from 'react';
-import { type ScrollViewProps, View } from 'react-native';
+import { AccessibilityInfo, type ScrollViewProps, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
   KeyboardStickyView,
 } from 'react-native-keyboard-controller';
 
+import { FixedArea } from './FixedArea';
 import { spacing } from '../../constants/theme';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { createThemedStyles } from '../../hooks/useTheme';
@@ -42,8 +43,9 @@ export function ScrollBody({ footer, refreshControl, children }: Props): ReactNo
 
   const scrollIntoView = useCallback((view: View) => {
     if (!contentRef.current) return;
-    view.measureLayout(contentRef.current, (_left, top) => {
-      scrollViewRef.current?.scrollTo({ y: top - spacing.screen });
+    view.measureLayout(contentRef.current, async (_left, top) => {
+      const animated = !(await AccessibilityInfo.isReduceMotionEnabled());
+      scrollViewRef.current?.scrollTo({ y: top - spacing.screen, animated });
     });
   }, []);
 
@@ -66,12 +68,12 @@ export function ScrollBody({ footer, refreshControl, children }: Props): ReactNo
           offset={{ opened: bottomInset }}
           style={[styles.footer, { paddingBottom: bottomInset }]}
         >
-          <View
+          <FixedArea
             style={styles.footerContent}
             onLayout={(event) => setMeasuredHeight(event.nativeEvent.layout.height)}
           >
             {footer}
-          </View>
+          </FixedArea>
         </KeyboardStickyView>
       )}
     </>

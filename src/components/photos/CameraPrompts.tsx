@@ -2,14 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import { MAX_BAR_FONT_SCALE } from '../../constants/typography';
 import type { CameraPermission } from '../../hooks/useCameraPermission';
 import { Button, type ButtonProps } from '../Button';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
-
-// The prompt cannot scroll, and must fit between the frame's header and footer.
-const TEXT_PROPS = { color: 'onFill', maxFontSizeMultiplier: MAX_BAR_FONT_SCALE } as const;
 
 interface Props {
   permission: CameraPermission;
@@ -52,10 +48,10 @@ function CameraPrompt({
   return (
     <View style={styles.prompt}>
       <Icon name="camera-outline" size={56} color="onFill" />
-      <Text variant="title" {...TEXT_PROPS} style={styles.text}>
+      <Text variant="title" color="onFill" role="heading" style={styles.text}>
         {title}
       </Text>
-      <Text {...TEXT_PROPS} style={styles.text}>
+      <Text color="onFill" style={styles.text}>
         {message}
       </Text>
       <Button {...action} />

@@ -1,13 +1,12 @@
-import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '../../constants/theme';
-import { MAX_BAR_FONT_SCALE } from '../../constants/typography';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { IconButton } from '../IconButton';
+import { FixedArea } from '../layout/FixedArea';
+import { FullScreenModal } from '../layout/FullScreenModal';
 import { Row } from '../layout/Row';
 import { Text } from '../Text';
 
@@ -23,23 +22,17 @@ export function MediaFrame({ title, onClose, headerAction, footer, children }: P
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <View style={styles.frame}>
+    <FixedArea style={styles.frame}>
       <View style={StyleSheet.absoluteFill}>{children}</View>
       <Row style={[styles.header, { paddingTop: insets.top + spacing.tiny }]}>
         <IconButton icon="close" label="Close" color="onFill" onPress={onClose} />
-        <Text
-          variant="heading"
-          color="onFill"
-          role="heading"
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          style={styles.title}
-        >
+        <Text variant="heading" color="onFill" role="heading" style={styles.title}>
           {title}
         </Text>
         <View style={styles.action}>{headerAction}</View>
       </Row>
       {footer && <View style={[styles.footer, { marginBottom: insets.bottom }]}>{footer}</View>}
-    </View>
+    </FixedArea>
   );
 }
 
@@ -49,24 +42,6 @@ export function MediaModal(props: Props): ReactNode {
     <FullScreenModal onClose={props.onClose}>
       <MediaFrame {...props} />
     </FullScreenModal>
-  );
-}
-
-export function FullScreenModal({
-  onClose,
-  children,
-}: Pick<Props, 'onClose' | 'children'>): ReactNode {
-  return (
-    <Modal
-      animationType="fade"
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}
-    >
-      <StatusBar style="light" />
-      {/* On Android a modal is outside the app's gesture root. */}
-      <GestureHandlerRootView>{children}</GestureHandlerRootView>
-    </Modal>
   );
 }
 

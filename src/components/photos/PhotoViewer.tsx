@@ -30,7 +30,7 @@ export function PhotoViewer<Photo extends StoredPhoto>({
   const currentPhoto = photos[index];
   return (
     <MediaModal
-      title={`${label} ${index + 1} of ${photos.length}`}
+      title={`${label} · ${index + 1} of ${photos.length}`}
       onClose={onClose}
       headerAction={
         onRemove &&

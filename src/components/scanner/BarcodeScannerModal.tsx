@@ -2,7 +2,7 @@ import { type ReactNode, useRef } from 'react';
 
 import { ScannerView } from './ScannerView';
 import { useAdapters } from '../../hooks/useAdapters';
-import { FullScreenModal } from '../photos/MediaFrame';
+import { FullScreenModal } from '../layout/FullScreenModal';
 
 interface Props {
   onScan: (code: string) => void;

@@ -1,6 +1,7 @@
 import {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
   BottomSheetModal,
   BottomSheetView,
 } from '@gorhom/bottom-sheet';
@@ -22,6 +23,7 @@ import { radii, spacing } from '../../constants/theme';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { IconButton } from '../IconButton';
 import { ItemHeading } from '../ItemHeading';
+import { FixedArea } from '../layout/FixedArea';
 
 const MAX_HEIGHT_FRACTION = 0.85;
 
@@ -75,9 +77,10 @@ function PresentedSheet({ title, subtitle, footer, onClose, children }: Props): 
       accessibilityRole="none"
       enableContentPanningGesture={false}
       containerComponent={ModalContainer}
+      // Each of the library's own three is a screen reader stop named "Bottom sheet".
       backdropComponent={Backdrop}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
+      backgroundComponent={Background}
+      handleComponent={Handle}
     >
       <BottomSheetView>
         <View
@@ -89,7 +92,7 @@ function PresentedSheet({ title, subtitle, footer, onClose, children }: Props): 
           onAccessibilityEscape={onClose}
           style={[styles.sheet, { maxHeight, paddingBottom: insets.bottom + spacing.gap }]}
         >
-          <View style={styles.heading}>
+          <FixedArea style={styles.heading}>
             <ItemHeading
               title={title}
               subtitle={subtitle}
@@ -98,11 +101,11 @@ function PresentedSheet({ title, subtitle, footer, onClose, children }: Props): 
                 <IconButton icon="close" label="Close" color="secondary" onPress={onClose} />
               }
             />
-          </View>
+          </FixedArea>
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.section}>
             {children}
           </ScrollView>
-          {footer && <View style={[styles.section, styles.footer]}>{footer}</View>}
+          {footer && <FixedArea style={[styles.section, styles.footer]}>{footer}</FixedArea>}
         </View>
       </BottomSheetView>
     </BottomSheetModal>
@@ -119,12 +122,35 @@ function ModalContainer({ children }: PropsWithChildren): ReactNode {
 }
 
 function Backdrop(props: BottomSheetBackdropProps): ReactNode {
-  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />;
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      accessibilityLabel="Dismiss"
+      accessibilityHint="Returns to the screen"
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+    />
+  );
+}
+
+function Background({ style }: BottomSheetBackgroundProps): ReactNode {
+  return <View style={[style, useStyles().background]} />;
+}
+
+function Handle(): ReactNode {
+  return <View style={useStyles().handle} />;
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   background: { borderRadius: radii.sheet, backgroundColor: colors.surface },
-  handle: { width: 38, backgroundColor: colors.inputBorder },
+  handle: {
+    alignSelf: 'center',
+    width: 38,
+    height: 4,
+    margin: 10,
+    borderRadius: radii.pill,
+    backgroundColor: colors.inputBorder,
+  },
   sheet: { gap: spacing.tiny },
   heading: { paddingLeft: spacing.screen, paddingRight: 7 },
   section: { gap: spacing.gap, paddingHorizontal: spacing.screen },

@@ -7,10 +7,9 @@ import { Badge, type BadgeProps } from '../../components/Badge';
 import { Card, RowGroup } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { ItemHeading } from '../../components/ItemHeading';
-import { Row } from '../../components/layout/Row';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
-import { StatTile } from '../../components/StatTile';
+import { StatTiles } from '../../components/StatTiles';
 import { Text } from '../../components/Text';
 import { ASSET_STATUSES } from '../../constants/assets';
 import type { ImportJob } from '../../hooks/queries/assetImports';
@@ -30,11 +29,13 @@ const ROW_ACTIONS: Record<PreviewRow['action'], BadgeProps> = {
 export function ImportCounts({ job }: { job: ImportJob }): ReactNode {
   return (
     <>
-      <Row align="stretch">
-        <StatTile label={ROW_ACTIONS.create.label} value={job.createdCount.toLocaleString()} />
-        <StatTile label={ROW_ACTIONS.update.label} value={job.updatedCount.toLocaleString()} />
-        <StatTile label={ROW_ACTIONS.unchanged.label} value={job.unchangedCount.toLocaleString()} />
-      </Row>
+      <StatTiles
+        tiles={[
+          { label: ROW_ACTIONS.create.label, value: job.createdCount.toLocaleString() },
+          { label: ROW_ACTIONS.update.label, value: job.updatedCount.toLocaleString() },
+          { label: ROW_ACTIONS.unchanged.label, value: job.unchangedCount.toLocaleString() },
+        ]}
+      />
       {job.ignoredChangeCount > 0 && (
         <Notice
           message={`The file gives ${formatCount(job.ignoredChangeCount, 'existing asset')} another status or department. An import never changes those.`}

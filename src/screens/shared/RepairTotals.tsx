@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Row } from '../../components/layout/Row';
-import { StatTile } from '../../components/StatTile';
+import { StatTiles } from '../../components/StatTiles';
 import { useMoneyFormat } from '../../hooks/useHospital';
 import type { Schemas } from '../../types/api';
 import { formatDate } from '../../utils/dates';
@@ -18,19 +17,22 @@ export function RepairTotals({ asset, lastRepairAt }: Props): ReactNode {
   const { formatRoundedAmount } = useMoneyFormat();
   const priceFraction = getPriceFraction(asset.lifetimeRepairCost, asset.price);
   return (
-    <Row gap="gap" align="stretch">
-      <StatTile
-        label="Repairs"
-        value={asset.repairCount.toLocaleString()}
-        caption={lastRepairAt ? `Last on ${formatDate(lastRepairAt)}` : 'So far'}
-      />
-      <StatTile
-        label="Repair cost"
-        value={formatRoundedAmount(asset.lifetimeRepairCost)}
-        caption={
-          priceFraction === null ? 'Price not recorded' : `${formatPercent(priceFraction)} of price`
-        }
-      />
-    </Row>
+    <StatTiles
+      tiles={[
+        {
+          label: 'Repairs',
+          value: asset.repairCount.toLocaleString(),
+          caption: lastRepairAt ? `Last on ${formatDate(lastRepairAt)}` : 'So far',
+        },
+        {
+          label: 'Repair cost',
+          value: formatRoundedAmount(asset.lifetimeRepairCost),
+          caption:
+            priceFraction === null
+              ? 'Price not recorded'
+              : `${formatPercent(priceFraction)} of price`,
+        },
+      ]}
+    />
   );
 }

@@ -3,8 +3,7 @@ import type { ReactNode } from 'react';
 import { formatDuration, formatHours } from './formats';
 import { MonthlyCostCard } from './MonthlyCostCard';
 import { RankingCard } from './RankingCard';
-import { Row } from '../../components/layout/Row';
-import { StatTile } from '../../components/StatTile';
+import { type StatTile, StatTiles } from '../../components/StatTiles';
 import { FAULT_CATEGORY_LABELS } from '../../constants/tickets';
 import { useMoneyFormat } from '../../hooks/useHospital';
 import type { Schemas } from '../../types/api';
@@ -33,37 +32,35 @@ export function RepairFigures({ statistics }: { statistics: Schemas['Statistics'
 
   return (
     <>
-      <Row gap="gap" align="stretch">
-        <StatTile
-          label="Repair cost"
-          value={formatRoundedAmount(statistics.totalCost)}
-          caption={formatCount(statistics.ticketCount, 'closed ticket')}
-        />
-        <MedianTile label="Time to repair" seconds={statistics.medianRepairSeconds} />
-      </Row>
+      <StatTiles
+        tiles={[
+          {
+            label: 'Repair cost',
+            value: formatRoundedAmount(statistics.totalCost),
+            caption: formatCount(statistics.ticketCount, 'closed ticket'),
+          },
+          buildMedianTile('Time to repair', statistics.medianRepairSeconds),
+        ]}
+      />
       {/* A chart of one month would only repeat the tile above it. */}
       {statistics.costByMonth.length > 1 && <MonthlyCostCard months={statistics.costByMonth} />}
       <RankingCard title="Cost by department" bars={departmentBars} />
-      <Row gap="gap" align="stretch">
-        <StatTile
-          label="Labour"
-          value={formatHours(statistics.laborHours)}
-          caption={formatCount(engineerBars.length, 'engineer')}
-        />
-        <MedianTile label="Time to accept" seconds={statistics.medianAcceptSeconds} />
-      </Row>
+      <StatTiles
+        tiles={[
+          {
+            label: 'Labour',
+            value: formatHours(statistics.laborHours),
+            caption: formatCount(engineerBars.length, 'engineer'),
+          },
+          buildMedianTile('Time to accept', statistics.medianAcceptSeconds),
+        ]}
+      />
       <RankingCard title="Workload per engineer" bars={engineerBars} />
       <RankingCard title="Faults by category" bars={faultBars} />
     </>
   );
 }
 
-function MedianTile({ label, seconds }: { label: string; seconds: number | null }): ReactNode {
-  return (
-    <StatTile
-      label={label}
-      value={seconds === null ? '–' : formatDuration(seconds)}
-      caption="Median"
-    />
-  );
+function buildMedianTile(label: string, seconds: number | null): StatTile {
+  return { label, value: seconds === null ? '–' : formatDuration(seconds), caption: 'Median' };
 }
