@@ -17,7 +17,7 @@ from wardfix.action_summary import routes as action_summary_routes
 from wardfix.approvals import routes as approval_routes
 from wardfix.assets import routes as asset_routes
 from wardfix.common import health
-from wardfix.common.database import db
+from wardfix.common.database import configure_database, db
 from wardfix.common.errors import ErrorSchema, register_error_handlers
 from wardfix.common.json_provider import OrjsonResponseProvider
 from wardfix.common.task_queue import configure_task_queue
@@ -70,7 +70,7 @@ def create_api_app(environment: Mapping[str, str] = os.environ) -> Flask:
     proxy_count = app.config["TRUSTED_PROXY_COUNT"]
     app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
 
-    db.init_app(app)
+    configure_database(app)
     JWTManager(app)
     configure_rate_limits(app)
     configure_task_queue(app)

@@ -1,6 +1,8 @@
 from uuid import uuid4
 
 import pytest
+from flask import request_finished
+from sqlalchemy import func, select
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from tests.support.client import create_client
@@ -77,3 +79,13 @@ def test_unknown_field_with_an_unpaired_surrogate_is_invalid_input():
 
     assert response.status_code == 422
     assert "\ud800" in response.json["fieldErrors"]
+
+
+def test_connection_lost_after_the_last_statement_keeps_the_response(app, nurse):
+    def terminate_connection(_app, **_arguments):
+        process_id = db.session.scalar(select(func.pg_backend_pid()))
+        with db.engine.connect() as connection:
+            assert connection.scalar(select(func.pg_terminate_backend(process_id, 60_000)))
+
+    with request_finished.connected_to(terminate_connection, app):
+        assert create_client(nurse).get("/me").status_code == 200

@@ -4,12 +4,15 @@ import enum
 import logging
 import uuid
 from collections.abc import Callable
+from contextlib import suppress
 from datetime import datetime
 from decimal import Decimal
 from typing import Annotated
 
+from flask import Flask
 from flask_sqlalchemy import SQLAlchemy
 from sqlalchemy import DateTime, Enum, MetaData, Numeric, Text, event
+from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import DeclarativeBase, Session, mapped_column
 
 from wardfix.common.clock import get_current_time
@@ -41,6 +44,18 @@ class Base(DeclarativeBase):
 
 
 db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
+
+
+def configure_database(app: Flask) -> None:
+    db.init_app(app)
+    # Teardown functions run in reverse order, so this one precedes the extension's own.
+    app.teardown_appcontext(close_session)
+
+
+def close_session(_error: BaseException | None) -> None:
+    """A connection lost after the last statement must not turn a committed write into a 500."""
+    with suppress(OperationalError):
+        db.session.close()
 
 
 def run_after_commit(callback: Callable[[], None]) -> None:
