@@ -132,6 +132,13 @@ def test_assignee_with_every_role_cannot_review_their_own_repair(ticket_driver, 
     assert post_action(user, ticket, action, note="A reason.").status_code == 403
 
 
+def test_reporter_cannot_cancel_a_ticket_transferred_after_acceptance(ticket_driver, admin, nurse):
+    ticket = ticket_driver.create_ticket("accepted")
+    ticket = apply_action(admin, ticket, "transfer", assigneeId=EngineerFactory().id, note="Ill.")
+
+    assert post_action(nurse, ticket, "cancel", note="Not needed.").status_code == 403
+
+
 def test_ticket_transferred_after_work_started_cannot_be_cancelled(ticket_driver, admin):
     ticket = ticket_driver.create_ticket("in_repair")
     ticket = apply_action(admin, ticket, "transfer", assigneeId=EngineerFactory().id, note="Ill.")

@@ -54,13 +54,20 @@ def build_state_columns(actor: User) -> list[SQLColumnExpression[Any]]:
     """Return the columns that `build_ticket_state` reads."""
     party_filters = build_actor_party_filters(actor)
     party_columns = [party_filters[party].label(label) for party, label in PARTY_LABELS.items()]
-    return [Ticket.status, Ticket.hold_reason, Ticket.work_started_at, *party_columns]
+    return [
+        Ticket.status,
+        Ticket.hold_reason,
+        Ticket.accepted_at,
+        Ticket.work_started_at,
+        *party_columns,
+    ]
 
 
 def build_ticket_state(row: Mapping[Any, Any]) -> TicketState:
     return TicketState(
         status=row["status"],
         is_on_hold=row["hold_reason"] is not None,
+        is_accepted=row["accepted_at"] is not None,
         is_work_started=row["work_started_at"] is not None,
         actor_parties=frozenset(party for party, label in PARTY_LABELS.items() if row[label]),
     )

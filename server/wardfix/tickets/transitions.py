@@ -35,6 +35,7 @@ class TicketState(NamedTuple):
 
     status: Status
     is_on_hold: bool
+    is_accepted: bool
     is_work_started: bool
     actor_parties: frozenset[Party]
 
@@ -98,7 +99,7 @@ TRANSITIONS = (
         Action.CANCEL,
         [Status.SUBMITTED, Status.DISPATCHED],
         [Party.REPORTER],
-        condition=lambda state: not state.is_work_started,
+        condition=lambda state: not state.is_accepted,
         is_note_required=True,
     ),
     Transition(
