@@ -102,7 +102,7 @@ def test_engineer_list_marks_who_repaired_the_asset_before(ticket_driver, admin,
 
 
 def test_engineer_list_is_searched_by_name(admin):
-    EngineerFactory(name="Daniel Reyes")
+    EngineerFactory(name="Daniel Reyes", email="d.reyes@nairobi.example")
     EngineerFactory(name="Priya Nair")
 
     assert [item["name"] for item in list_engineers(admin, q="NAIR")] == ["Priya Nair"]

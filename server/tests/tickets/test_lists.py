@@ -180,6 +180,13 @@ def test_search_finds_own_ticket_of_a_transferred_asset(nurse, ward):
     assert list_ticket_ids(nurse, "progress", q="pump") == [str(ticket.id)]
 
 
+def test_search_matches_the_location_of_own_assets_only(nurse, ward):
+    own_ticket = TicketFactory(asset__department=ward, asset__location="Isolation")
+    TicketFactory(is_closed=True, department_id=ward.id, asset=AssetFactory(location="Isolation"))
+
+    assert list_ticket_ids(nurse, "progress", q="isolation") == [str(own_ticket.id)]
+
+
 def test_summary_has_what_a_card_shows(ticket_driver, ward, nurse, engineer):
     asset = AssetFactory(department=ward, location="Room 12", asset_category="infusion")
     ticket_driver.create_ticket("repaired", asset)

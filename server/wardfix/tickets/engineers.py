@@ -48,7 +48,7 @@ def list_engineers(
             build_past_repairer_filter(actor, ticket_id).label("has_repaired_asset"),
         )
         .outerjoin(loads, loads.c.assignee_id == User.id)
-        .where(IS_ACTIVE_ENGINEER, build_search_filter(User.search_text, query))
+        .where(IS_ACTIVE_ENGINEER, build_search_filter(func.lower(User.name), query))
     )
     sort_key = (open_ticket_count, User.name, User.id)
     return fetch_page(statement, sort_key, cursor=cursor, limit=limit)
