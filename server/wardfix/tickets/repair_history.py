@@ -1,9 +1,10 @@
 """What earlier repairs tell about the current one."""
 
 from collections.abc import Sequence
-from datetime import timedelta
+from datetime import datetime, timedelta
+from uuid import UUID
 
-from sqlalchemy import RowMapping, case, func, select
+from sqlalchemy import ColumnElement, RowMapping, Select, case, func, select, union
 
 from wardfix.accounts.models import User
 from wardfix.accounts.permissions import build_department_filter
@@ -47,15 +48,11 @@ def count_recent_repairs(ticket: Ticket) -> int:
 
 
 def list_part_suggestions(asset: Asset) -> list[Part]:
-    """Return the latest use of each part in the recent repairs of the asset's model."""
-    recent_tickets = (
-        select(Ticket.id, Ticket.closed_at)
-        .where(Ticket.asset_model == asset.model if asset.model else Ticket.asset_id == asset.id)
-        .where(IS_TICKET_CLOSED)
-        .order_by(Ticket.closed_at.desc())
-        .limit(SUGGESTION_TICKET_COUNT)
-        .subquery()
-    )
+    """Return the latest use of each part in the recent repairs of the asset and of its model."""
+    repairs = [select_recent_repairs(Ticket.asset_id == asset.id)]
+    if asset.model:
+        repairs.append(select_recent_repairs(Ticket.asset_model == asset.model))
+    recent_tickets = union(*repairs).subquery()
     parts = db.session.scalars(
         select(Part)
         .join(recent_tickets, recent_tickets.c.id == Part.ticket_id)
@@ -65,3 +62,12 @@ def list_part_suggestions(asset: Asset) -> list[Part]:
     for part in parts:
         latest_parts.setdefault(part.name.casefold(), part)
     return list(latest_parts.values())[:MAX_SUGGESTION_COUNT]
+
+
+def select_recent_repairs(condition: ColumnElement[bool]) -> Select[UUID, datetime | None]:
+    return (
+        select(Ticket.id, Ticket.closed_at)
+        .where(condition, IS_TICKET_CLOSED)
+        .order_by(Ticket.closed_at.desc())
+        .limit(SUGGESTION_TICKET_COUNT)
+    )
