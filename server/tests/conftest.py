@@ -1,11 +1,15 @@
+import json
+from datetime import UTC, datetime
 from uuid import UUID
 
 import flask_migrate
 import pytest
+from redis import Redis
 from sqlalchemy import text
 
 from tests.support.client import IsolatedClient
 from tests.support.factories import AssetFactory, DepartmentFactory, UserFactory
+from tests.support.processes import wait_until
 from tests.support.services import REDIS_URL, create_temporary_database
 from tests.support.tickets import TicketDriver
 from wardfix import create_app
@@ -115,3 +119,19 @@ def search_term(request):
             AssetFactory(id=UUID(int=index))
     assert is_common_search("pump") == (request.param == "common")
     return "pump"
+
+
+@pytest.fixture
+def receive_event(app):
+    """Yield a function that returns the next event published to the hub's Redis channel."""
+    with Redis.from_url(app.config["REDIS_URL"]) as redis, redis.pubsub() as subscription:
+        subscription.subscribe(app.extensions["event_publisher"].channel)
+        # The first message confirms the subscription.
+        wait_until(subscription.get_message)
+        yield lambda: json.loads(wait_until(subscription.get_message)["data"])
+
+
+@pytest.fixture
+def fixed_date(time_machine):
+    """For a test that would fail if the date changed while it runs."""
+    time_machine.move_to(datetime(2026, 3, 10, 12, tzinfo=UTC))

@@ -1,5 +1,7 @@
 from datetime import timedelta
 
+import pytest
+
 from tests.support.asset_requests import create_request, post_request_action
 from tests.support.client import create_client
 from tests.support.database import capture_statements
@@ -128,6 +130,7 @@ def test_request_with_an_approver_does_not_reach_administrators(
     assert item["id"] == undecidable_request["id"]
 
 
+@pytest.mark.usefixtures("fixed_date")
 def test_maintenance_is_counted_as_overdue_or_due_today(engineer):
     for day_offset in (-2, -1, 0, 1):
         PmTaskFactory(due_date=get_today() + timedelta(days=day_offset))

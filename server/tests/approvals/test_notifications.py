@@ -1,25 +1,11 @@
-import json
-
 import pytest
-from redis import Redis
 
 from tests.support.asset_requests import REQUEST_TYPES, create_request, post_request_action
 from tests.support.client import create_client
 from tests.support.database import list_queued_mails
 from tests.support.factories import UserFactory
-from tests.support.processes import wait_until
 from wardfix.accounts.models import Role
 from wardfix.notifications.live_events import EQUIPMENT_STAFF_ROOM, get_department_room
-
-
-@pytest.fixture
-def receive_event(app):
-    """Yield a function that returns the next event published to the hub's Redis channel."""
-    with Redis.from_url(app.config["REDIS_URL"]) as redis, redis.pubsub() as subscription:
-        subscription.subscribe(app.extensions["event_publisher"].channel)
-        # The first message confirms the subscription.
-        wait_until(subscription.get_message)
-        yield lambda: json.loads(wait_until(subscription.get_message)["data"])
 
 
 def list_mailed_users(*users):

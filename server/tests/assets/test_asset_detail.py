@@ -90,12 +90,14 @@ def test_detail_carries_the_pending_request(nurse, asset):
 
 
 @pytest.mark.parametrize(("day_offset", "is_under_warranty"), [(0, True), (-1, False)])
+@pytest.mark.usefixtures("fixed_date")
 def test_warranty_includes_its_last_day(admin, day_offset, is_under_warranty):
     asset = AssetFactory(warranty_end=get_today() + timedelta(days=day_offset))
 
     assert get_detail(admin, asset)["isUnderWarranty"] is is_under_warranty
 
 
+@pytest.mark.usefixtures("fixed_date")
 def test_next_maintenance_date_is_that_of_the_earliest_open_task(nurse, asset):
     yesterday = get_today() - timedelta(days=1)
     PmTaskFactory(plan=PmPlanFactory(asset=asset))

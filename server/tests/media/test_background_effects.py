@@ -9,7 +9,7 @@ from tests.support.client import create_client
 from tests.support.factories import TicketFactory
 from tests.support.images import create_image, download_image, upload_document, upload_image
 from tests.support.processes import run_celery_worker, run_gunicorn, wait_until
-from tests.support.remote_clients import connect_socket
+from tests.support.remote_clients import connect_socket, wait_for_probe_event
 from wardfix.media.storage import get_thumbnail_path
 
 
@@ -22,8 +22,9 @@ def server(app, environment):
 def receive_upload_events(server, user, owner_type, owner_id):
     client = create_client(user)
     with connect_socket(server, {"token": client.access_token}) as socket_client:
+        wait_for_probe_event(socket_client, user.department)
         upload_image(client, owner_type, owner_id)
-        return wait_until(lambda: socket_client.events)
+        return wait_until(lambda: [event for event in socket_client.events if event[0] != "probe"])
 
 
 def test_ticket_photo_publishes_ticket_changed(server, nurse, asset):

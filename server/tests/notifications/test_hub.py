@@ -1,5 +1,4 @@
 from contextlib import ExitStack, closing
-from uuid import uuid4
 
 import pytest
 import requests
@@ -11,7 +10,7 @@ from tests.support.accounts import change_password, create_user_with_password
 from tests.support.client import create_client
 from tests.support.factories import DepartmentFactory, UserFactory
 from tests.support.processes import run_gunicorn, wait_until
-from tests.support.remote_clients import connect_socket, post_report
+from tests.support.remote_clients import connect_socket, post_report, wait_for_probe_event
 from wardfix.accounts.models import AccessToken, User
 from wardfix.common.clock import get_current_time
 from wardfix.common.database import db
@@ -30,18 +29,6 @@ def open_socket(server):
         yield lambda client: stack.enter_context(
             connect_socket(server, {"token": client.access_token})
         )
-
-
-def wait_for_probe_event(socket, department):
-    """Return once the socket's worker is subscribed and has forwarded all earlier events."""
-    event = ("probe", {"id": str(uuid4())})
-
-    def publish_probe():
-        publish_event(*event, [department.id])
-        db.session.commit()
-        return event in socket.events
-
-    wait_until(publish_probe)
 
 
 def list_ticket_events(socket):

@@ -79,6 +79,7 @@ def generate_collection_urls():
                 yield f"{operation.path}?{urlencode({name: value})}"
 
 
+@pytest.mark.usefixtures("fixed_date")
 def test_another_wards_records_change_no_list_count_statistic_export_or_label(
     client, ticket_driver, other_ward_driver
 ):
@@ -91,6 +92,7 @@ def test_another_wards_records_change_no_list_count_statistic_export_or_label(
         assert fetch_content(client, url) == expected_content, url
 
 
+@pytest.mark.usefixtures("fixed_date")
 def test_filter_by_another_wards_record_gives_the_reply_for_an_unknown_one(client, other_ward_ids):
     for operation in COLLECTION_OPERATIONS:
         for name in operation.query_schemas_by_name.keys() & other_ward_ids.keys():

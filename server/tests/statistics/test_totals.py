@@ -99,3 +99,4 @@ def test_breakdowns_agree_despite_a_concurrent_write(get_statistics):
         event.remove(db.engine, "after_cursor_execute", increase_cost)
 
     assert statistics["totalCost"] == statistics["costByDepartment"][0]["totalCost"] == "100.00"
+    assert statistics["costliestAssets"][0]["totalCost"] == "100.00"

@@ -8,6 +8,7 @@ import sys
 import time
 from contextlib import contextmanager, suppress
 from email import message_from_bytes, policy
+from itertools import count
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
@@ -19,6 +20,10 @@ SERVER_DIRECTORY = Path(__file__).parents[2]
 WAIT_TIMEOUT_SECONDS = 90
 POLL_INTERVAL_SECONDS = 0.05
 CELERY_COMMAND = (sys.executable, "-m", "celery", "-A", "wardfix.worker")
+# A port from the kernel could be given out again before its server starts or restarts, so each
+# xdist worker counts through a range of its own, below the ephemeral ports.
+WORKER_INDEX = int(os.environ.get("PYTEST_XDIST_WORKER", "gw0").removeprefix("gw"))
+UNUSED_PORTS = count(20_000 + 1000 * WORKER_INDEX)
 
 
 def wait_until(get_result, timeout_seconds=WAIT_TIMEOUT_SECONDS):
@@ -32,8 +37,7 @@ def wait_until(get_result, timeout_seconds=WAIT_TIMEOUT_SECONDS):
 
 
 def find_free_port():
-    with socket.create_server((HOST, 0)) as listener:
-        return listener.getsockname()[1]
+    return next(port for port in UNUSED_PORTS if not is_port_open(port))
 
 
 def is_port_open(port):

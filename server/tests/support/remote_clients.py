@@ -1,11 +1,15 @@
 """HTTP and Socket.IO clients of a server from `run_gunicorn`."""
 
 from contextlib import contextmanager
+from uuid import uuid4
 
 import requests
 import socketio
 
 from tests.support.client import create_client
+from tests.support.processes import wait_until
+from wardfix.common.database import db
+from wardfix.notifications.live_events import publish_event
 
 # Shorter than a publish to an unresponsive Redis blocks with the libraries' default options.
 REQUEST_TIMEOUT_SECONDS = 35
@@ -38,3 +42,15 @@ def connect_socket(server, auth):
         yield client
     finally:
         client.disconnect()
+
+
+def wait_for_probe_event(socket, department):
+    """Return once the socket's worker is subscribed and has forwarded all earlier events."""
+    event = ("probe", {"id": str(uuid4())})
+
+    def publish_probe():
+        publish_event(*event, [department.id])
+        db.session.commit()
+        return event in socket.events
+
+    wait_until(publish_probe)

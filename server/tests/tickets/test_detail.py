@@ -93,6 +93,7 @@ def test_recent_repair_count_covers_90_days(ticket_driver, asset):
 
 
 @pytest.mark.parametrize(("remaining_days", "expected"), [(0, True), (-1, False)])
+@pytest.mark.usefixtures("fixed_date")
 def test_warranty_includes_its_last_day(ticket_driver, ward, remaining_days, expected):
     asset = AssetFactory(department=ward, warranty_end=get_today() + timedelta(remaining_days))
 
@@ -123,6 +124,15 @@ def test_assets_without_a_model_share_no_part_suggestions(create_model_ticket):
     create_model_ticket(None, "closed")
 
     assert create_model_ticket(None, "in_repair")["partSuggestions"] == []
+
+
+def test_asset_keeps_its_own_part_suggestions_when_its_model_changes(ticket_driver, asset):
+    [part] = ticket_driver.create_ticket("closed", asset)["parts"]
+    reload_record(asset).model = "VP-900"
+
+    ticket = ticket_driver.create_ticket("in_repair", asset)
+
+    assert [suggestion["name"] for suggestion in ticket["partSuggestions"]] == [part["name"]]
 
 
 def test_part_suggestions_are_only_for_the_assignee(create_model_ticket, nurse):

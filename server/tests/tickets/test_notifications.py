@@ -1,18 +1,12 @@
-import json
-
 import pytest
-from redis import Redis
 from sqlalchemy import delete, select
 
 from tests.support.database import list_queued_mails
 from tests.support.factories import UserFactory
-from tests.support.services import REDIS_URL
 from tests.support.tickets import apply_action, build_repair, post_comment, report_ticket
 from wardfix.accounts.models import Role
 from wardfix.common.database import db
 from wardfix.notifications.models import OutboxMail
-
-MESSAGE_TIMEOUT_SECONDS = 10
 
 
 def clear_outbox():
@@ -82,15 +76,6 @@ def test_administrators_get_mail_when_nobody_can_approve(ticket_driver, admin):
     ticket_driver.create_ticket("awaiting_approval")
 
     assert "has no approver" in list_queued_mails(admin)[-1].subject
-
-
-@pytest.fixture
-def receive_event(app):
-    """Yield a function that returns the next Socket.IO event published through Redis."""
-    with Redis.from_url(REDIS_URL) as redis, redis.pubsub() as subscription:
-        subscription.subscribe(app.extensions["event_publisher"].channel)
-        assert subscription.get_message(timeout=MESSAGE_TIMEOUT_SECONDS)["type"] == "subscribe"
-        yield lambda: json.loads(subscription.get_message(timeout=MESSAGE_TIMEOUT_SECONDS)["data"])
 
 
 def test_report_action_and_comment_each_publish_the_version(receive_event, ticket_driver, nurse):
