@@ -1,5 +1,6 @@
 """Reads of users and departments."""
 
+from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
@@ -78,3 +79,11 @@ def list_departments(query: str = "", **page_arguments: Any) -> Page:
 def get_department_row(department_id: UUID) -> dict[str, Any]:
     statement = DEPARTMENT_ROWS.where(Department.id == department_id)
     return dict(db.session.execute(statement).mappings().one())
+
+
+def list_equipment_staff(*roles: Role) -> Sequence[User]:
+    return db.session.scalars(
+        select(User)
+        .join(User.department)
+        .where(Department.is_equipment_dept, User.roles.overlap([role.value for role in roles]))
+    ).all()

@@ -4,7 +4,7 @@ from typing import Any
 from marshmallow import ValidationError, fields, validate
 
 from wardfix.accounts.models import Role
-from wardfix.common.fields import OptionalText, Text, validate_storable_text
+from wardfix.common.fields import MAX_EXTENSION_LENGTH, OptionalText, Text, validate_storable_text
 from wardfix.common.pagination import PageQuerySchema, PageSchema
 from wardfix.common.schemas import (
     CamelCaseSchema,
@@ -17,7 +17,6 @@ from wardfix.settings.schemas import SettingsSchema
 MIN_PASSWORD_LENGTH = 10
 MAX_PASSWORD_LENGTH = 256
 MAX_EMAIL_LENGTH = 254
-MAX_EXTENSION_LENGTH = 20
 
 
 class Password(fields.String):

@@ -3,6 +3,7 @@
 from sqlalchemy import or_, select
 
 from wardfix.accounts.models import Department, Role, User
+from wardfix.accounts.queries import list_equipment_staff
 from wardfix.approvals.models import AssetRequest
 from wardfix.approvals.permissions import (
     can_see_request,
@@ -24,7 +25,7 @@ def notify_request_opened(requester: User, request: AssetRequest, asset: Asset) 
         enqueue_request_mail(approvers, request, asset, "needs your approval", paragraphs)
         return
 
-    administrators = db.session.scalars(select(User).where(User.roles.contains([Role.ADMIN])))
+    administrators = list_equipment_staff(Role.ADMIN)
     paragraphs.append(
         "Nobody can decide this request. Give the Approver role to someone other than the"
         " requester, in the asset's department or the equipment department."

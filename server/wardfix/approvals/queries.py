@@ -23,6 +23,7 @@ from wardfix.assets.models import Asset
 from wardfix.common.database import db
 from wardfix.common.pagination import Page, fetch_page
 from wardfix.media.models import Photo
+from wardfix.media.queries import list_photos
 from wardfix.tickets.models import IS_TICKET_CLOSED, Ticket
 
 SUMMARY_STATEMENT = select(
@@ -74,7 +75,9 @@ def build_request_detail(actor: User, request: AssetRequest) -> dict[str, Any]:
     return {
         **db.session.execute(summary_statement).mappings().one(),
         "asset": asset,
-        "photos": list_photos(request) if request.type == AssetRequestType.SCRAP else [],
+        "photos": list_photos(Photo.scrap_request_id == request.id)
+        if request.type == AssetRequestType.SCRAP
+        else [],
         "approvers": list_approvers(request) if is_pending else [],
         "approval_block_reason": block_reason,
         "available_actions": [
@@ -98,8 +101,3 @@ def find_asset_overview(actor: User, asset_id: UUID) -> dict[str, Any] | None:
     ).where(Asset.id == asset_id, build_department_filter(actor, Asset.department_id))
     row = db.session.execute(statement).mappings().one_or_none()
     return dict(row) if row else None
-
-
-def list_photos(request: AssetRequest) -> list[Photo]:
-    statement = select(Photo).where(Photo.scrap_request_id == request.id)
-    return list(db.session.scalars(statement.order_by(Photo.at, Photo.id)))

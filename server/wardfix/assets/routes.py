@@ -28,7 +28,10 @@ blueprint = Blueprint("assets", __name__)
 @blueprint.arguments(AssetListQuerySchema(), location="query")
 @blueprint.response(200, AssetPageSchema)
 def list_assets(query: dict[str, Any]) -> Page:
-    """List visible assets by name, or by number when `q` searches name, number, model or serial."""
+    """List visible assets by name.
+
+    `q` searches name, number, model, serial number and location, and sorts by number.
+    """
     return queries.list_assets(get_actor(), **query)
 
 

@@ -9,6 +9,7 @@ from marshmallow import ValidationError, fields, validate
 
 MAX_NAME_LENGTH = 200
 MAX_NOTE_LENGTH = 2000
+MAX_EXTENSION_LENGTH = 30
 MAX_AMOUNT = Decimal("999999999.99")
 MIN_DATE = date(1900, 1, 1)
 MAX_DATE = date(2199, 12, 31)

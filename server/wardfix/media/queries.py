@@ -37,6 +37,10 @@ def get_visible_photo(actor: User, photo_id: UUID) -> Photo:
     return photo
 
 
+def list_photos(owner_filter: ColumnElement[bool]) -> Sequence[Photo]:
+    return db.session.scalars(select(Photo).where(owner_filter).order_by(Photo.at, Photo.id)).all()
+
+
 def count_photos(*conditions: ColumnElement[bool]) -> int:
     return db.session.scalars(select(func.count()).select_from(Photo).where(*conditions)).one()
 
@@ -52,10 +56,10 @@ def list_documents(asset: Asset, **page_query: Any) -> dict[str, Any]:
     return {"items": [row["Photo"] for row in page.items], "next_cursor": page.next_cursor}
 
 
-def list_contracts(actor: User, q: str = "", **page_query: Any) -> Page:
-    """A contract whose number or any visible asset matches `q` is listed with all its assets."""
+def list_contracts(actor: User, query: str = "", **page_query: Any) -> Page:
+    """A contract whose number or any visible asset matches `query` comes with all its assets."""
     is_visible = build_department_filter(actor, Asset.department_id)
-    key_page = fetch_contract_keys(is_visible, q, **page_query)
+    key_page = fetch_contract_keys(is_visible, query, **page_query)
     rows = db.session.execute(
         select(
             Photo,
@@ -78,19 +82,19 @@ def list_contracts(actor: User, q: str = "", **page_query: Any) -> Page:
     return Page([build_contract(list(group)) for _, group in groups], key_page.next_cursor)
 
 
-def fetch_contract_keys(is_visible: ColumnElement[bool], q: str, **page_query: Any) -> Page:
+def fetch_contract_keys(is_visible: ColumnElement[bool], query: str, **page_query: Any) -> Page:
     visible_keys = (
         select(Photo.contract_key)
         .join_from(Photo, Asset)
         .where(Photo.contract_key.is_not(None), is_visible)
         .distinct()
     )
-    if not q:
+    if not query:
         return fetch_page(visible_keys, [Photo.contract_key], **page_query)
-    matches_asset, is_common = build_asset_search_filter(q), build_common_search_test(q)
+    matches_asset, is_common = build_asset_search_filter(query), build_common_search_test(query)
     # Unlike the conditions of an OR, each branch of a UNION gets a plan of its own.
     filters = [
-        build_search_filter(func.lower(Photo.contract_no), q),
+        build_search_filter(func.lower(Photo.contract_no), query),
         and_(is_common, mark_unselective(matches_asset)),
         and_(~is_common, matches_asset),
     ]

@@ -57,7 +57,7 @@ class DocumentPageSchema(PageSchema):
 
 
 class ContractQuerySchema(PageQuerySchema):
-    q = Text(min_length=0)
+    query = Text(min_length=0, data_key="q")
 
 
 class ContractAssetSchema(RowSchema):

@@ -11,8 +11,8 @@ from wardfix.media.storage import get_original_path, get_thumbnail_path, write_f
 
 logger = logging.getLogger(__name__)
 
-CATCH_UP_INTERVAL_SECONDS = 60
-CATCH_UP_BATCH_SIZE = 200
+SWEEP_INTERVAL_SECONDS = 60
+SWEEP_BATCH_SIZE = 200
 
 
 @celery.task
@@ -25,7 +25,7 @@ def generate_thumbnail(photo_id: str) -> None:
 def generate_pending_thumbnails() -> None:
     """Generate the thumbnails whose task message was lost."""
     statement = select(Photo.id).where(Photo.is_thumbnail_pending).order_by(Photo.at)
-    for photo_id in db.session.scalars(statement.limit(CATCH_UP_BATCH_SIZE)).all():
+    for photo_id in db.session.scalars(statement.limit(SWEEP_BATCH_SIZE)).all():
         store_thumbnail(photo_id)
         db.session.commit()
 
@@ -39,10 +39,10 @@ def store_thumbnail(photo_id: UUID) -> None:
     try:
         thumbnail = create_thumbnail(get_original_path(photo_id).read_bytes())
     except OSError:
-        # Not retried: unreadable originals would otherwise fill every catch-up batch.
+        # Not retried: unreadable originals would otherwise fill every sweep's batch.
         logger.exception("Original file of photo %s is missing or corrupt", photo_id)
     else:
         write_file_atomically(get_thumbnail_path(photo_id), thumbnail)
 
 
-celery.add_periodic_task(CATCH_UP_INTERVAL_SECONDS, generate_pending_thumbnails.s())
+celery.add_periodic_task(SWEEP_INTERVAL_SECONDS, generate_pending_thumbnails.s())

@@ -15,7 +15,7 @@ def list_accepted_time_zones() -> set[str]:
 
 
 @cache
-def list_offered_time_zones() -> list[str]:
+def list_canonical_time_zones() -> list[str]:
     """Return each country's time zones, without aliases such as US/Alaska."""
     lines = files("tzdata.zoneinfo").joinpath("zone.tab").read_text("utf-8").splitlines()
     return sorted(["UTC", *(line.split("\t")[2] for line in lines if not line.startswith("#"))])

@@ -6,7 +6,7 @@ from wardfix.accounts.authentication import get_actor
 from wardfix.common.database import db
 from wardfix.settings import operations, queries
 from wardfix.settings.models import HospitalSettings
-from wardfix.settings.options import get_currency_names, list_offered_time_zones
+from wardfix.settings.options import get_currency_names, list_canonical_time_zones
 from wardfix.settings.schemas import SettingsOptionsSchema, SettingsSchema, SettingsUpdateSchema
 
 blueprint = Blueprint("settings", __name__)
@@ -32,6 +32,6 @@ def update_settings(payload: dict[str, Any]) -> HospitalSettings:
 @blueprint.get("/settings/options")
 @blueprint.response(200, SettingsOptionsSchema)
 def get_settings_options() -> dict[str, Any]:
-    """List the valid values of timeZone and currency."""
+    """List the canonical time zones and the valid currencies."""
     currencies = [{"code": code, "name": name} for code, name in get_currency_names().items()]
-    return {"time_zones": list_offered_time_zones(), "currencies": currencies}
+    return {"time_zones": list_canonical_time_zones(), "currencies": currencies}

@@ -1,6 +1,5 @@
 """Everything that the Ticket detail and Record repair screens show."""
 
-from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
@@ -12,6 +11,7 @@ from wardfix.accounts.permissions import can_see_department
 from wardfix.assets.models import Asset
 from wardfix.common.database import db
 from wardfix.media.models import Photo
+from wardfix.media.queries import list_photos
 from wardfix.settings.queries import get_local_date, get_settings
 from wardfix.tickets.access import get_visible_ticket
 from wardfix.tickets.models import ASSIGNED_STATUSES, Ticket, TicketEvent
@@ -38,20 +38,20 @@ def get_ticket_detail(actor: User, ticket_id: UUID) -> dict[str, Any]:
         **build_summary(dict(summary_row.one())),
         "contact_extension": ticket.contact_extension,
         "approval_cost_limit": get_settings().approval_cost_limit,
-        "asset": ticket.asset if is_asset_visible else hide_current_state(ticket.asset),
+        "asset": ticket.asset if is_asset_visible else redact_asset(ticket.asset),
         "is_asset_visible": is_asset_visible,
         "is_under_warranty": is_under_warranty(ticket),
         "awaited_users": list_awaited_users(ticket),
         "events": list_events(ticket),
         "parts": list_parts(ticket),
-        "photos": list_photos(ticket),
+        "photos": list_photos(Photo.ticket_id == ticket.id),
         "earlier_repairs": list_earlier_repairs(actor, ticket),
         "recent_repair_count": count_recent_repairs(ticket),
         "part_suggestions": list_part_suggestions(ticket.asset) if is_actor_repairing else [],
     }
 
 
-def hide_current_state(asset: Asset) -> dict[str, Any]:
+def redact_asset(asset: Asset) -> dict[str, Any]:
     """Return what a previous owner may see of `asset`."""
     return {**inspect(asset).dict, "status": None, "price": None}
 
@@ -84,8 +84,3 @@ def list_events(ticket: Ticket) -> list[dict[str, Any]]:
 def parse_event_details(details: dict[str, Any]) -> dict[str, Any]:
     repair = RecordedRepairSchema().load(details["repair"]) if "repair" in details else None
     return {"repair": repair, "pm_task_id": details.get("pm_task_id")}
-
-
-def list_photos(ticket: Ticket) -> Sequence[Photo]:
-    statement = select(Photo).where(Photo.ticket_id == ticket.id).order_by(Photo.at, Photo.id)
-    return db.session.scalars(statement).all()

@@ -6,10 +6,11 @@ from sqlalchemy import and_, bindparam, case, select
 from sqlalchemy.orm import joinedload
 
 from wardfix.accounts.models import Role
+from wardfix.accounts.queries import list_equipment_staff
 from wardfix.common.clock import get_current_time
 from wardfix.common.database import db
 from wardfix.settings.queries import get_settings
-from wardfix.tickets.mail import enqueue_ticket_mail, list_equipment_staff
+from wardfix.tickets.mail import enqueue_ticket_mail
 from wardfix.tickets.models import Ticket, TicketStatus, Urgency
 from wardfix.tickets.timeline import publish_ticket_change
 

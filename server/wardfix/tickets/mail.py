@@ -1,10 +1,9 @@
 """Mail about tickets, for users whose app is not open."""
 
-from collections.abc import Iterable, Sequence
-
-from sqlalchemy import select
+from collections.abc import Iterable
 
 from wardfix.accounts.models import Department, Role, User
+from wardfix.accounts.queries import list_equipment_staff
 from wardfix.common.database import db
 from wardfix.notifications.outbox import enqueue_mail
 from wardfix.tickets.models import RepairOutcome, ReturnType, Ticket, TicketStatus, Urgency
@@ -47,14 +46,6 @@ def mail_returned_repair(
 
 def exclude_user(users: Iterable[User], excluded_user: User) -> list[User]:
     return [user for user in users if user.id != excluded_user.id]
-
-
-def list_equipment_staff(*roles: Role) -> Sequence[User]:
-    return db.session.scalars(
-        select(User)
-        .join(User.department)
-        .where(Department.is_equipment_dept, User.roles.overlap([role.value for role in roles]))
-    ).all()
 
 
 def enqueue_ticket_mail(

@@ -4,6 +4,7 @@ from typing import Any
 from marshmallow import ValidationError, fields, validate, validates_schema
 
 from wardfix.common.fields import (
+    MAX_EXTENSION_LENGTH,
     MAX_NOTE_LENGTH,
     Amount,
     BoundedList,
@@ -19,7 +20,6 @@ from wardfix.tickets.transitions import Action
 
 MIN_DESCRIPTION_LENGTH = 5
 MAX_DESCRIPTION_LENGTH = 500
-MAX_EXTENSION_LENGTH = 30
 MAX_PART_COUNT = 100
 MAX_PART_QUANTITY = 99999
 MAX_LABOR_HOURS = Decimal("9999.99")
@@ -37,7 +37,7 @@ class TicketQuerySchema(PageQuerySchema):
     search_query = Text(
         min_length=0,
         data_key="q",
-        metadata={"description": "A ticket number, or an asset's name, number, model or serial."},
+        metadata={"description": "A ticket number, or a search as in GET /assets."},
     )
 
     @validates_schema
