@@ -1,5 +1,5 @@
 import { ADMINISTRATOR, ENGINEER } from '../support/accounts';
-import { getButton, getField, getText } from '../support/app';
+import { getButton, getField } from '../support/app';
 import { openAsset } from '../support/assets';
 import { captureScreen } from '../support/capture';
 import { captureDetailStates } from '../support/detailStates';

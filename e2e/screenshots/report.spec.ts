@@ -1,6 +1,6 @@
 import { CAMERA_PERMISSION_KEY } from '../../dev/stand-ins/controls';
 import { ADMINISTRATOR, NURSE, OTHER_WARD_NURSE, WARD_APPROVER } from '../support/accounts';
-import { getButton, getField, getText, openTab, scanCode, takePhoto } from '../support/app';
+import { getButton, getField, openTab, scanCode, takePhoto } from '../support/app';
 import { getPump, PUMP_BARCODE } from '../support/assets';
 import { captureScreen } from '../support/capture';
 import { expect, test } from '../support/fixtures';

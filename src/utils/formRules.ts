@@ -1,6 +1,8 @@
 // Validation rules for react-hook-form's `rules` prop.
 import { parseAmount } from './money';
 
+export const MAX_EXTENSION_LENGTH = 30;
+
 interface TextRule {
   validate: (value: unknown) => true | string;
 }

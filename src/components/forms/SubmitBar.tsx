@@ -2,10 +2,8 @@ import type { ReactNode } from 'react';
 
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useIsPreparingPhotos } from '../../hooks/useIsPreparingPhotos';
-import { isRetryableError } from '../../services/apiError';
-import { describeError } from '../../utils/errors';
 import { ActionBar, type ActionBarProps } from '../layout/ActionBar';
-import { Notice } from '../Notice';
+import { FailureNotice } from '../states/FailureNotice';
 import { OfflineNotice } from '../states/OfflineNotice';
 
 interface Props extends ActionBarProps {
@@ -27,13 +25,7 @@ export function SubmitBar({
   return (
     <>
       {primary.needsConnection !== false && <OfflineNotice advice="Reconnect to send." />}
-      {error && isOnline && (
-        <Notice
-          tone="red"
-          message={describeError(error)}
-          action={isRetryableError(error) ? { label: 'Retry', onPress: onRetry } : undefined}
-        />
-      )}
+      {error && isOnline && <FailureNotice error={error} onRetry={onRetry} />}
       <ActionBar primary={{ ...primary, isDisabled }} secondary={secondary} />
     </>
   );

@@ -20,11 +20,10 @@ import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useCurrentUser } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
 import { getChangedValues } from '../../utils/changes';
-import { requireText } from '../../utils/formRules';
+import { MAX_EXTENSION_LENGTH, requireText } from '../../utils/formRules';
 import { DepartmentField } from '../shared/DepartmentField';
 
 const MAX_EMAIL_LENGTH = 254;
-const MAX_EXTENSION_LENGTH = 20;
 
 const FIELD_MESSAGES = {
   accountName: 'Someone already has this account name.',

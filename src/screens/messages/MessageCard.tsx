@@ -6,6 +6,10 @@ import { Card } from '../../components/Card';
 import { Row } from '../../components/layout/Row';
 import { Touchable } from '../../components/Touchable';
 import { spacing } from '../../constants/theme';
+import { useFontScale } from '../../hooks/useFontScale';
+
+// At font scale 1. With less room, the button moves below the status.
+const MIN_STATUS_WIDTH = 110;
 
 interface Props extends PropsWithChildren {
   /** Badges or a caption, beside the button. */
@@ -17,13 +21,19 @@ interface Props extends PropsWithChildren {
 
 /** A card that opens its record and carries a button. The two are siblings, so neither nests. */
 export function MessageCard({ status, action, isUrgent, onOpen, children }: Props): ReactNode {
+  const flexBasis = MIN_STATUS_WIDTH * useFontScale();
   return (
     <Card isUrgent={isUrgent} testID="message-card" style={styles.card}>
       <Touchable onPress={onOpen} style={styles.body}>
         {children}
       </Touchable>
       <Row isWrapping justify="flex-end" style={styles.footer}>
-        <Pressable accessible={false} tabIndex={-1} onPress={onOpen} style={styles.status}>
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={onOpen}
+          style={[styles.status, { flexBasis }]}
+        >
           {status}
         </Pressable>
         {action && <Button size="small" variant={isUrgent ? 'primary' : 'secondary'} {...action} />}
@@ -38,7 +48,6 @@ const styles = StyleSheet.create({
   footer: { paddingHorizontal: spacing.card, paddingBottom: spacing.gap },
   status: {
     flexGrow: 1,
-    flexBasis: 110,
     alignSelf: 'stretch',
     flexDirection: 'row',
     flexWrap: 'wrap',

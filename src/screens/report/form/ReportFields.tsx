@@ -13,8 +13,7 @@ import { TextField } from '../../../components/forms/TextField';
 import { PhotoField } from '../../../components/photos/PhotoField';
 import type { ReportDraft } from '../../../services/reportDrafts';
 import type { UploadStatusById } from '../../../types/photos';
-
-const MAX_EXTENSION_LENGTH = 30;
+import { MAX_EXTENSION_LENGTH } from '../../../utils/formRules';
 
 interface Props {
   form: UseFormReturn<ReportDraft>;
