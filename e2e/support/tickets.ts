@@ -8,6 +8,8 @@ import { getPump } from './assets';
 export const ACTIONS_PATH = /^\/tickets\/[^/]+\/actions$/;
 export const DETAIL_PATH = /^\/tickets\/[^/]+$/;
 
+const SCROLL_END_DELAY_MS = 100;
+
 export const REPAIR = {
   faultCategory: 'electrical',
   workDone: 'Replaced the keypad.',
@@ -74,6 +76,13 @@ export function getCard(page: Page, reference: CardReference) {
 
 export async function pressCardButton(page: Page, reference: CardReference, name: string) {
   await getCard(page, reference).getByRole('button', { name, exact: true }).click();
+  // If the click scrolled the list, react-native-web blurs the focused input when its scroll-end
+  // timer fires. A timer that starts later in the same page always fires after that one.
+  await page.evaluate(
+    (delayMs) =>
+      new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve, delayMs))),
+    SCROLL_END_DELAY_MS,
+  );
 }
 
 export async function openTicket(page: Page, reference: CardReference) {
