@@ -40,7 +40,7 @@ test('the next account on a phone finds no cache or draft of the previous one', 
     await getText(page, /^EQ-\d+/)
       .first()
       .innerText()
-  ).split(' ')[0]!;
+  ).split(/\s/)[0]!;
   await openPumpReport(page, DRAFT_TEXT);
   await expect.poll(() => readStorage(page)).toContain(DRAFT_TEXT);
   await expect.poll(() => readStorage(page)).toContain(assetNo);
