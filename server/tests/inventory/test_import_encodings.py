@@ -57,6 +57,13 @@ def test_code_page_resolves_the_letters(client, code_page, name):
     assert list_asset_values(Asset.name) == [name]
 
 
+@pytest.mark.parametrize("encoding", ["utf-8", "utf-8-sig", "utf-16"])
+def test_code_page_is_ignored_for_a_unicode_file(client, encoding):
+    import_file(client, encode_register("Défibrillateur", encoding), codePage="cp1252")
+
+    assert list_asset_values(Asset.name) == ["Défibrillateur"]
+
+
 def test_code_page_that_cannot_decode_the_file_is_refused(client):
     job = import_file(client, encode_register("Lůžko", "cp1250"), codePage="cp1253")
 

@@ -16,6 +16,7 @@ from tests.inventory.support import (
     build_xlsx,
     import_file,
     list_asset_values,
+    list_row_errors,
     read_sample,
     save_workbook,
     upload_file,
@@ -102,6 +103,27 @@ def test_vertically_merged_cell_applies_to_each_of_its_rows(client):
     assert list_asset_values(Asset.status) == ["scrapped", "scrapped", "in_use"]
 
 
+def test_price_merged_over_several_assets_is_an_error_in_each_row(client):
+    rows = [[*TITLES, "Price"], [1, "Bed", "ICU", 9000], [2, "Bed", "ICU"], [3, "Bed", "ICU"]]
+    workbook = build_workbook(Assets=rows)
+    workbook["Assets"].merge_cells("D2:D4")
+
+    job = import_file(client, save_workbook(workbook))
+
+    assert list_row_errors(job) == [(number, "ambiguous_merged_price") for number in (2, 3, 4)]
+
+
+def test_asset_merged_over_two_rows_is_imported_once(client):
+    rows = [[*TITLES, "Price", "Accessory"], [*VALID_ROW, 900, "Cable"], [*[None] * 4, "Clamp"]]
+    workbook = build_workbook(Assets=rows)
+    for column_letter in "ABCD":
+        workbook["Assets"].merge_cells(f"{column_letter}2:{column_letter}3")
+
+    import_file(client, save_workbook(workbook))
+
+    assert list_asset_values(Asset.price) == [900]
+
+
 def test_second_row_of_a_merged_header_is_not_an_asset(client):
     workbook = build_workbook(Assets=[[*TITLES, "Service"], [None, None, None, "Due"], VALID_ROW])
     for column_letter in "ABC":
@@ -112,8 +134,9 @@ def test_second_row_of_a_merged_header_is_not_an_asset(client):
     assert list_asset_values(Asset.asset_no) == ["EQ-1"]
 
 
-def test_asset_named_like_a_total_is_imported(client):
-    import_file(client, build_csv("Name,Tag,Ward", "Bilirubin total,1,Laboratory"))
+@pytest.mark.parametrize("department_name", ["Laboratory", "4"])
+def test_asset_named_like_a_total_is_imported(client, department_name):
+    import_file(client, build_csv("Name,Tag,Ward", f"Bilirubin total,1,{department_name}"))
 
     assert list_asset_values(Asset.name) == ["Bilirubin total"]
 

@@ -37,7 +37,7 @@ RESOLVING_FLAGS = {
 @click.option(
     "--code-page",
     type=click.Choice(list(map(str, CodePage))),
-    help="The Windows encoding of a CSV file that is not UTF-8.",
+    help="The Windows encoding of a CSV file that is not UTF-8 or UTF-16.",
 )
 @click.option(
     "--date-order",

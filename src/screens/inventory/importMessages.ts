@@ -42,6 +42,8 @@ const ROW_ERROR_MESSAGES: Record<RowError['code'], (quotedValue: string) => stri
     `The spreadsheet turned this into the date ${value}. Format the column as text and enter it again.`,
   invalid_date: (value) => `${value} isn’t a date, or its day and month are the other way round.`,
   invalid_amount: (value) => `${value} isn’t a price such as 1500 or 12.50.`,
+  ambiguous_merged_price: (value) =>
+    `${value} is merged over several rows, so it could be their total or the price of each. Unmerge it and give each asset its own price.`,
   invalid_boolean: (value) => `${value} should be Yes or No.`,
   unknown_status: (value) =>
     `${value} should be In use, Idle, Under repair, Out of service or Scrapped.`,

@@ -28,8 +28,8 @@ def find_header_row(first_rows: Sequence[Row]) -> Row:
     """Return the row with the most known titles, or else the first that spans most of the table."""
     if has_known_titles(first_rows):
         return max(first_rows, key=count_recognized_fields)
-    table_width = max(map(count_filled_cells, first_rows))
-    return next(row for row in first_rows if count_filled_cells(row) > table_width / 2)
+    table_width = max(map(count_non_empty_cells, first_rows))
+    return next(row for row in first_rows if count_non_empty_cells(row) > table_width / 2)
 
 
 def has_known_titles(rows: Sequence[Row]) -> bool:
@@ -37,13 +37,11 @@ def has_known_titles(rows: Sequence[Row]) -> bool:
 
 
 def count_recognized_fields(row: Row) -> int:
-    _, cells = row
-    return len({FIELDS_BY_TITLE.get(normalize_title(cell)) for cell in cells} - {None})
+    return len({FIELDS_BY_TITLE.get(normalize_title(cell)) for cell in row.cells} - {None})
 
 
-def count_filled_cells(row: Row) -> int:
-    _, cells = row
-    return sum(1 for cell in cells if quote_cell(cell))
+def count_non_empty_cells(row: Row) -> int:
+    return sum(1 for cell in row.cells if quote_cell(cell))
 
 
 def normalize_title(cell: Cell) -> str:
@@ -83,7 +81,7 @@ def create_column_names(titles: Sequence[Cell]) -> list[str]:
 
 
 def list_samples(rows: Sequence[Row], column_index: int) -> list[str]:
-    values = (quote_cell(cells[column_index]) for _, cells in rows)
+    values = (quote_cell(row.cells[column_index]) for row in rows)
     return list(dict.fromkeys(filter(None, values)))[:SAMPLE_VALUE_COUNT]
 
 

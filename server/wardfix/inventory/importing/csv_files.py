@@ -17,8 +17,9 @@ from wardfix.inventory.importing.types import CodePage, ImportErrorCode, ImportF
 
 DELIMITERS = [",", ";", "\t", "|"]
 DIALECT_SAMPLE_LENGTH = 8192
+UNICODE_ENCODINGS = ["utf-8", "utf-8-sig", "utf-16"]
 # What spreadsheets save. With every encoding allowed, a short file often matches a rare one.
-ENCODINGS = ["utf-8", "utf-8-sig", "utf-16", "gb18030", "big5", "cp932", "cp949", *CodePage]
+ENCODINGS = [*UNICODE_ENCODINGS, "gb18030", "big5", "cp932", "cp949", *CodePage]
 # Some systems export HTML or XML under the name of a workbook.
 MARKUP_PATTERN = re.compile(r"\s*<(\?xml|!doctype|html|table|meta|style|div)", re.IGNORECASE)
 # Exporters write ="00417" or '00417 to stop a spreadsheet from dropping the zeros.
@@ -26,11 +27,13 @@ ESCAPED_TEXT_PATTERN = re.compile(r"""="(.*)"|'(\d+)""")
 
 
 def open_csv(content: bytes, code_page: CodePage | None) -> Table:
-    encoding = code_page or detect_encoding(content)
+    encoding = choose_encoding(content, code_page)
     try:
         text = content.decode(encoding)
     except UnicodeDecodeError as error:
-        raise create_file_error(ImportErrorCode.WRONG_CODE_PAGE) from error
+        if encoding == code_page:
+            raise create_file_error(ImportErrorCode.WRONG_CODE_PAGE) from error
+        raise create_file_error(ImportErrorCode.UNREADABLE_FILE) from error
     if MARKUP_PATTERN.match(text):
         raise create_file_error(ImportErrorCode.UNREADABLE_FILE)
     table = Table(partial(read_csv_rows, text, detect_delimiter(text)))
@@ -39,7 +42,7 @@ def open_csv(content: bytes, code_page: CodePage | None) -> Table:
     return table
 
 
-def detect_encoding(content: bytes) -> str:
+def choose_encoding(content: bytes, code_page: CodePage | None) -> str:
     encoding = chardet.detect(
         content,
         max_bytes=limits.MAX_FILE_BYTES,
@@ -47,6 +50,8 @@ def detect_encoding(content: bytes) -> str:
         no_match_encoding=None,
         compat_names=False,
     )["encoding"]
+    if code_page and encoding not in UNICODE_ENCODINGS:
+        return code_page
     if encoding is None:
         raise create_file_error(ImportErrorCode.UNREADABLE_FILE)
     return encoding
@@ -61,7 +66,7 @@ def detect_delimiter(text: str) -> str:
 
 def check_code_page(table: Table, detected_code_page: str) -> None:
     """Refuse a cell that reads differently in cp1252, which the detector can mistake for others."""
-    for row_number, cells in table.read_rows():
+    for row_number, cells, _ in table.read_rows():
         for text in filterfalse(str.isascii, map(str, cells)):
             content = text.encode(detected_code_page)
             if content.decode(CodePage.WESTERN_EUROPEAN, errors="replace") != text:
@@ -87,7 +92,8 @@ def read_csv_rows(text: str, delimiter: str) -> Iterator[Row]:
                 raise create_file_error(ImportErrorCode.TOO_MANY_COLUMNS)
             del cells[limits.MAX_COLUMN_COUNT :]
             if any(cells):
-                yield row_number, list(map(unescape_text, cells) if has_escaped_text else cells)
+                texts = map(unescape_text, cells) if has_escaped_text else cells
+                yield Row(row_number, list(texts), row_spans={})
     except csv.Error as error:
         message = f"Row {row_number + 1} has an unbalanced quote or an oversized cell: {error}."
         raise ImportFileError(ImportErrorCode.MALFORMED_CSV, message, row_number + 1) from error

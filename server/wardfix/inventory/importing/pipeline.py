@@ -80,9 +80,8 @@ class AssetImporter:
             columns.check_columns(self.result.columns, self.options.column_mapping)
             read_rows = partial(read_asset_rows, table, header_row, self.result.columns)
 
-            _, titles = header_row
             parser = RowParser(
-                self.result.columns, len(titles), table.zero_padding_width, self.options
+                self.result.columns, len(header_row.cells), table.zero_padding_width, self.options
             )
             parser.detect_notations(self.count_rows(read_rows()))
             return self.stage_rows(map(parser.parse_row, read_rows()))
@@ -104,7 +103,7 @@ class AssetImporter:
         if not first_rows:
             raise create_file_error(ImportErrorCode.NO_ROWS)
         header_row = columns.find_header_row(first_rows)
-        self.result.header_row_number, titles = header_row
+        self.result.header_row_number, titles, _ = header_row
         samples = list(islice(read_data_rows(table, header_row), limits.HEADER_SEARCH_ROW_COUNT))
         self.result.columns = columns.build_columns(titles, samples, self.options.column_mapping)
         self.result.missing_fields = columns.list_missing_fields(self.result.columns)

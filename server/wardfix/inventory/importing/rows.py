@@ -66,6 +66,7 @@ class RowParser:
     ) -> None:
         self.header_width = header_width
         self.fields_by_index = {column.index: column.field for column in columns if column.field}
+        self.indexes_by_field = {field: index for index, field in self.fields_by_index.items()}
         self.date_parser = create_date_parser(options.date_order)
         self.amount_parser = create_amount_parser(options.decimal_separator)
         typed_parsers: dict[ImportField, CellParser] = {
@@ -93,7 +94,7 @@ class RowParser:
             for index, field in self.fields_by_index.items()
             if field in parsers_by_field
         }
-        for row_number, cells in rows:
+        for row_number, cells, _ in rows:
             for index, parser in parsers_by_index.items():
                 parser.observe_cell(row_number, cells[index])
 
@@ -107,17 +108,27 @@ class RowParser:
                 raise ImportFileError(code, message, row_number, text)
 
     def parse_row(self, row: Row) -> ParsedRow:
-        row_number, cells = row
+        row_number, cells, _ = row
         values, errors = {}, []
         for index, field in self.fields_by_index.items():
             try:
-                values[field] = self.cell_parsers[field](cells[index])
+                value = self.cell_parsers[field](cells[index])
+                if index in row.row_spans and field is ImportField.PRICE and value:
+                    self.check_merged_price(row)
+                values[field] = value
             except CellError as error:
                 errors.append(RowError(row_number, error.code, field, quote_cell(cells[index])))
         # An unquoted delimiter inside a value shifts the later cells into the wrong columns.
         if extra_text := next(filter(None, map(quote_cell, cells[self.header_width :])), None):
             errors.append(RowError(row_number, RowErrorCode.EXTRA_CELLS, None, extra_text))
         return ParsedRow(row_number, values, errors)
+
+    def check_merged_price(self, row: Row) -> None:
+        """Refuse a price merged beyond its asset's rows, which is a total or a unit price."""
+        price_span = row.get_row_span(self.indexes_by_field[ImportField.PRICE])
+        asset_span = row.get_row_span(self.indexes_by_field[ImportField.ASSET_NO])
+        if price_span.start < asset_span.start or price_span.stop > asset_span.stop:
+            raise CellError(RowErrorCode.AMBIGUOUS_MERGED_PRICE)
 
     def parse_date(self, cell: Cell) -> date | None:
         return None if is_null_date(cell) else self.date_parser.parse_cell(cell)

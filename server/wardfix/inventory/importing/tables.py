@@ -1,15 +1,14 @@
 """A CSV file or one sheet of a workbook as numbered rows, and the errors of reading it."""
 
-from collections.abc import Callable, Iterator
+from collections.abc import Callable, Iterator, Mapping
 from dataclasses import dataclass, field
 from datetime import date, time, timedelta
+from typing import NamedTuple
 
 from wardfix.inventory.importing import limits
 from wardfix.inventory.importing.types import ImportErrorCode, ImportFileError
 
 Cell = str | int | float | date | time | timedelta
-# The row's number as a spreadsheet shows it, and its cells.
-Row = tuple[int, list[Cell]]
 
 ERROR_MESSAGES = {
     ImportErrorCode.FILE_TOO_LARGE: f"File exceeds {limits.MAX_FILE_BYTES} bytes.",
@@ -26,6 +25,17 @@ ERROR_MESSAGES = {
     ImportErrorCode.SHEET_NOT_FOUND: "sheetName is not a visible worksheet of the workbook.",
     ImportErrorCode.NO_ROWS: "Table has no data rows.",
 }
+
+
+class Row(NamedTuple):
+    # As a spreadsheet shows it.
+    number: int
+    cells: list[Cell]
+    # The row numbers that each vertically merged cell spans, by column index.
+    row_spans: Mapping[int, range]
+
+    def get_row_span(self, column_index: int) -> range:
+        return self.row_spans.get(column_index, range(self.number, self.number + 1))
 
 
 @dataclass(frozen=True)

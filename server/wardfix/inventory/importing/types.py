@@ -88,6 +88,7 @@ class RowErrorCode(StrEnum):
     CONVERTED_TO_DATE = auto()
     INVALID_DATE = auto()
     INVALID_AMOUNT = auto()
+    AMBIGUOUS_MERGED_PRICE = auto()
     INVALID_BOOLEAN = auto()
     UNKNOWN_STATUS = auto()
     UNKNOWN_DEPARTMENT = auto()

@@ -70,8 +70,10 @@ STATUS_TERMS = {
 }
 
 TOTAL_LABEL_PATTERN = re.compile(
-    r"((sub-?|.+ )?totals?|(sub-?)?totals? (for|of) .+|合计|总计|小计):?", re.IGNORECASE
+    r"((sub[- ]?|grand )?totals?|(sub-?)?totals? (for|of) .+|合计|总计|小计):?", re.IGNORECASE
 )
+# Matches "Cardiology total", but also an asset's name such as "Bilirubin total".
+GROUP_TOTAL_LABEL_PATTERN = re.compile(r".+ totals?:?", re.IGNORECASE)
 BOOLEAN_TERMS = {True: "yes, y, true, 1, x, 是", False: "no, n, false, 0, 否"}
 
 # The first match wins, so "Defibrillator monitor" is not filed under monitoring.

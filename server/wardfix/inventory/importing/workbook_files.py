@@ -88,4 +88,4 @@ def read_workbook_rows(path: Path) -> Iterator[Row]:
         if error_code := pickle.load(file)["error_code"]:
             raise create_file_error(ImportErrorCode(error_code))
         while file.peek(1):
-            yield pickle.load(file)
+            yield Row(*pickle.load(file))

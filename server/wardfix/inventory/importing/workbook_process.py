@@ -5,7 +5,7 @@ claim gigabytes, and a failed allocation aborts the process. This file runs as a
 nothing from `wardfix`, which keeps the process small.
 
 Standard input holds the pickled arguments of `write_sheet`. Standard output receives a pickled
-summary dict, then one pickled `(row_number, cells)` for each row that is not empty.
+summary dict, then one pickled `RowFields` for each row that is not empty.
 """
 
 import pickle
@@ -29,6 +29,8 @@ from python_calamine import (
 
 # The row and column indexes of its top left and bottom right cells.
 CellRange = tuple[tuple[int, int], tuple[int, int]]
+# The fields of `tables.Row`.
+RowFields = tuple[int, list[Any], dict[int, range]]
 
 
 def write_sheet(
@@ -78,37 +80,40 @@ def write_summary(sheet_names: list[str], sheet_name: str | None, error_code: st
     pickle.dump(summary, sys.stdout.buffer)
 
 
-def write_rows(rows: Iterator[list[Any]]) -> None:
-    for row_number, row in enumerate(rows, start=1):
+def write_rows(rows: Iterator[RowFields]) -> None:
+    for row_number, row, row_spans in rows:
         if row.count("") < len(row):
             cells = [cell.value if isinstance(cell, CellError) else cell for cell in row]
-            pickle.dump((row_number, cells), sys.stdout.buffer)
+            pickle.dump((row_number, cells, row_spans), sys.stdout.buffer)
 
 
-def read_rows(sheet: CalamineSheet, merged_ranges: list[CellRange]) -> Iterator[list[Any]]:
+def read_rows(sheet: CalamineSheet, merged_ranges: list[CellRange]) -> Iterator[RowFields]:
     """Repeat a vertically merged cell, which only its first row stores, in each of its rows."""
     merges_by_first_row = index_vertical_merges(sheet, merged_ranges)
-    merges_by_column: dict[int, tuple[int, Any]] = {}
+    merges_by_column: dict[int, tuple[range, Any]] = {}
     rows: Iterator[list[Any]] = sheet.iter_rows(preserve_errors=True)
-    for row_index, row in enumerate(rows):
-        for column_index, last_row_index in merges_by_first_row.get(row_index, []):
-            merges_by_column[column_index] = (last_row_index, row[column_index])
-        for column_index, (last_row_index, cell) in merges_by_column.items():
-            if row_index <= last_row_index:
+    for row_number, row in enumerate(rows, start=1):
+        for column_index, row_span in merges_by_first_row.get(row_number, []):
+            merges_by_column[column_index] = (row_span, row[column_index])
+        row_spans = {}
+        for column_index, (row_span, cell) in merges_by_column.items():
+            if row_number in row_span:
                 row[column_index] = cell
-        yield row
+                row_spans[column_index] = row_span
+        yield row_number, row, row_spans
 
 
 def index_vertical_merges(
     sheet: CalamineSheet, merged_ranges: list[CellRange]
-) -> dict[int, list[tuple[int, int]]]:
-    """Return each merge's `(column_index, last_row_index)`, by the index of its first row."""
+) -> dict[int, list[tuple[int, range]]]:
+    """Return each merge's `(column_index, row_span)`, by the number of its first row."""
     merges_by_first_row = defaultdict(list)
     # `iter_rows` omits the empty columns before the first value.
     column_offset = sheet.start[1] if sheet.start else 0
     for (top, left), (bottom, _) in merged_ranges:
         if top < bottom and 0 <= left - column_offset < sheet.width:
-            merges_by_first_row[top].append((left - column_offset, bottom))
+            row_span = range(top + 1, bottom + 2)  # Row numbers start at 1.
+            merges_by_first_row[row_span.start].append((left - column_offset, row_span))
     return merges_by_first_row
 
 
