@@ -6,7 +6,7 @@ import { useCurrentUser } from './useSession';
 import type { LocalNotification, Notifications } from '../types/adapters';
 import { listNewNotifications } from '../utils/actionItems';
 
-/** Shows a local notification for each item that arrives in the user's Messages. */
+/** Shows a local notification for each new item in the user's Messages, and each returned repair. */
 export function useActionItemAlerts(): void {
   const { notifications } = useAdapters();
   const userId = useCurrentUser().id;

@@ -3,6 +3,7 @@ import type { LocalNotification } from '../types/adapters';
 import type { Schemas } from '../types/api';
 
 type ActionSummary = Schemas['ActionSummary'];
+type TicketItem = Schemas['TicketActionItem'];
 
 interface ActionItem {
   notification: LocalNotification;
@@ -10,7 +11,7 @@ interface ActionItem {
   actorId: string;
 }
 
-const TICKET_VERBS: Record<Schemas['TicketActionItem']['requiredAction'], string> = {
+const TICKET_VERBS: Record<NonNullable<TicketItem['requiredAction']>, string> = {
   dispatch: 'dispatch',
   accept: 'accept',
   approve: 'approve',
@@ -46,13 +47,18 @@ function getItemKey(item: ActionItem): string {
 function listTicketItems({ ticketActionItems }: ActionSummary): ActionItem[] {
   return ticketActionItems.map((item) => ({
     notification: {
-      title: `${item.urgency === 'urgent' ? 'Urgent repair' : 'Repair'} to ${TICKET_VERBS[item.requiredAction]}`,
+      title: `${item.urgency === 'urgent' ? 'Urgent repair' : 'Repair'} ${describeTicketItem(item)}`,
       body: joinDetails(item.assetName, `#${item.ticketNumber}`),
       url: `wardfix://tickets/${item.ticketId}`,
     },
     createdAt: Date.parse(item.statusChangedAt),
     actorId: item.actorId,
   }));
+}
+
+function describeTicketItem({ requiredAction, returnType }: TicketItem): string {
+  if (requiredAction) return `to ${TICKET_VERBS[requiredAction]}`;
+  return returnType === 'rejected' ? 'rejected' : 'sent back';
 }
 
 function listRequestItems({ assetRequests }: ActionSummary): ActionItem[] {

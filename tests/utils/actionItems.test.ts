@@ -30,6 +30,15 @@ test('a new ticket item notifies with a link to the ticket', () => {
   ]);
 });
 
+test.each([
+  ['rejected', 'Urgent repair rejected'],
+  ['sent_back', 'Urgent repair sent back'],
+])('a repair returned as %s notifies its engineer', (returnType, title) => {
+  const returnedItem = { ...item, requiredAction: null, returnType };
+
+  expect(listNotifications([], [returnedItem])).toMatchObject([{ title }]);
+});
+
 test('an item that was already there does not notify again', () => {
   expect(listNotifications([item], [item])).toEqual([]);
 });

@@ -7,6 +7,7 @@ from tests.support.client import create_client
 from tests.support.database import capture_statements
 from tests.support.factories import AssetFactory, UserFactory
 from tests.support.maintenance_factories import PmTaskFactory
+from tests.support.tickets import apply_action
 from wardfix.accounts.models import Role
 from wardfix.approvals.messages import MAX_MESSAGE_COUNT
 from wardfix.assets.models import AssetStatus
@@ -60,6 +61,16 @@ def test_ticket_action_item_names_the_required_action(ticket_driver, admin):
     [item] = fetch_summary(admin)["ticketActionItems"]
 
     assert (item["ticketId"], item["requiredAction"]) == (ticket["id"], "dispatch")
+
+
+def test_only_a_returned_repair_in_pending_is_an_action_item(ticket_driver, nurse, engineer):
+    ticket_driver.create_ticket("in_repair")
+    ticket = apply_action(nurse, ticket_driver.create_ticket("repaired"), "sendback", note="Beeps.")
+
+    [item] = fetch_summary(engineer)["ticketActionItems"]
+
+    expected = {"ticketId": ticket["id"], "returnType": "sent_back", "actorId": str(nurse.id)}
+    assert item.items() >= expected.items()
 
 
 def test_waiting_request_has_its_card_fields(nurse, asset, ward_approver):

@@ -14,6 +14,7 @@ from wardfix.tickets.counts import count_ticket_views, list_action_items
 
 def build_action_summary(actor: User) -> dict[str, Any]:
     ticket_counts = count_ticket_views(actor)
+    has_tickets = ticket_counts.message_count > 0 or ticket_counts.pending_count > 0
     request_counts = count_waiting_requests(actor)
     request_count = request_counts.message_count
     hospital_state = fetch_hospital_state(actor)
@@ -28,7 +29,7 @@ def build_action_summary(actor: User) -> dict[str, Any]:
         "maintenance_counts": count_due_tasks(actor),
         "asset_request_count": request_count,
         "asset_requests": list_request_messages(actor) if request_count else [],
-        "ticket_action_items": list_action_items(actor) if ticket_counts.message_count else [],
+        "ticket_action_items": list_action_items(actor) if has_tickets else [],
         "department_asset_count": hospital_state["department_asset_count"],
         "setup_progress": hospital_state if actor.has_role(Role.ADMIN) else None,
     }

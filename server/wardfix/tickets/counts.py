@@ -5,11 +5,11 @@ from typing import Any
 
 from sqlalchemy import func, select
 
-from wardfix.accounts.models import User
+from wardfix.accounts.models import Role, User
 from wardfix.assets.models import Asset
 from wardfix.common.database import db
 from wardfix.tickets.models import Ticket
-from wardfix.tickets.transitions import AWAITED_TRANSITIONS, Action
+from wardfix.tickets.transitions import AWAITED_TRANSITIONS, Action, get_required_action
 from wardfix.tickets.waiting import (
     build_messages_filter,
     build_pending_filter,
@@ -50,7 +50,10 @@ def count_required_actions(actor: User) -> dict[Action, int]:
 
 
 def list_action_items(actor: User) -> list[dict[str, Any]]:
-    """Return the newest items of the actor's Messages."""
+    """Return the newest items of the actor's Messages, and the repairs returned to them."""
+    item_filter = build_messages_filter(actor)
+    if actor.has_role(Role.ENGINEER):
+        item_filter |= build_pending_filter(actor) & Ticket.return_type.is_not(None)
     rows = db.session.execute(
         select(
             Ticket.id.label("ticket_id"),
@@ -58,14 +61,14 @@ def list_action_items(actor: User) -> list[dict[str, Any]]:
             Ticket.status,
             Ticket.status_changed_at,
             Ticket.urgency,
+            Ticket.return_type,
             select(Asset.name).where(Asset.id == Ticket.asset_id).label("asset_name"),
             func.coalesce(Ticket.status_changed_by, Ticket.reporter_id).label("actor_id"),
         )
-        .where(build_messages_filter(actor))
+        .where(item_filter)
         .order_by(Ticket.status_changed_at.desc())
         .limit(MAX_ACTION_ITEM_COUNT)
     )
     return [
-        {**row, "required_action": AWAITED_TRANSITIONS[row["status"]].action}
-        for row in rows.mappings()
+        {**row, "required_action": get_required_action(row["status"])} for row in rows.mappings()
     ]

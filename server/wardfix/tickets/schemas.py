@@ -83,7 +83,12 @@ class TicketPageSchema(PageSchema):
 class TicketActionItemSchema(RowSchema):
     ticket_id = fields.UUID()
     ticket_number = fields.Integer()
-    required_action = fields.String(validate=validate.OneOf(REQUIRED_ACTIONS))
+    required_action = fields.String(
+        allow_none=True,
+        validate=validate.OneOf(REQUIRED_ACTIONS),
+        metadata={"description": "Null for a repair that was rejected or sent back to the user."},
+    )
+    return_type = fields.Enum(ReturnType, by_value=True, allow_none=True)
     status_changed_at = fields.AwareDateTime()
     asset_name = fields.String()
     urgency = fields.Enum(Urgency, by_value=True)
