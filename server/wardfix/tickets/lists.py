@@ -104,9 +104,8 @@ prepare_cached_view_page = lru_cache(prepare_view_page)
 
 
 def build_ticket_search_filter(actor: User, query: TicketQuery) -> ColumnElement[bool]:
-    is_history = query.view in HISTORY_VIEWS
-    if not is_history or (actor.is_equipment_staff and is_common_search(query.search_query)):
-        return build_scan_search_filter(query.search_query)
+    if query.view not in HISTORY_VIEWS or is_common_search(query.search_query):
+        return build_scan_search_filter(actor, query.search_query)
     ticket_numbers = filter_by_view(select(Ticket.ticket_number), actor, query)
     matches = ticket_numbers.where(build_index_search_filter(actor, query.search_query))
     return build_page_filter(matches, SORT_KEYS[query.view], **query.paging)

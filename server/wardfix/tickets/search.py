@@ -1,9 +1,8 @@
 """Two forms of the ticket search. Both match a ticket's number or its asset."""
 
 import re
-from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, false, func, or_, select
+from sqlalchemy import ColumnElement, and_, false, func, or_, select
 
 from wardfix.accounts.models import User
 from wardfix.accounts.permissions import build_department_filter
@@ -20,28 +19,27 @@ ASSET_IDENTITY = func.lower(
 )
 
 
-def build_scan_search_filter(query: str) -> ColumnElement[bool]:
+def build_scan_search_filter(actor: User, query: str) -> ColumnElement[bool]:
     """Test each ticket and its joined asset in sort order, which soon finds a common term."""
-    return mark_unselective(or_(build_asset_search_filter(query), build_number_filter(query)))
+    return mark_unselective(or_(build_asset_filter(actor, query), build_number_filter(query)))
 
 
 def build_index_search_filter(actor: User, query: str) -> ColumnElement[bool]:
-    """Look up each matching asset's visible tickets, which is fast for few assets."""
+    """Look up each matching asset's visible tickets, which is fast for a rare term."""
     is_visible = build_department_filter(actor, Ticket.department_id)
-    matches_asset = build_lookup_filter(Ticket.asset_id, select_matching_assets(actor, query))
+    asset_filter = build_asset_filter(actor, query)
+    if not actor.is_equipment_staff:
+        reported_ids = select(Ticket.asset_id).where(is_visible).distinct()
+        asset_filter = build_lookup_filter(Asset.id, reported_ids) & mark_unselective(asset_filter)
+    matches_asset = build_lookup_filter(Ticket.asset_id, select(Asset.id).where(asset_filter))
     return and_(is_visible, or_(matches_asset, build_number_filter(query)))
 
 
-def select_matching_assets(actor: User, query: str) -> Select[UUID]:
-    if actor.is_equipment_staff:
-        return select(Asset.id).where(build_asset_search_filter(query))
-    reported_ids = select(Ticket.asset_id).where(Ticket.department_id == actor.department_id)
-    return select(Asset.id).where(
-        build_lookup_filter(Asset.id, reported_ids.distinct()),
-        mark_unselective(build_asset_search_filter(query)),
-        # A match must not reveal where a transferred asset is now.
-        or_(Asset.department_id == actor.department_id, build_search_filter(ASSET_IDENTITY, query)),
-    )
+def build_asset_filter(actor: User, query: str) -> ColumnElement[bool]:
+    """A transferred asset does not match by location, which its previous owner may not see."""
+    is_visible = build_department_filter(actor, Asset.department_id)
+    matches_identity = build_search_filter(ASSET_IDENTITY, query)
+    return and_(build_asset_search_filter(query), or_(is_visible, matches_identity))
 
 
 def build_number_filter(query: str) -> ColumnElement[bool]:
