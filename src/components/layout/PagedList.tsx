@@ -52,6 +52,8 @@ export function PagedList<Item>({
 
   const hasData = items !== undefined && !isAccessError(query.error);
   const hasNextPage = hasData && query.hasNextPage;
+  // FlashList calls `onEndReached` for each new `data` array, which would retry a failure endlessly.
+  const canAutoLoad = hasNextPage && !query.isFetchNextPageError;
   const rows = hasData ? items : [];
   const sectionTitles = getSectionTitle ? rows.map(getSectionTitle) : [];
   return (
@@ -86,7 +88,7 @@ export function PagedList<Item>({
         )
       }
       ListFooterComponent={hasNextPage ? <NextPageStatus query={query} /> : null}
-      onEndReached={() => hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
+      onEndReached={() => canAutoLoad && query.fetchNextPage({ cancelRefetch: false })}
       onEndReachedThreshold={1}
       // Anchoring would hide a new urgent ticket above the first visible row.
       maintainVisibleContentPosition={{ disabled: true }}
