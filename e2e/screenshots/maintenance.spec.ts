@@ -74,8 +74,8 @@ test('plans and a new plan', async ({ openApp }) => {
   await getButton(page, 'New plan').click();
   await captureScreen(page, 'maintenance/picker-assets', 'In use');
   await selectSegment(page, 'Whole model');
-  await captureScreen(page, 'maintenance/picker-models', /\d+ assets/);
-  await getButton(page, /\d+ assets/)
+  await captureScreen(page, 'maintenance/picker-models', /\d+\sassets/);
+  await getButton(page, /\d+\sassets/)
     .first()
     .click();
   await captureScreen(page, 'maintenance/plan-new', 'First due');
