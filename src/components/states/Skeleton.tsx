@@ -13,28 +13,74 @@ const LINE_COUNTS = {
   detail: [4, 1, 3],
   sheet: [0, 0, 0],
 };
+const BAR_HEIGHTS = [56, 96, 72, 120, 88, 104];
 
-export type SkeletonShape = keyof typeof LINE_COUNTS;
+export type SkeletonShape = keyof typeof LINE_COUNTS | 'chart';
 
 export function Skeleton({ shape }: { shape: SkeletonShape }): ReactNode {
   const styles = useStyles();
   return (
     <View accessible role="progressbar" aria-label="Loading" style={styles.container}>
-      {LINE_COUNTS[shape].map((lineCount, cardIndex) => (
-        <Card key={cardIndex}>
-          <Row gap="gap">
-            <View style={styles.tile} />
-            <View style={styles.heading}>
-              <View style={[styles.line, { width: '55%' }]} />
-              <View style={[styles.line, { width: '80%' }]} />
-            </View>
-          </Row>
-          {Array.from({ length: lineCount }, (_, lineIndex) => (
-            <View key={lineIndex} style={[styles.line, lineIndex % 2 === 1 && { width: '65%' }]} />
-          ))}
-        </Card>
-      ))}
+      {shape === 'chart' ? (
+        <ChartSkeleton />
+      ) : (
+        LINE_COUNTS[shape].map((lineCount, index) => (
+          <CardSkeleton key={index} lineCount={lineCount} />
+        ))
+      )}
     </View>
+  );
+}
+
+function CardSkeleton({ lineCount }: { lineCount: number }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Card>
+      <Row gap="gap">
+        <View style={styles.tile} />
+        <View style={styles.heading}>
+          <HeadingLines />
+        </View>
+      </Row>
+      {Array.from({ length: lineCount }, (_, index) => (
+        <View key={index} style={[styles.line, index % 2 === 1 && { width: '65%' }]} />
+      ))}
+    </Card>
+  );
+}
+
+function ChartSkeleton(): ReactNode {
+  const styles = useStyles();
+  const figure = (
+    <Card style={styles.heading}>
+      <HeadingLines />
+    </Card>
+  );
+  return (
+    <>
+      <Row gap="gap">
+        {figure}
+        {figure}
+      </Row>
+      <Card>
+        <HeadingLines />
+        <Row gap="gap">
+          {BAR_HEIGHTS.map((height) => (
+            <View key={height} style={[styles.bar, { height }]} />
+          ))}
+        </Row>
+      </Card>
+    </>
+  );
+}
+
+function HeadingLines(): ReactNode {
+  const styles = useStyles();
+  return (
+    <>
+      <View style={[styles.line, { width: '55%' }]} />
+      <View style={[styles.line, { width: '80%' }]} />
+    </>
   );
 }
 
@@ -47,5 +93,6 @@ const useStyles = createThemedStyles(({ tints }) => ({
     backgroundColor: tints.grey,
   },
   heading: { flex: 1, gap: spacing.small },
+  bar: { flex: 1, alignSelf: 'flex-end', borderRadius: radii.small, backgroundColor: tints.grey },
   line: { height: 14, borderRadius: radii.pill, backgroundColor: tints.grey },
 }));

@@ -37,7 +37,7 @@ export function StatisticsBody({ range, onChangeRange }: Props): ReactNode {
     );
   }
   return (
-    <QueryBoundary query={query}>
+    <QueryBoundary query={query} skeleton="chart">
       {(statistics) => (
         <DetailBody query={query}>
           <ItemHeading
