@@ -80,6 +80,7 @@ function AssetModelList({ q, emptyState, onSelect }: AssetModelListProps): React
   const query = useAssetModels(q);
   return (
     <PagedList
+      filterKey={q}
       query={query}
       items={query.data}
       getKey={({ model }) => model}

@@ -32,6 +32,7 @@ export function PlanList({ filter, createAction, onClearFilter }: Props): ReactN
   const isFiltered = filter.q !== undefined || filter.active !== undefined;
   return (
     <PagedList
+      filterKey={JSON.stringify(filter)}
       query={query}
       items={query.data}
       getKey={(plan) => plan.id}

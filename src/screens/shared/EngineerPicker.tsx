@@ -51,7 +51,7 @@ export function describeEngineer(engineer: Engineer): ItemHeadingProps {
     subtitle: joinDetails(
       `${engineer.openTicketCount} open`,
       engineer.urgentTicketCount > 0 && `${engineer.urgentTicketCount} urgent`,
-      engineer.hasRepairedAsset && 'repaired this asset before',
+      engineer.hasRepairedAsset && 'repaired it before',
     ),
   };
 }
