@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import {
   type Control,
@@ -8,9 +7,8 @@ import {
   useFormState,
 } from 'react-hook-form';
 
-import { useToast } from './useToast';
+import { useLateFailureToast } from './useLateFailureToast';
 import { ApiError } from '../services/apiError';
-import { describeError } from '../utils/errors';
 
 interface FormSubmit {
   submit: () => Promise<void>;
@@ -35,14 +33,12 @@ export function useFormSubmit<Values extends FieldValues>(
   sendValues: (values: Values) => Promise<unknown>,
   fieldMessages: Partial<Record<FieldPath<Values>, string>> = {},
 ): FormSubmit {
-  const navigation = useNavigation();
-  const toast = useToast();
+  const showLateFailure = useLateFailureToast();
   const { isSubmitting } = useFormState({ control: form.control });
   const [error, setError] = useState<Error | null>(null);
 
   function showFailure(failure: Error): void {
-    // The user can leave during a slow request, and would then not see the form's own error.
-    if (!navigation.isFocused()) toast.showError(`Couldn’t send. ${describeError(failure)}`);
+    showLateFailure(failure);
     const fieldErrors = failure instanceof ApiError ? failure.body.fieldErrors : undefined;
     const refusedNames = Object.keys(fieldErrors ?? {}) as FieldPath<Values>[];
     const invalidNames = refusedNames.filter((name) => name in fieldMessages);

@@ -6,6 +6,7 @@ import { hasErrorCode, isRetryableError } from '../../services/apiError';
 import type { Schemas } from '../../types/api';
 import type { LocalPhoto, UploadStatus, UploadStatusById } from '../../types/photos';
 import { useAdapters } from '../useAdapters';
+import { useLateFailureToast } from '../useLateFailureToast';
 
 type PhotoOwner = Omit<Schemas['PhotoUpload'], 'id' | 'file'>;
 
@@ -29,6 +30,7 @@ function isBlockingError(error: Error, { ownerType }: PhotoOwner): boolean {
 
 export function usePhotoUploads(): PhotoUploads {
   const { files } = useAdapters();
+  const showLateFailure = useLateFailureToast('A photo wasn’t uploaded.');
   const [statusById, setStatusById] = useState<UploadStatusById>({});
 
   function setStatus(photo: LocalPhoto, status: UploadStatus): void {
@@ -61,6 +63,7 @@ export function usePhotoUploads(): PhotoUploads {
         if (error) errors.push(error);
         setStatus(photo, error ? 'failed' : 'uploaded');
       }
+      if (errors[0]) showLateFailure(errors[0]);
       return errors;
     },
   });

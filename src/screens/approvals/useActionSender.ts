@@ -1,5 +1,6 @@
 import { ASSET_REQUEST_STATUSES, ASSET_REQUEST_TYPES } from '../../constants/assetRequests';
 import { useRequestAction } from '../../hooks/queries/assetRequests';
+import { useLateFailureToast } from '../../hooks/useLateFailureToast';
 import { useToast } from '../../hooks/useToast';
 import { hasErrorCode } from '../../services/apiError';
 import type { Schemas } from '../../types/api';
@@ -16,6 +17,7 @@ interface ActionSender {
 /** Reports by toast whatever ends the request, because the bar unmounts when it ends. */
 export function useActionSender(request: Schemas['AssetRequest']): ActionSender {
   const toast = useToast();
+  const showLateFailure = useLateFailureToast();
   const { mutateAsync, variables, isPending, error } = useRequestAction(request);
 
   async function sendAction(action: Action): Promise<void> {
@@ -27,6 +29,8 @@ export function useActionSender(request: Schemas['AssetRequest']): ActionSender 
       // The bar shows any other failure, from `error`.
       if (hasErrorCode(failure, 'invalid_transition')) {
         toast.showError('This request has already been decided or withdrawn.');
+      } else {
+        showLateFailure(failure as Error);
       }
     }
   }

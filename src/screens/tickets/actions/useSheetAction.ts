@@ -1,7 +1,9 @@
 import { TICKET_CONFLICT_MESSAGE } from '../../../constants/errorMessages';
 import { TICKET_ACTIONS, type TicketActionType } from '../../../constants/tickets';
 import { useTicketAction } from '../../../hooks/queries/ticketActions';
+import { useLateFailureToast } from '../../../hooks/useLateFailureToast';
 import { useToast } from '../../../hooks/useToast';
+import { hasErrorCode } from '../../../services/apiError';
 import type { Schemas } from '../../../types/api';
 
 export interface ActionSheetProps {
@@ -19,19 +21,21 @@ interface SheetAction {
 /** Success and a conflict close the sheet. Any other failure keeps it open for a retry. */
 export function useSheetAction({ ticket, onClose }: ActionSheetProps): SheetAction {
   const toast = useToast();
-  const { mutate, isPending, error } = useTicketAction(() => {
+  const showLateFailure = useLateFailureToast();
+  const { mutateAsync, isPending, error } = useTicketAction(() => {
     toast.showError(TICKET_CONFLICT_MESSAGE);
     onClose();
   });
 
   const sendAction: SheetAction['sendAction'] = (action) =>
-    mutate(
+    void mutateAsync(
       { ...action, ticketId: ticket.id, version: ticket.version },
-      {
-        onSuccess() {
-          toast.showSuccess(TICKET_ACTIONS[action.type].successMessage);
-          onClose();
-        },
+      // Not called once the sheet is closed, when `onClose` could close another ticket's sheet.
+      { onSuccess: () => onClose() },
+    ).then(
+      () => toast.showSuccess(TICKET_ACTIONS[action.type].successMessage),
+      (failure: Error) => {
+        if (!hasErrorCode(failure, 'ticket_version_conflict')) showLateFailure(failure);
       },
     );
 
