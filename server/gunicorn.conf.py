@@ -13,6 +13,8 @@ workers = int(os.environ.get("WEB_CONCURRENCY", "2"))
 # queries block every other request.
 worker_class = "gevent"
 worker_connections = 2000
+# The kernel then spreads connections evenly. With a shared listener, one worker takes most sockets.
+reuse_port = True
 # gevent otherwise keeps a stack trace for each greenlet, and every socket has four greenlets.
 raw_env = ["GEVENT_TRACK_GREENLET_TREE=0"]
 # Open sockets never finish by themselves, so every shutdown lasts this many seconds.
