@@ -530,6 +530,7 @@ def upgrade() -> None:
         sa.Column("work_started_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("repaired_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("asset_year_cost", sa.Numeric(), nullable=True),
         sa.Column("version", sa.Integer(), nullable=False),
         sa.CheckConstraint(
             "(status = 'closed') = (closed_at IS NOT NULL)", name=op.f("ck_tickets_closed_at")
@@ -579,6 +580,14 @@ def upgrade() -> None:
         ["asset_id", "closed_at"],
         unique=False,
         postgresql_include=["id", "total_cost"],
+        postgresql_where=sa.text("status = 'closed'"),
+    )
+    op.create_index(
+        "ix_tickets_asset_year_cost",
+        "tickets",
+        ["asset_year_cost", "closed_at"],
+        unique=False,
+        postgresql_include=["asset_id"],
         postgresql_where=sa.text("status = 'closed'"),
     )
     op.create_index(

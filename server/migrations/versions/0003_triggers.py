@@ -1,4 +1,4 @@
-"""Create the triggers that keep asset codes unique and history rows unedited."""
+"""Create the triggers that maintain asset codes and yearly costs, and keep history unedited."""
 
 from alembic import op
 
@@ -39,6 +39,21 @@ def upgrade() -> None:
         CREATE TRIGGER update_asset_codes AFTER UPDATE OF asset_no, barcode ON assets
         FOR EACH ROW WHEN ((OLD.asset_no, OLD.barcode) IS DISTINCT FROM (NEW.asset_no, NEW.barcode))
         EXECUTE FUNCTION sync_asset_codes()
+    """)
+    op.execute("""
+        CREATE FUNCTION set_asset_year_cost() RETURNS trigger LANGUAGE plpgsql AS $$
+        BEGIN
+            SELECT NEW.total_cost + coalesce(sum(total_cost), 0) INTO NEW.asset_year_cost
+            FROM tickets
+            WHERE asset_id = NEW.asset_id AND status = 'closed'
+                AND closed_at >= NEW.closed_at - interval '367 days';
+            RETURN NEW;
+        END $$
+    """)
+    op.execute("""
+        CREATE TRIGGER set_asset_year_cost BEFORE INSERT OR UPDATE ON tickets
+        FOR EACH ROW WHEN (NEW.status = 'closed' AND NEW.asset_year_cost IS NULL)
+        EXECUTE FUNCTION set_asset_year_cost()
     """)
     op.execute("""
         CREATE FUNCTION refuse_update() RETURNS trigger LANGUAGE plpgsql AS $$

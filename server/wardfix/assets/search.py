@@ -7,12 +7,13 @@ from sqlalchemy import ColumnElement, and_, func, select
 from wardfix.assets.models import Asset
 from wardfix.common.database import db
 from wardfix.common.pagination import SortKey
-from wardfix.common.planner import UUID_COUNT, mark_unselective
+from wardfix.common.planner import mark_unselective
 from wardfix.common.search import build_search_filter
 
 BIGRAM_LENGTH = 2
 COMMON_SEARCH_ASSET_COUNT = 800
 SAMPLE_DIVISOR = 100
+UUID_COUNT = 2**128
 
 
 def build_asset_search_filter(query: str) -> ColumnElement[bool]:

@@ -1,12 +1,10 @@
 """Steers PostgreSQL's planner where its own choice is slow on a large database."""
 
 from typing import Any
-from uuid import UUID
 
 from sqlalchemy import (
     CTE,
     ColumnElement,
-    CompoundSelect,
     Select,
     SQLColumnExpression,
     any_,
@@ -15,12 +13,7 @@ from sqlalchemy import (
     select,
     true,
     tuple_,
-    union_all,
 )
-
-UUID_COUNT = 2**128
-# A power of two, so that it divides UUID_COUNT.
-PARTITION_COUNT = 8
 
 
 def build_lookup_filter(
@@ -49,18 +42,3 @@ def select_distinct_by_index(statement: Select[*tuple[Any, ...]]) -> CTE:
     rows = first_row.cte(recursive=True)
     next_row = first_row.where(tuple_(*columns) > tuple_(*rows.c)).lateral()
     return rows.union_all(select(next_row).join_from(rows, next_row, true()))
-
-
-def partition_by_id(
-    statement: Select[*tuple[Any, ...]], id_column: SQLColumnExpression[UUID]
-) -> CompoundSelect[*tuple[Any, ...]]:
-    """Split a statement that groups by `id_column` into a UNION ALL over ranges of ids.
-
-    The planner runs the branches in parallel, but an aggregate of many small groups on one core.
-    """
-    partition_size = UUID_COUNT // PARTITION_COUNT
-    partitions = [
-        statement.where(id_column.between(UUID(int=start), UUID(int=start + partition_size - 1)))
-        for start in range(0, UUID_COUNT, partition_size)
-    ]
-    return union_all(*partitions)

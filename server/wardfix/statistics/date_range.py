@@ -21,6 +21,10 @@ class DateRange:
     start_date: date
     end_date: date
 
+    @property
+    def day_count(self) -> int:
+        return (self.end_date - self.start_date).days + 1
+
 
 def resolve_date_range(start_date: date | None = None, end_date: date | None = None) -> DateRange:
     """Apply the defaults, twelve calendar months that end today, and check the bounds."""

@@ -88,5 +88,12 @@ Index(
     postgresql_include=["repaired_at", "created_at"],
     postgresql_where=CLOSED_INDEX_PREDICATE,
 )
+Index(
+    "ix_tickets_asset_year_cost",
+    Ticket.asset_year_cost,
+    Ticket.closed_at,
+    postgresql_include=["asset_id"],
+    postgresql_where=CLOSED_INDEX_PREDICATE,
+)
 Index("ix_assets_high_risk", Asset.id, postgresql_where=text("is_high_risk"))
 Index("ix_pm_tasks_statistics", PmTask.due_date, postgresql_include=["asset_id", "done_at"])

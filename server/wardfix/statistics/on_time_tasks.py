@@ -44,9 +44,8 @@ def count_on_time_tasks(actor: User, date_range: DateRange) -> dict[str, dict[st
 
 def build_on_time_filter(date_range: DateRange) -> ColumnElement[bool]:
     """Match the tasks due in `date_range` that were done before their due date ended."""
-    day_count = (date_range.end_date - date_range.start_date).days + 1
     day_ends = build_day_start_array(
-        date_range.start_date + timedelta(days=index + 1) for index in range(day_count)
+        date_range.start_date + timedelta(days=index + 1) for index in range(date_range.day_count)
     )
     # SQL arrays start at index 1.
     return PmTask.done_at < day_ends[PmTask.due_date - date_range.start_date + 1]

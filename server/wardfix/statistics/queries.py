@@ -9,35 +9,28 @@ from sqlalchemy import (
     ColumnElement,
     and_,
     cast,
-    desc,
     extract,
     func,
     select,
-    text,
     true,
 )
 
 from wardfix.accounts.models import Role, User
 from wardfix.accounts.permissions import build_department_filter, require_role
-from wardfix.assets.models import Asset
 from wardfix.common.database import db
-from wardfix.common.planner import partition_by_id
 from wardfix.statistics.breakdowns import Rows, fetch_breakdowns
+from wardfix.statistics.costliest_assets import list_costliest_assets
 from wardfix.statistics.date_range import DateRange, get_month_index, split_by_month
 from wardfix.statistics.models import ACCEPT_DURATION, REPAIR_DURATION
 from wardfix.statistics.on_time_tasks import count_on_time_tasks
 from wardfix.statistics.totals import BUCKET_BOUNDS, build_closed_filter
 from wardfix.tickets.models import Ticket
 
-COSTLIEST_ASSET_COUNT = 10
 EMPTY_MONTH = {"ticket_count": 0, "total_cost": Decimal(0)}
 
 
 def compute_statistics(actor: User, date_range: DateRange) -> dict[str, Any]:
     require_role(actor, Role.ADMIN, Role.APPROVER)
-    # With PostgreSQL's defaults, these aggregates get two workers and sort instead of hashing.
-    db.session.execute(text("SET LOCAL max_parallel_workers_per_gather = 4"))
-    db.session.execute(text("SET LOCAL work_mem = '32MB'"))
     ticket_filter = build_ticket_filter(actor, date_range)
     breakdowns = fetch_breakdowns(actor, date_range)
     months = breakdowns["month_index"]
@@ -58,7 +51,7 @@ def compute_statistics(actor: User, date_range: DateRange) -> dict[str, Any]:
         "cost_by_department": sort_descending(breakdowns["department_id"], "total_cost"),
         "workload_by_engineer": sort_descending(breakdowns["engineer_id"], "ticket_count"),
         "faults_by_category": sort_descending(breakdowns["fault_category"], "ticket_count"),
-        "costliest_assets": list_costliest_assets(actor, ticket_filter),
+        "costliest_assets": list_costliest_assets(actor, date_range, ticket_filter),
         **count_on_time_tasks(actor, date_range),
     }
 
@@ -78,33 +71,6 @@ def fill_empty_months(months: Rows, date_range: DateRange) -> Rows:
         }
         for month in split_by_month(date_range)
     ]
-
-
-def list_costliest_assets(actor: User, ticket_filter: ColumnElement[bool]) -> Rows:
-    sums = select(
-        Ticket.asset_id,
-        func.count().label("ticket_count"),
-        func.sum(Ticket.total_cost).label("total_cost"),
-    ).group_by(Ticket.asset_id)
-    totals = (
-        partition_by_id(sums.where(ticket_filter), Ticket.asset_id)
-        .order_by(desc("total_cost"), "asset_id")
-        .limit(COSTLIEST_ASSET_COUNT)
-        .subquery()
-    )
-    rows = db.session.execute(
-        select(
-            totals,
-            Asset.asset_no,
-            Asset.name.label("asset_name"),
-            Asset.asset_category,
-            build_department_filter(actor, Asset.department_id).label("is_visible"),
-        )
-        .join_from(totals, Asset, Asset.id == totals.c.asset_id)
-        .where(totals.c.total_cost > 0)
-        .order_by(totals.c.total_cost.desc(), Asset.id)
-    )
-    return [row._asdict() for row in rows]
 
 
 def find_median_seconds(

@@ -10,6 +10,7 @@ from sqlalchemy import (
     ForeignKey,
     Identity,
     Index,
+    Numeric,
     literal_column,
     text,
 )
@@ -188,6 +189,8 @@ class Ticket(Base):
     # The latest complete repair record.
     repaired_at: Mapped[datetime | None]
     closed_at: Mapped[datetime | None]
+    # The cost of the asset's repairs closed in the last 367 days. A trigger sets it at closing.
+    asset_year_cost: Mapped[Decimal | None] = mapped_column(Numeric)
     # Incremented explicitly, once per action: the automatic counter ignores a change to parts.
     version: Mapped[int] = mapped_column(default=1)
 
