@@ -460,6 +460,13 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_pm_plans_asset_id"), "pm_plans", ["asset_id"], unique=False)
     op.create_index(op.f("ix_pm_plans_assignee_id"), "pm_plans", ["assignee_id"], unique=False)
+    op.create_index(
+        "ix_pm_plans_paused",
+        "pm_plans",
+        ["asset_id"],
+        unique=False,
+        postgresql_where=sa.text("NOT active"),
+    )
     op.create_table(
         "tickets",
         sa.Column("id", sa.Uuid(), nullable=False),

@@ -18,7 +18,10 @@ class PmPlan(Base):
     """An active plan has exactly one open task, and a paused plan has none."""
 
     __tablename__ = "pm_plans"
-    __table_args__ = (CheckConstraint("interval_days >= 1", name="interval_days"),)
+    __table_args__ = (
+        CheckConstraint("interval_days >= 1", name="interval_days"),
+        Index("ix_pm_plans_paused", "asset_id", postgresql_where=text("NOT active")),
+    )
 
     id: Mapped[UuidPrimaryKey]
     asset_id: Mapped[UUID] = mapped_column(ForeignKey("assets.id"), index=True)
